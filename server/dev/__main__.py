@@ -1,0 +1,78 @@
+"""Development entry point: python -m dev"""
+
+import asyncio
+import logging
+import signal
+import sys
+import tempfile
+import threading
+from pathlib import Path
+from typing import Annotated
+
+import typer
+import uvicorn
+from celery.beat import Scheduler, Service
+
+from dev.adapters import BROKER_URL, create_dev_adapters
+from dev.application import create_dev_app
+from dev.databases import create_database_if_missing, create_temporary_database, get_database_name
+from dev.preparation import prepare_data
+from dev.settings import DevSettings
+from fanchant.adapters import Adapters
+from fanchant.application import create_app
+from fanchant.database import create_unpooled_engine, migrate_database
+from fanchant.logs import configure_logging
+from fanchant.runtime import Runtime
+from fanchant.scheduler import create_celery
+from fanchant.settings import load_settings
+
+
+def start_celery_threads(settings: DevSettings, adapters: Adapters) -> None:
+    celery = create_celery(settings, lambda: adapters, broker_url=BROKER_URL)
+    worker = celery.WorkController(pool_cls="threads", concurrency=4)
+    threading.Thread(target=worker.start, daemon=True).start()
+    beat = Service(celery, scheduler_cls=Scheduler)
+    threading.Thread(target=beat.start, daemon=True).start()
+
+
+def run_server(settings: DevSettings, media_directory: Path) -> None:
+    adapters = create_dev_adapters(settings, media_directory)
+    migrate_database(settings.database_url)
+    engine = create_unpooled_engine(settings.database_url)
+    asyncio.run(prepare_data(Runtime(settings, adapters, engine)))
+    start_celery_threads(settings, adapters)
+    print(f"Fanchant dev server: {settings.public_url}", flush=True)
+    uvicorn.run(
+        create_dev_app(create_app(settings, adapters), media_directory),
+        host=settings.dev_host,
+        port=settings.port,
+        ws="websockets-sansio",
+        log_config=None,
+        timeout_graceful_shutdown=2,
+    )
+
+
+def main(
+    temporary: Annotated[
+        bool, typer.Option(help="Use a new database and drop it at exit.")
+    ] = False,
+) -> None:
+    configure_logging(logging.WARNING)
+    settings = load_settings(DevSettings)
+    settings.public_url = f"http://{settings.dev_host}:{settings.port}"
+    if not temporary:
+        create_database_if_missing(settings.database_url)
+        database_name = get_database_name(settings.database_url)
+        run_server(settings, Path(tempfile.gettempdir(), "fanchant-media", database_name))
+        return
+    # uvicorn raises SIGTERM again after its shutdown; the default action would skip the cleanup.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
+    with (
+        create_temporary_database(settings.database_url) as settings.database_url,
+        tempfile.TemporaryDirectory() as media_directory,
+    ):
+        run_server(settings, Path(media_directory))
+
+
+if __name__ == "__main__":
+    typer.run(main)

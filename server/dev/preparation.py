@@ -1,0 +1,65 @@
+"""Brings a development database to the state that the dev server expects."""
+
+from importlib import import_module
+from importlib.util import find_spec
+
+from sqlalchemy import func
+from sqlmodel import SQLModel, col, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from dev.test_logins import DEV_ISSUER
+from fanchant.features.catalog.service import load_catalog
+from fanchant.models.users import User
+from fanchant.runtime import Runtime
+
+# In dependency order.
+SAMPLE_MODULE_NAMES = (
+    "accounts",
+    "relationships",
+    "content",
+    "posts",
+    "articles",
+    "giveaways",
+    "engagement",
+    "bookmarks",
+    "events",
+    "music",
+    "messages",
+    "moderation",
+    "scores",
+    "rankings",
+)
+
+DEV_URL_PATTERN = "^http://[^/]+/dev/"
+
+
+async def refuse_real_accounts(session: AsyncSession) -> None:
+    if await session.scalar(select(User.id).where(col(User.issuer) != DEV_ISSUER).limit(1)):
+        raise SystemExit("DATABASE_URL holds real accounts, and the dev server accepts test logins")
+
+
+async def rewrite_media_origin(session: AsyncSession, public_url: str) -> None:
+    """Point stored URLs of dev media at public_url, which changes with DEV_HOST and PORT."""
+    prefix = f"{public_url}/dev/"
+    for table in SQLModel.metadata.tables.values():
+        for column in table.columns:
+            if column.name.endswith("_url"):
+                await session.exec(
+                    update(table)
+                    .where(column.regexp_match(DEV_URL_PATTERN), ~column.startswith(prefix))
+                    .values({column: func.regexp_replace(column, DEV_URL_PATTERN, prefix)})
+                )
+
+
+async def prepare_data(runtime: Runtime) -> None:
+    """Load the catalog and, into a database without accounts, the sample data."""
+    async with runtime.begin_transaction() as session:
+        await refuse_real_accounts(session)
+        await load_catalog(session)
+        await rewrite_media_origin(session, runtime.settings.public_url)
+        if await session.scalar(select(User.id).limit(1)):
+            return
+    for module_name in SAMPLE_MODULE_NAMES:
+        if find_spec(f"dev.sample_data.{module_name}"):
+            module = import_module(f"dev.sample_data.{module_name}")
+            await module.load_samples(runtime, runtime.adapters.get_now())

@@ -1,0 +1,2 @@
+class DevIdentityProvider:
+    """Accepts the ID token dev:<subject>."""

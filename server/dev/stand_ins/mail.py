@@ -1,0 +1,2 @@
+class LogMailer:
+    """Writes mail to the log."""

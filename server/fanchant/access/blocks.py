@@ -1,0 +1,34 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, or_
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fanchant.access.viewer import UserIdExpression
+from fanchant.errors import UserBlockedError
+from fanchant.models.relationships import Block
+
+
+def has_blocked(blocker_id: UserIdExpression, blocked_id: UserIdExpression) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(col(Block.blocker_id) == blocker_id, col(Block.blocked_id) == blocked_id)
+        .correlate_except(Block)
+    )
+
+
+def has_block_between(
+    first_user_id: UserIdExpression, second_user_id: UserIdExpression
+) -> ColumnElement[bool]:
+    return or_(
+        has_blocked(first_user_id, second_user_id), has_blocked(second_user_id, first_user_id)
+    )
+
+
+async def require_no_block(
+    session: AsyncSession, first_user_id: UUID, second_user_id: UUID
+) -> None:
+    if await session.scalar(select(has_block_between(first_user_id, second_user_id))):
+        raise UserBlockedError(
+            f"a block exists between user_id={first_user_id} and user_id={second_user_id}"
+        )

@@ -1,0 +1,38 @@
+import time
+
+import structlog
+from limits import RateLimitItem
+from limits.aio.storage import RedisStorage, Storage
+from limits.aio.strategies import MovingWindowRateLimiter
+from limits.errors import StorageError
+
+from fanchant.errors import RateLimitedError
+
+logger = structlog.get_logger()
+
+
+class RateLimiter:
+    def __init__(self, storage: Storage) -> None:
+        self.strategy = MovingWindowRateLimiter(storage)
+
+    async def enforce(self, limit: RateLimitItem, key: str) -> None:
+        """Count one use of key, or raise RateLimitedError. A storage outage allows the use."""
+        try:
+            if await self.strategy.hit(limit, key):
+                return
+            window = await self.strategy.get_window_stats(limit, key)
+        except StorageError:
+            logger.warning("rate_limit_storage_unavailable")
+            return
+        raise RateLimitedError(
+            f"key={key} exceeds limit={limit}",
+            retry_after_seconds=max(window.reset_time - time.time(), 0),
+        )
+
+
+def create_redis_rate_limiter(redis_url: str) -> RateLimiter:
+    return RateLimiter(
+        RedisStorage(
+            f"async+{redis_url}", implementation="redispy", wrap_exceptions=True, socket_timeout=2
+        )
+    )

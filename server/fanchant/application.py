@@ -1,0 +1,69 @@
+"""Assembles the features into one ASGI application."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+from typing import Any
+
+from asgi_correlation_id import CorrelationIdMiddleware
+from fastapi import Depends, FastAPI
+from socketio import ASGIApp
+
+from fanchant.adapters import Adapters
+from fanchant.api.dependencies import require_editor
+from fanchant.api.error_responses import ErrorResponse, register_error_handlers
+from fanchant.api.input_limits import InputLimits
+from fanchant.api.openapi import add_components
+from fanchant.database import create_pooled_engine
+from fanchant.features import import_feature_modules
+from fanchant.realtime.delivery import deliver_events
+from fanchant.realtime.server import SocketErrorAck, create_socket_server
+from fanchant.runtime import Runtime
+from fanchant.settings import Settings
+
+MAXIMUM_BODY_BYTES = 512 * 1024
+
+
+class FanchantApi(FastAPI):
+    def openapi(self) -> dict[str, Any]:
+        socket_payloads = [
+            model for module in import_feature_modules("sockets") for model in module.PAYLOAD_MODELS
+        ]
+        return add_components(super().openapi(), [InputLimits, SocketErrorAck, *socket_payloads])
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    engine = create_pooled_engine(settings.database_url, pool_size=settings.database_pool_size)
+    runtime = Runtime(settings, adapters, engine)
+    socket_handlers = [
+        handler for module in import_feature_modules("sockets") for handler in module.HANDLERS
+    ]
+    socket_server = create_socket_server(runtime, socket_handlers)
+
+    @asynccontextmanager
+    async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        delivery = asyncio.create_task(deliver_events(socket_server, adapters.event_bus))
+        yield
+        delivery.cancel()
+        await socket_server.shutdown()
+        await adapters.event_bus.close()
+        await engine.dispose()
+
+    app = FanchantApi(
+        title="Fanchant",
+        version=version("fanchant"),
+        lifespan=run_lifespan,
+        max_body_size=MAXIMUM_BODY_BYTES,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    app.state.runtime = runtime
+    app.add_middleware(CorrelationIdMiddleware)
+    register_error_handlers(app)
+    for module in import_feature_modules("routes"):
+        app.include_router(module.router)
+    for module in import_feature_modules("editor_routes"):
+        app.include_router(module.router, prefix="/editor", dependencies=[Depends(require_editor)])
+    app.mount("/socket.io", ASGIApp(socket_server))
+    return app

@@ -1,0 +1,71 @@
+"""Engines and migrations."""
+
+from typing import Any, TypeAlias
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import URL, Engine, NullPool, create_engine, make_url
+from sqlalchemy.exc import ArgumentError, OperationalError
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlmodel.sql.expression import Select
+
+ColumnSelect: TypeAlias = Select[*tuple[Any, ...]]
+
+CONNECT_ARGUMENTS = {"connect_timeout": 5}
+
+
+def select_columns(*columns: Any) -> ColumnSelect:
+    """Select any number of columns; the overloads of sqlmodel.select end at four."""
+    return Select(*columns)
+
+
+def build_psycopg_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_pooled_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
+    return create_async_engine(
+        build_psycopg_url(database_url),
+        pool_size=pool_size,
+        max_overflow=0,
+        connect_args=CONNECT_ARGUMENTS,
+        # Parameters contain message text, which must not reach the logs.
+        hide_parameters=True,
+    )
+
+
+def create_unpooled_engine(database_url: str) -> AsyncEngine:
+    """Create an engine for one asyncio.run call; pooled connections would outlive its loop."""
+    return create_async_engine(
+        build_psycopg_url(database_url),
+        poolclass=NullPool,
+        connect_args=CONNECT_ARGUMENTS,
+        hide_parameters=True,
+    )
+
+
+def create_sync_engine(database_url: str) -> Engine:
+    return create_engine(
+        build_psycopg_url(database_url), poolclass=NullPool, connect_args=CONNECT_ARGUMENTS
+    )
+
+
+def require_reachable_database(database_url: str) -> None:
+    """Exit with one line when the database does not accept a connection."""
+    try:
+        create_sync_engine(database_url).connect().close()
+    except ArgumentError:
+        raise SystemExit("DATABASE_URL is not of the form postgresql://host/name") from None
+    except OperationalError as error:
+        cause = str(error.orig).splitlines()[0]
+        raise SystemExit(f"Cannot connect to PostgreSQL at DATABASE_URL: {cause}") from None
+
+
+def create_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "fanchant:migrations")
+    return config
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")

@@ -1,0 +1,5 @@
+from fanchant.errors import InvalidInputError
+
+
+class BlockedTermError(InvalidInputError):
+    code = "blocked_term"

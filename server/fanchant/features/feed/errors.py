@@ -1,0 +1,5 @@
+from fanchant.errors import ConflictError
+
+
+class CursorExpiredError(ConflictError):
+    code = "cursor_expired"

@@ -1,0 +1,10 @@
+"""Enable pg_trgm, which search and story grouping use."""
+
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")

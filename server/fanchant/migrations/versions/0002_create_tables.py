@@ -1,0 +1,498 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+import sqlmodel
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "artists",
+        sa.Column("id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("name", sqlmodel.AutoString(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "group", "solo", "entertainment", name="artisttype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("korean_name", sqlmodel.AutoString(), nullable=False),
+        sa.Column("aliases", postgresql.ARRAY(sa.String(), dimensions=1), nullable=False),
+        sa.Column("fandom_name", sqlmodel.AutoString(), nullable=True),
+        sa.Column("primary_color", sqlmodel.AutoString(), nullable=False),
+        sa.Column("secondary_color", sqlmodel.AutoString(), nullable=False),
+        sa.Column("image_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("music_catalog_id", sqlmodel.AutoString(), nullable=True),
+        sa.Column("debut_date", sa.Date(), nullable=True),
+        sa.Column("birth_date", sa.Date(), nullable=True),
+        sa.Column("catalog_index", sa.Integer(), nullable=False),
+        sa.Column("follower_count", sa.Integer(), nullable=False),
+        sa.Column("hot_score", sa.Float(), nullable=False),
+        sa.Column("archived_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.CheckConstraint(
+            "follower_count >= 0", name=op.f("ck_artists_non_negative_follower_count")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_artists")),
+    )
+    op.create_table(
+        "blocked_terms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("term", sqlmodel.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blocked_terms")),
+        sa.UniqueConstraint("term", name=op.f("uq_blocked_terms_term")),
+    )
+    op.create_table(
+        "score_generations",
+        sa.Column("generation", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("computed_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("generation", name=op.f("pk_score_generations")),
+    )
+    op.create_table(
+        "score_snapshots",
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("trend_score", sa.Float(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "generation", "artist_id", "trend_score", "item_id", name=op.f("pk_score_snapshots")
+        ),
+    )
+    op.create_index(
+        op.f("ix_score_snapshots_generation_item_id"),
+        "score_snapshots",
+        ["generation", "item_id"],
+        unique=False,
+        postgresql_include=["trend_score"],
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("issuer", sqlmodel.AutoString(), nullable=True),
+        sa.Column("subject", sqlmodel.AutoString(), nullable=True),
+        sa.Column("handle", sqlmodel.AutoString(), nullable=True),
+        sa.Column("avatar_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("bio", sqlmodel.AutoString(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("fan", "editor", name="userrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "feed_filter",
+            sa.Enum(
+                "all",
+                "news",
+                "photo",
+                "gif",
+                "video",
+                "music",
+                "popular",
+                name="feedfilter",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_liked_grid_public", sa.Boolean(), nullable=False),
+        sa.Column("suspension_reason", sqlmodel.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("purged_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("handle", name=op.f("uq_users_handle")),
+    )
+    op.create_index(
+        "ix_users_handle_trigrams",
+        "users",
+        ["handle"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"handle": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_users_issuer_subject"),
+        "users",
+        ["issuer", "subject"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_table(
+        "artist_follows",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artists.id"], name=op.f("fk_artist_follows_artist_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_artist_follows_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "artist_id", name=op.f("pk_artist_follows")),
+    )
+    op.create_index(
+        op.f("ix_artist_follows_created_at"), "artist_follows", ["created_at"], unique=False
+    )
+    op.create_table(
+        "artist_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sqlmodel.AutoString(), nullable=False),
+        sa.Column("korean_name", sqlmodel.AutoString(), nullable=True),
+        sa.Column("aliases", postgresql.ARRAY(sa.String(), dimensions=1), nullable=False),
+        sa.Column("birth_date", sa.Date(), nullable=True),
+        sa.Column("solo_artist_id", sqlmodel.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["artist_id"],
+            ["artists.id"],
+            name=op.f("fk_artist_members_artist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["solo_artist_id"],
+            ["artists.id"],
+            name=op.f("fk_artist_members_solo_artist_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_artist_members")),
+    )
+    op.create_index(
+        op.f("ix_artist_members_artist_id"), "artist_members", ["artist_id"], unique=False
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("editor_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sqlmodel.AutoString(), nullable=False),
+        sa.Column("target_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("target_label", sqlmodel.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["editor_id"], ["users.id"], name=op.f("fk_audit_entries_editor_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("followee_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("follower_id <> followee_id", name=op.f("ck_follows_distinct_users")),
+        sa.ForeignKeyConstraint(["followee_id"], ["users.id"], name=op.f("fk_follows_followee_id")),
+        sa.ForeignKeyConstraint(["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id")),
+        sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_follows")),
+    )
+    op.create_index(
+        op.f("ix_follows_followee_id_created_at_follower_id"),
+        "follows",
+        ["followee_id", "created_at", "follower_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_follows_follower_id_created_at_followee_id"),
+        "follows",
+        ["follower_id", "created_at", "followee_id"],
+        unique=False,
+    )
+    op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("client_post_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("caption", sqlmodel.AutoString(), nullable=False),
+        sa.Column("thumb_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("artist_ids", postgresql.ARRAY(sa.String(), dimensions=1), nullable=False),
+        sa.Column("hashtags", postgresql.ARRAY(sa.String(), dimensions=1), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "uploading",
+                "live",
+                "removed",
+                "failed",
+                name="poststatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("like_count", sa.Integer(), nullable=False),
+        sa.Column("comment_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("comment_count >= 0", name=op.f("ck_posts_non_negative_comment_count")),
+        sa.CheckConstraint("like_count >= 0", name=op.f("ck_posts_non_negative_like_count")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint(
+            "author_id", "client_post_id", name=op.f("uq_posts_author_id_client_post_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_created_at_id"),
+        "posts",
+        ["author_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_hashtags"), "posts", ["hashtags"], unique=False, postgresql_using="gin"
+    )
+    op.create_table(
+        "sources",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("url", sqlmodel.AutoString(), nullable=False),
+        sa.Column("name", sqlmodel.AutoString(), nullable=False),
+        sa.Column(
+            "source_type",
+            sa.Enum(
+                "video",
+                "social",
+                "image",
+                "news",
+                "official",
+                "fan",
+                "editorial",
+                name="sourcetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=True),
+        sa.Column("time_zone", sqlmodel.AutoString(), nullable=False),
+        sa.Column("drops_untagged_entries", sa.Boolean(), nullable=False),
+        sa.Column("ignores_engagement", sa.Boolean(), nullable=False),
+        sa.Column("is_paused", sa.Boolean(), nullable=False),
+        sa.Column("etag", sqlmodel.AutoString(), nullable=True),
+        sa.Column("last_modified", sqlmodel.AutoString(), nullable=True),
+        sa.Column("next_fetch_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("last_success_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("last_error", sqlmodel.AutoString(), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["artist_id"], ["artists.id"], name=op.f("fk_sources_artist_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sources")),
+        sa.UniqueConstraint("url", name=op.f("uq_sources_url")),
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(
+        op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "content_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("url", sqlmodel.AutoString(), nullable=False),
+        sa.Column("canonical_url", sqlmodel.AutoString(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("source_name", sqlmodel.AutoString(), nullable=False),
+        sa.Column(
+            "source_type",
+            sa.Enum(
+                "video",
+                "social",
+                "image",
+                "news",
+                "official",
+                "fan",
+                "editorial",
+                name="sourcetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "media_kind",
+            sa.Enum(
+                "news",
+                "photo",
+                "gif",
+                "video",
+                "music",
+                name="mediakind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("summary", sqlmodel.AutoString(), nullable=False),
+        sa.Column("thumb_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("media_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("embed_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("artist_ids", postgresql.ARRAY(sa.String(), dimensions=1), nullable=False),
+        sa.Column("hashtags", postgresql.ARRAY(sa.String(), dimensions=1), nullable=False),
+        sa.Column("published_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("like_count", sa.Integer(), nullable=False),
+        sa.Column("comment_count", sa.Integer(), nullable=False),
+        sa.Column("source_engagement_count", sa.BigInteger(), nullable=False),
+        sa.Column("editor_note", sqlmodel.AutoString(), nullable=True),
+        sa.Column("has_editor_tags", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("live", "hidden", name="contentstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "comment_count >= 0", name=op.f("ck_content_items_non_negative_comment_count")
+        ),
+        sa.CheckConstraint(
+            "like_count >= 0", name=op.f("ck_content_items_non_negative_like_count")
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_id"],
+            ["sources.id"],
+            name=op.f("fk_content_items_source_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_items")),
+        sa.UniqueConstraint("canonical_url", name=op.f("uq_content_items_canonical_url")),
+    )
+    op.create_index(
+        op.f("ix_content_items_hashtags"),
+        "content_items",
+        ["hashtags"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_content_items_published_at"), "content_items", ["published_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_content_items_title"),
+        "content_items",
+        ["title"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"title": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "bookmarks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("content_item_id", sa.Uuid(), nullable=True),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(content_item_id, post_id) = 1", name=op.f("ck_bookmarks_one_target")
+        ),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_bookmarks_content_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_bookmarks_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bookmarks_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookmarks")),
+        sa.UniqueConstraint(
+            "content_item_id", "user_id", name=op.f("uq_bookmarks_content_item_id_user_id")
+        ),
+        sa.UniqueConstraint("post_id", "user_id", name=op.f("uq_bookmarks_post_id_user_id")),
+    )
+    op.create_index(
+        op.f("ix_bookmarks_user_id_created_at_id"),
+        "bookmarks",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "content_artist_links",
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("published_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "media_kind",
+            sa.Enum(
+                "news",
+                "photo",
+                "gif",
+                "video",
+                "music",
+                name="mediakind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artists.id"], name=op.f("fk_content_artist_links_artist_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"],
+            ["content_items.id"],
+            name=op.f("fk_content_artist_links_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "artist_id", "published_at", "item_id", name=op.f("pk_content_artist_links")
+        ),
+    )
+    op.create_index(
+        op.f("ix_content_artist_links_item_id"), "content_artist_links", ["item_id"], unique=False
+    )
+    op.create_index(
+        "ix_content_artist_links_kind",
+        "content_artist_links",
+        ["artist_id", "media_kind", "published_at", "item_id"],
+        unique=False,
+    )
+    op.create_table(
+        "likes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("content_item_id", sa.Uuid(), nullable=True),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(content_item_id, post_id) = 1", name=op.f("ck_likes_one_target")
+        ),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_likes_content_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_likes_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_likes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_likes")),
+        sa.UniqueConstraint(
+            "content_item_id", "user_id", name=op.f("uq_likes_content_item_id_user_id")
+        ),
+        sa.UniqueConstraint("post_id", "user_id", name=op.f("uq_likes_post_id_user_id")),
+    )
+    op.create_index(
+        op.f("ix_likes_user_id_created_at_id"),
+        "likes",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )

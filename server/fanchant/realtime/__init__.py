@@ -1,0 +1,1 @@
+"""Socket.IO: the handshake, event handlers and delivery across API processes."""
