@@ -1,0 +1,3 @@
+export interface MediaFiles {
+  getByteCount: (uri: string) => Promise<number>;
+}

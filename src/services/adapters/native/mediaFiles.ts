@@ -1,0 +1,4 @@
+import { File } from 'expo-file-system';
+import type { MediaFiles } from '../mediaFiles';
+
+export const mediaFiles: MediaFiles = { getByteCount: async uri => new File(uri).size };

@@ -1,0 +1,6 @@
+import { cancelAllScheduledNotificationsAsync } from 'expo-notifications';
+import type { ReminderScheduler } from '../reminderScheduler';
+
+export const reminderScheduler: ReminderScheduler = {
+  cancelAll: cancelAllScheduledNotificationsAsync,
+};

@@ -1,0 +1,3 @@
+import type { SignInProvider } from '../signInProvider';
+
+export const signInProvider: SignInProvider = { requestIdToken: async () => null };

@@ -1,0 +1,3 @@
+export interface ReminderScheduler {
+  cancelAll: () => Promise<void>;
+}

@@ -1,0 +1,15 @@
+export const commonMessages = {
+  account_suspended: 'Your account is suspended, so you can’t do this right now.',
+  blocked_term: 'That includes a word our community rules don’t allow.',
+  conflict: 'This has changed since you opened it. Refresh and try again.',
+  forbidden: 'You don’t have permission to do that.',
+  handle_required: 'Choose your handle first.',
+  invalid_input: 'Something you entered isn’t valid. Check it and try again.',
+  not_found: 'This is no longer available.',
+  rate_limited: 'That was a little fast. Try again in a moment.',
+  unauthenticated: 'Sign in to continue.',
+  unavailable: 'Fanchant is busy right now. Try again in a moment.',
+  unknown: 'Something went wrong. Try again.',
+  unreachable: 'Check your connection and try again.',
+  user_blocked: 'You can’t interact with this fan.',
+};

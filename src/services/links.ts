@@ -1,0 +1,12 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { getApiUrl } from './api/apiClient';
+import { showErrorToast } from './toasts';
+
+export function openInAppBrowser(url: string): void {
+  openBrowserAsync(url).catch(() => showErrorToast('Couldn’t open that link'));
+}
+
+/** Builds the HTTPS link that opens path, such as "posts/<id>", in the app. */
+export function buildAppLink(path: string): string {
+  return `${getApiUrl()}/open/${path}`;
+}

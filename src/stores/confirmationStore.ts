@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmationState {
+  request: (Confirmation & { answer: (isConfirmed: boolean) => void }) | null;
+}
+
+export const useConfirmationStore = create<ConfirmationState>(() => ({ request: null }));
+
+/** Shows the confirmation dialog, and resolves to whether the user confirmed. */
+export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  return new Promise(resolve => {
+    function answer(isConfirmed: boolean) {
+      useConfirmationStore.setState({ request: null });
+      resolve(isConfirmed);
+    }
+    useConfirmationStore.setState({ request: { ...confirmation, answer } });
+  });
+}

@@ -1,0 +1,1 @@
+export type FeedFilter = 'all' | 'news' | 'photo' | 'gif' | 'video' | 'music' | 'popular';

@@ -1,0 +1,3 @@
+export type ArtistRoutes = {
+  Artist: { artistId: string };
+};

@@ -1,0 +1,4 @@
+export type CommunityRoutes = {
+  Composer: undefined;
+  PostDetail: { postId: string };
+};

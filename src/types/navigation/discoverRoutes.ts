@@ -1,0 +1,5 @@
+export type DiscoverRoutes = {
+  Article: { articleId: string };
+  GiveawayDetail: { giveawayId: string };
+  HashtagResults: { hashtag: string };
+};

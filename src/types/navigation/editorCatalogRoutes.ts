@@ -1,0 +1,6 @@
+export type EditorCatalogRoutes = {
+  EditorArtists: undefined;
+  EditorSources: undefined;
+  EditorAddLink: undefined;
+  EditorAlbums: undefined;
+};

@@ -1,0 +1,4 @@
+export type MessageRoutes = {
+  Messages: undefined;
+  ChatRoom: { conversationId: string };
+};
