@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { type PropsWithChildren, useEffect } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../services/api/errors';
+import { spacing } from '../../theme';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { ScreenScrollView } from '../ui/ScreenScrollView';
+import { FormError } from './FormError';
+
+interface FormScreenProps<Values extends FieldValues, Output> extends PropsWithChildren {
+  title: string;
+  submitLabel?: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Its mutation sets meta.hasInlineError, because the screen shows the failure. */
+  onSubmit: (values: Output) => Promise<unknown>;
+  /** Closes the screen without a question, for example after its record is deleted. */
+  shouldClose?: boolean;
+}
+
+/** A form that closes after a successful submit, and keeps its input after a failed one. */
+export function FormScreen<Values extends FieldValues, Output>({
+  title,
+  submitLabel = 'Save',
+  form,
+  onSubmit,
+  shouldClose = false,
+  children,
+}: FormScreenProps<Values, Output>) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
+    control: form.control,
+  });
+  const isFinished = isSubmitSuccessful || shouldClose;
+
+  useDiscardConfirmation(isDirty && !isFinished);
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  const submitForm = form.handleSubmit(values =>
+    onSubmit(values).catch(error => form.setError('root', { message: getErrorMessage(error) })),
+  );
+
+  return (
+    <Screen
+      title={title}
+      offlineMessage="Offline – reconnect to finish"
+      actions={
+        <Button
+          label={submitLabel}
+          size="small"
+          isLoading={isSubmitting}
+          disabled={!isOnline}
+          onPress={() => submitForm()}
+          style={styles.submitButton}
+        />
+      }
+    >
+      {errors.root?.message && (
+        <View style={styles.error}>
+          <FormError message={errors.root.message} />
+        </View>
+      )}
+      <ScreenScrollView>{children}</ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  submitButton: { marginRight: spacing.sm },
+  error: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

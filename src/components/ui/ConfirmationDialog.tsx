@@ -1,0 +1,61 @@
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useConfirmationStore } from '../../stores/confirmationStore';
+import { mediaColors, spacing } from '../../theme';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Text } from './Text';
+
+/** Shows the pending request of requestConfirmation. */
+export function ConfirmationDialog() {
+  const request = useConfirmationStore(state => state.request);
+
+  if (!request) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={request.title}
+      onRequestClose={() => request.answer(false)}
+    >
+      <ScrollView bounces={false} contentContainerStyle={styles.backdrop}>
+        <Card style={styles.dialog}>
+          <Text role="heading" variant="heading" align="center">
+            {request.title}
+          </Text>
+          <Text color="textMuted" align="center">
+            {request.message}
+          </Text>
+          <View style={styles.buttons}>
+            <Button
+              label={request.cancelLabel ?? 'Cancel'}
+              variant="outline"
+              onPress={() => request.answer(false)}
+              style={styles.button}
+            />
+            <Button
+              label={request.confirmLabel}
+              variant={request.isDestructive ? 'danger' : 'primary'}
+              onPress={() => request.answer(true)}
+              style={styles.button}
+            />
+          </View>
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxl,
+    backgroundColor: mediaColors.scrim,
+  },
+  dialog: { width: '100%', maxWidth: 340, gap: spacing.sm, padding: spacing.xxl },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,24 @@
+import { Image, type ImageProps } from 'expo-image';
+import { useTheme } from '../../context/ThemeContext';
+
+interface RemoteImageProps extends Omit<ImageProps, 'source'> {
+  url: string;
+  /** Omit it when nearby text already describes the image. */
+  label?: string;
+}
+
+/** An image that shows a tint while it loads, and is safe in recycled list rows. */
+export function RemoteImage({ url, label = '', style, ...props }: RemoteImageProps) {
+  const { colors } = useTheme();
+  return (
+    <Image
+      source={url}
+      recyclingKey={url}
+      accessible={label !== ''}
+      accessibilityLabel={label}
+      transition={150}
+      {...props}
+      style={[{ backgroundColor: colors.surfaceMuted }, style]}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { type PropsWithChildren, useEffect } from 'react';
+import {
+  type DimensionValue,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { useTheme } from '../../context/ThemeContext';
+import { radii, spacing } from '../../theme';
+
+/** Pulses its SkeletonBlock children, and announces them as one loading indicator. */
+export function Skeleton({ children, style }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={[style, pulseStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+interface SkeletonBlockProps {
+  width?: DimensionValue;
+  height?: DimensionValue;
+  aspectRatio?: number;
+  radius?: number;
+}
+
+export function SkeletonBlock({
+  width = '100%',
+  aspectRatio,
+  height = aspectRatio ? undefined : 14,
+  radius = radii.sm,
+}: SkeletonBlockProps) {
+  const backgroundColor = useTheme().colors.border;
+  return <View style={{ width, height, aspectRatio, borderRadius: radius, backgroundColor }} />;
+}
+
+/** The loading state of a list of rows that have a picture and two lines. */
+export function RowsSkeleton({ rowCount = 7 }: { rowCount?: number }) {
+  return (
+    <Skeleton>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <SkeletonBlock width={48} height={48} radius={radii.pill} />
+          <View style={styles.lines}>
+            <SkeletonBlock width="45%" />
+            <SkeletonBlock width="80%" height={12} />
+          </View>
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
+});

@@ -1,0 +1,19 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { type ColorName, type TextVariant, textVariants } from '../../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      {...props}
+      style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

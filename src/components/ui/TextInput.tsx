@@ -1,0 +1,31 @@
+import type { Ref } from 'react';
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+  StyleSheet,
+} from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { fonts } from '../../theme';
+
+export interface TextInputProps extends NativeTextInputProps {
+  ref?: Ref<NativeTextInput>;
+}
+
+/** A text input in the theme's font and colours, without a frame. */
+export function TextInput({ style, ...props }: TextInputProps) {
+  const { colors, isDark } = useTheme();
+
+  return (
+    <NativeTextInput
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.link}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      {...props}
+      style={[styles.input, { color: colors.text }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily: fonts.regular, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
+});

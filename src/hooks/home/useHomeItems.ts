@@ -1,0 +1,38 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { ContentItemOutput } from '../../services/api/generated';
+import { getFeedInfiniteOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { PERSISTED_QUERY_OPTIONS, queryClient } from '../../services/api/queryClient';
+import type { FeedFilter } from '../../types/feed';
+import { useFollowedArtistIds } from '../account/useFollowedArtistIds';
+import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
+import { mergeOfflineItems, selectOfflineItems } from './offlineItems';
+
+const OFFLINE_ITEMS_KEY = ['offlineFeedItems'];
+
+/** The Home feed. Stored items stand in until its first page arrives. */
+export function useHomeItems(filter: FeedFilter): PagedQuery<ContentItemOutput> {
+  const artistIds = useFollowedArtistIds();
+  const feed = usePagedQuery({
+    ...getFeedInfiniteOptions({
+      query: { artists: artistIds, kind: filter === 'all' ? undefined : filter },
+    }),
+    staleTime: 5 * 60_000,
+  });
+  // They are in the query cache, so that likes reach them and a sign-out clears them.
+  const { data: storedItems = [] } = useQuery<ContentItemOutput[]>({
+    queryKey: OFFLINE_ITEMS_KEY,
+    queryFn: skipToken,
+    ...PERSISTED_QUERY_OPTIONS,
+  });
+
+  useEffect(() => {
+    if (feed.items.length === 0) return;
+    queryClient.setQueryData<ContentItemOutput[]>(OFFLINE_ITEMS_KEY, (items = []) =>
+      mergeOfflineItems(items, feed.items),
+    );
+  }, [feed.items]);
+
+  if (feed.status === 'loaded') return feed;
+  return { ...feed, items: selectOfflineItems(storedItems, artistIds ?? [], filter) };
+}
