@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from '../src/App';
+import { TestLoginPicker } from './TestLoginPicker';
+import { devAdapters } from './adapters';
+import { getDevApiUrl } from './apiUrl';
+
+const App = createApp(getDevApiUrl(), devAdapters);
+
+function DevApp() {
+  return (
+    <>
+      <App />
+      <TestLoginPicker />
+    </>
+  );
+}
+
+registerRootComponent(DevApp);

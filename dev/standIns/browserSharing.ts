@@ -1,0 +1,9 @@
+import type { Sharing } from '../../src/services/adapters/sharing';
+import { showToast } from '../../src/services/toasts';
+
+export const browserSharing: Sharing = {
+  async shareLink({ url }) {
+    await navigator.clipboard.writeText(url);
+    showToast('Link copied');
+  },
+};

@@ -1,0 +1,50 @@
+import AxeBuilder from '@axe-core/playwright';
+import { seedStore } from './storage';
+import { test as base, expect } from './test';
+
+const DEVICES = {
+  large: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } },
+  small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+};
+const ANIMATION_DURATION_MS = 500;
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    // This rule is about keyboard focus in browsers; a phone scrolls any region by touch.
+    .disableRules(['scrollable-region-focusable'])
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
+}
+
+export const test = base.extend({
+  themeName: ['light', { option: true }],
+  deviceName: ['large', { option: true }],
+
+  /** capture(name) saves a screenshot, and checks accessibility and the console. */
+  capture: async ({ page, themeName, deviceName }, provide) => {
+    const { viewport, insets } = DEVICES[deviceName];
+    const consoleErrors = [];
+    page.on('console', message => {
+      // The failed and offline states cut requests on purpose.
+      const isNetworkError = /Failed to load resource|WebSocket connection/.test(message.text());
+      if (message.type() === 'error' && !isNetworkError) consoleErrors.push(message.text());
+    });
+    await page.setViewportSize(viewport);
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await seedStore(page, 'theme', { preference: themeName });
+
+    await provide(async name => {
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({ path: `screenshots/${themeName}-${deviceName}/${name}.png` });
+      expect.soft(await findSeriousViolations(page), name).toEqual([]);
+    });
+
+    expect(consoleErrors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,5 @@
+import type { DrawerContentComponentProps } from '@react-navigation/drawer';
+
+export function AccountDrawer(_props: DrawerContentComponentProps) {
+  return null;
+}

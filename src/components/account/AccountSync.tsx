@@ -1,0 +1,3 @@
+export function AccountSync() {
+  return null;
+}

@@ -1,0 +1,111 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useArtistCatalog } from '../../hooks/catalog/useArtistCatalog';
+import type { ArtistSummary } from '../../services/api/generated';
+import { spacing } from '../../theme';
+import { filterArtists } from '../../utils/artistSearch';
+import { QueryView } from '../ui/QueryView';
+import { SearchField } from '../ui/SearchField';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { StatusMessage } from '../ui/StatusMessage';
+import { ArtistTile, TILE_INSET, TILE_RADIUS } from './ArtistTile';
+
+const COLUMN_COUNT = 3;
+const GRID_PADDING = spacing.xl - TILE_INSET;
+const ENTERTAINMENT_TILE_INDEX = 8;
+
+interface ArtistGridProps {
+  /** When given, the tiles are checkboxes. */
+  selectedIds?: string[];
+  onPressArtist: (artistId: string) => void;
+  bottomPadding?: number;
+}
+
+/** Moves Entertainment to the first screen of tiles, where fans see that it exists. */
+function orderTiles(catalog: ArtistSummary[]): ArtistSummary[] {
+  const artists = catalog.filter(artist => artist.type !== 'entertainment');
+  return [
+    ...artists.slice(0, ENTERTAINMENT_TILE_INDEX),
+    ...catalog.filter(artist => artist.type === 'entertainment'),
+    ...artists.slice(ENTERTAINMENT_TILE_INDEX),
+  ];
+}
+
+/** The whole catalog as tiles, under a search field. */
+export function ArtistGrid({ selectedIds, onPressArtist, bottomPadding = 0 }: ArtistGridProps) {
+  const catalog = useArtistCatalog();
+  const [searchText, setSearchText] = useState('');
+  const tileSize = (useWindowDimensions().width - 2 * GRID_PADDING) / COLUMN_COUNT;
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.search}>
+        <SearchField
+          label="Search artists"
+          placeholder="Search groups, soloists, 한글…"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <QueryView query={catalog} skeleton={<GridSkeleton />} statusStyle={styles.status}>
+        {artists => (
+          <FlashList
+            // A new search starts at the top.
+            key={searchText}
+            data={filterArtists(orderTiles(artists), searchText)}
+            numColumns={COLUMN_COUNT}
+            keyExtractor={artist => artist.id}
+            renderItem={({ item }) => (
+              <ArtistTile
+                artist={item}
+                size={tileSize}
+                isSelected={selectedIds?.includes(item.id)}
+                onPress={onPressArtist}
+              />
+            )}
+            ListEmptyComponent={
+              <StatusMessage
+                icon={SearchX}
+                title="Not in the catalog yet"
+                message="Entertainment covers other artists, actors and dramas."
+                action={{
+                  label: 'Show Entertainment',
+                  variant: 'outline',
+                  onPress: () => setSearchText('Entertainment'),
+                }}
+              />
+            }
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={{
+              paddingHorizontal: GRID_PADDING,
+              paddingBottom: bottomPadding + spacing.lg,
+            }}
+          />
+        )}
+      </QueryView>
+    </View>
+  );
+}
+
+function GridSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: 4 * COLUMN_COUNT }, (_, index) => (
+        <View key={index} style={styles.skeletonTile}>
+          <SkeletonBlock aspectRatio={0.88} radius={TILE_RADIUS} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  search: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  status: { paddingHorizontal: GRID_PADDING },
+  skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
+  skeletonTile: { width: '33.3%', padding: TILE_INSET },
+});

@@ -1,0 +1,118 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createThemedStyles } from '../../context/ThemeContext';
+import type { ArtistSummary } from '../../services/api/generated';
+import { fonts, mediaColors, spacing } from '../../theme';
+import { getArtistGradient } from '../../theme/artistColors';
+import { CheckMark } from '../ui/CheckMark';
+import { Pressable } from '../ui/Pressable';
+import { RemoteImage } from '../ui/RemoteImage';
+import { Text } from '../ui/Text';
+
+export const TILE_RADIUS = 20;
+/** The space around the artwork, which holds the selection ring. */
+export const TILE_INSET = 5;
+const TEXT_PADDING = 9;
+
+interface ArtistTileProps {
+  artist: ArtistSummary;
+  size: number;
+  /** Undefined when the tile is a link instead of a checkbox. */
+  isSelected?: boolean;
+  onPress: (artistId: string) => void;
+}
+
+/** Returns the font size at which the longest word of name fits on one line. */
+function getNameFontSize(name: string, tileSize: number): number {
+  const textWidth = tileSize - 2 * (TILE_INSET + TEXT_PADDING);
+  const longestWordLength = Math.max(...name.split(' ').map(word => word.length));
+  const glyphWidthInEm = name === name.toUpperCase() ? 0.75 : 0.58;
+  return Math.min(17, Math.floor(textWidth / (longestWordLength * glyphWidthInEm)));
+}
+
+export const ArtistTile = memo(function ArtistTile({
+  artist,
+  size,
+  isSelected,
+  onPress,
+}: ArtistTileProps) {
+  const styles = useStyles();
+  const fontSize = getNameFontSize(artist.name, size);
+
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'link' : 'checkbox'}
+      aria-label={artist.name}
+      aria-checked={isSelected}
+      onPress={() => onPress(artist.id)}
+      style={[styles.tile, { width: size, height: size * 1.12 }]}
+    >
+      {isSelected && <View style={styles.selectionRing} />}
+      <View style={styles.artwork}>
+        {artist.imageUrl && <RemoteImage url={artist.imageUrl} style={StyleSheet.absoluteFill} />}
+        <LinearGradient
+          colors={
+            artist.imageUrl
+              ? [mediaColors.clearScrim, mediaColors.strongScrim]
+              : getArtistGradient(artist)
+          }
+          start={{ x: 0.3, y: 0 }}
+          end={{ x: 0.6, y: 1 }}
+          locations={artist.imageUrl ? [0.3, 0.8] : [0, 0.62]}
+          style={StyleSheet.absoluteFill}
+        />
+        {!artist.imageUrl && (
+          <Text aria-hidden allowFontScaling={false} style={styles.watermark}>
+            {artist.koreanName}
+          </Text>
+        )}
+        <Text
+          variant="subheading"
+          numberOfLines={3}
+          allowFontScaling={false}
+          style={[styles.name, { fontSize, lineHeight: fontSize * 1.2 }]}
+        >
+          {artist.name}
+        </Text>
+        <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+          {artist.koreanName}
+        </Text>
+        <View style={styles.checkMark}>{isSelected && <CheckMark isChecked />}</View>
+      </View>
+    </Pressable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: { padding: TILE_INSET },
+  selectionRing: {
+    position: 'absolute',
+    inset: 1,
+    borderRadius: TILE_RADIUS + TILE_INSET - 1,
+    borderWidth: 2,
+    borderColor: colors.primary,
+  },
+  artwork: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: 2,
+    overflow: 'hidden',
+    padding: TEXT_PADDING,
+    borderRadius: TILE_RADIUS,
+  },
+  watermark: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: spacing.xs,
+    width: 600,
+    fontFamily: fonts.bold,
+    // Hangul falls back to the system font, which takes its weight from here.
+    fontWeight: 'bold',
+    fontSize: 40,
+    lineHeight: 48,
+    color: mediaColors.watermark,
+  },
+  name: { color: mediaColors.text },
+  checkMark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+}));

@@ -1,0 +1,3 @@
+export function PostUploadSync() {
+  return null;
+}

@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { useImageFallback } from '../../hooks/content/useImageFallback';
+import { useOpenContentItem } from '../../hooks/content/useOpenContentItem';
+import type { ContentItemOutput } from '../../services/api/generated';
+import { EngagementBar } from '../engagement/EngagementBar';
+import { Card } from '../ui/Card';
+import { MediaCardBody, MusicCardBody, NewsCardBody, TextCardBody } from './ContentCardBodies';
+
+const BODY_BY_MEDIA_KIND = {
+  news: NewsCardBody,
+  photo: MediaCardBody,
+  gif: MediaCardBody,
+  video: MediaCardBody,
+  music: MusicCardBody,
+};
+
+/** FlashList's getItemType, so that a row is recycled only for the same layout. */
+export function getContentCardType(item: ContentItemOutput): string {
+  return item.thumbUrl ? item.mediaKind : 'text';
+}
+
+export const ContentItemCard = memo(function ContentItemCard({
+  item,
+}: {
+  item: ContentItemOutput;
+}) {
+  const openContentItem = useOpenContentItem();
+  const { url, onError } = useImageFallback(item.thumbUrl);
+  const Body = BODY_BY_MEDIA_KIND[item.mediaKind];
+  const onPress = () => openContentItem(item);
+
+  return (
+    <Card role="article" isPadded={false} testID={`content-item-${item.id}`}>
+      {url ? (
+        <Body item={item} image={{ url, onError }} onPress={onPress} />
+      ) : (
+        <TextCardBody item={item} onPress={onPress} />
+      )}
+      <EngagementBar targetType="content" target={item} onPressComments={onPress} />
+    </Card>
+  );
+});

@@ -1,0 +1,71 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { AccountSync } from '../components/account/AccountSync';
+import { PostUploadSync } from '../components/community/PostUploadSync';
+import { EngagementSheets } from '../components/engagement/EngagementSheets';
+import { ReminderSync } from '../components/events/ReminderSync';
+import { MessageSync } from '../components/messages/MessageSync';
+import { NotificationSync } from '../components/notifications/NotificationSync';
+import { ConfirmationDialog } from '../components/ui/ConfirmationDialog';
+import { ToastHost } from '../components/ui/ToastHost';
+import { useTheme } from '../context/ThemeContext';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import type { Theme } from '../theme';
+import { MainNavigator } from './MainNavigator';
+import { RootStack } from './RootStack';
+import { createLinkingOptions } from './linking';
+import { accountScreens } from './stacks/accountScreens';
+import { artistScreens } from './stacks/artistScreens';
+import { communityScreens } from './stacks/communityScreens';
+import { discoverScreens } from './stacks/discoverScreens';
+import { editorCatalogScreens } from './stacks/editorCatalogScreens';
+import { editorScreens } from './stacks/editorScreens';
+import { homeScreens } from './stacks/homeScreens';
+import { messageScreens } from './stacks/messageScreens';
+
+function buildNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...colors, card: colors.surface, notification: colors.danger },
+  };
+}
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const [linking] = useState(createLinkingOptions);
+
+  return (
+    <NavigationContainer linking={linking} theme={buildNavigationTheme(theme)}>
+      <BottomSheetModalProvider>
+        <RootStack.Navigator screenOptions={{ headerShown: false }}>
+          <RootStack.Screen name="Main" component={MainNavigator} />
+          <RootStack.Screen name="Notifications" component={NotificationsScreen} />
+          <RootStack.Screen name="Search" component={SearchScreen} />
+          {accountScreens}
+          {artistScreens}
+          {communityScreens}
+          {discoverScreens}
+          {homeScreens}
+          {messageScreens}
+          {editorScreens}
+          {editorCatalogScreens}
+        </RootStack.Navigator>
+        <EngagementSheets />
+        <AccountSync />
+        <MessageSync />
+        <NotificationSync />
+        <PostUploadSync />
+        <ReminderSync />
+      </BottomSheetModalProvider>
+      <ConfirmationDialog />
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { ContentItemList } from '../../components/content/ContentItemList';
+import { TabScreen } from '../../components/shell/TabScreen';
+import { ChipTabs } from '../../components/ui/ChipTabs';
+import { StatusMessage } from '../../components/ui/StatusMessage';
+import { useFeedFilter } from '../../hooks/account/useFeedFilter';
+import { useHomeItems } from '../../hooks/home/useHomeItems';
+import type { FeedFilter } from '../../types/feed';
+import type { Option } from '../../types/options';
+
+const FILTER_OPTIONS: Option<FeedFilter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'news', label: 'News' },
+  { value: 'photo', label: 'Photos' },
+  { value: 'gif', label: 'GIFs' },
+  { value: 'video', label: 'Videos' },
+  { value: 'music', label: 'Music' },
+  { value: 'popular', label: 'Popular' },
+];
+
+export function HomeScreen() {
+  const navigation = useNavigation();
+  const [filter, setFilter] = useFeedFilter();
+  const feed = useHomeItems(filter);
+  const followAction = {
+    label: 'Follow more artists',
+    onPress: () => navigation.navigate('FollowedArtists'),
+  };
+
+  return (
+    <TabScreen toolbar={<ChipTabs options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}>
+      {scrollProps => (
+        <ContentItemList
+          // Each filter starts at the top.
+          key={filter}
+          {...scrollProps}
+          query={feed}
+          emptyState={
+            <StatusMessage
+              icon={Sparkles}
+              title="Nothing here yet"
+              message="New items arrive through the day. More artists make a livelier feed."
+              action={followAction}
+            />
+          }
+          endMarker={
+            <StatusMessage
+              icon={CheckCheck}
+              title="You’re all caught up"
+              message="That’s everything from your artists for now."
+              action={{ ...followAction, variant: 'outline' }}
+            />
+          }
+        />
+      )}
+    </TabScreen>
+  );
+}
