@@ -11,6 +11,44 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "articles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("summary", sqlmodel.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.AutoString(), nullable=False),
+        sa.Column("reading_minutes", sa.Integer(), nullable=False),
+        sa.Column("cover_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("artist_ids", postgresql.ARRAY(sa.String(), dimensions=1), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "scheduled",
+                "published",
+                name="articlestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("published_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("updated_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'draft') = (published_at IS NULL)",
+            name=op.f("ck_articles_draft_has_no_time"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_articles")),
+    )
+    op.create_index(
+        op.f("ix_articles_status_published_at_id"),
+        "articles",
+        ["status", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_articles_updated_at_id"), "articles", ["updated_at", "id"], unique=False
+    )
+    op.create_table(
         "artists",
         sa.Column("id", sqlmodel.AutoString(), nullable=False),
         sa.Column("name", sqlmodel.AutoString(), nullable=False),
@@ -213,6 +251,45 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "giveaways",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("prize", sqlmodel.AutoString(), nullable=False),
+        sa.Column("rules", sqlmodel.AutoString(), nullable=False),
+        sa.Column("image_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=True),
+        sa.Column("ends_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("winner_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "open",
+                "closed",
+                "drawn",
+                name="giveawaystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("entry_count", sa.Integer(), nullable=False),
+        sa.Column("seed", sqlmodel.AutoString(), nullable=True),
+        sa.Column("seed_hash", sqlmodel.AutoString(), nullable=True),
+        sa.Column("ticket_list_hash", sqlmodel.AutoString(), nullable=True),
+        sa.Column("drawn_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.CheckConstraint("entry_count >= 0", name=op.f("ck_giveaways_non_negative_entry_count")),
+        sa.CheckConstraint("winner_count > 0", name=op.f("ck_giveaways_positive_winner_count")),
+        sa.ForeignKeyConstraint(["artist_id"], ["artists.id"], name=op.f("fk_giveaways_artist_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_giveaways")),
+    )
+    op.create_index(
+        op.f("ix_giveaways_status_ends_at_id"),
+        "giveaways",
+        ["status", "ends_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
@@ -392,6 +469,26 @@ def upgrade() -> None:
         postgresql_ops={"title": "gin_trgm_ops"},
     )
     op.create_table(
+        "giveaway_entries",
+        sa.Column("giveaway_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket", sqlmodel.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["giveaway_id"],
+            ["giveaways.id"],
+            name=op.f("fk_giveaway_entries_giveaway_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_giveaway_entries_user_id")
+        ),
+        sa.PrimaryKeyConstraint("giveaway_id", "ticket", name=op.f("pk_giveaway_entries")),
+        sa.UniqueConstraint(
+            "user_id", "giveaway_id", name=op.f("uq_giveaway_entries_user_id_giveaway_id")
+        ),
+    )
+    op.create_table(
         "bookmarks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -464,6 +561,47 @@ def upgrade() -> None:
         ["artist_id", "media_kind", "published_at", "item_id"],
         unique=False,
     )
+    op.create_table(
+        "giveaway_awards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("giveaway_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket", sqlmodel.AutoString(), nullable=False),
+        sa.Column("rank", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "claimed",
+                "sent",
+                "expired",
+                "excluded",
+                name="awardstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("claim_deadline", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column(
+            "delivery_details",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["giveaway_id", "ticket"],
+            ["giveaway_entries.giveaway_id", "giveaway_entries.ticket"],
+            name=op.f("fk_giveaway_awards_giveaway_id_ticket"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_giveaway_awards")),
+        sa.UniqueConstraint(
+            "giveaway_id", "rank", name=op.f("uq_giveaway_awards_giveaway_id_rank")
+        ),
+        sa.UniqueConstraint(
+            "giveaway_id", "ticket", name=op.f("uq_giveaway_awards_giveaway_id_ticket")
+        ),
+    )
+    op.create_index(op.f("ix_giveaway_awards_status"), "giveaway_awards", ["status"], unique=False)
     op.create_table(
         "likes",
         sa.Column("id", sa.Uuid(), nullable=False),
