@@ -26,6 +26,7 @@ import { communityScreens } from './stacks/communityScreens';
 import { discoverScreens } from './stacks/discoverScreens';
 import { editorCatalogScreens } from './stacks/editorCatalogScreens';
 import { editorScreens } from './stacks/editorScreens';
+import { editorSourceScreens } from './stacks/editorSourceScreens';
 import { homeScreens } from './stacks/homeScreens';
 import { messageScreens } from './stacks/messageScreens';
 
@@ -56,6 +57,7 @@ export function RootNavigator() {
           {messageScreens}
           {editorScreens}
           {editorCatalogScreens}
+          {editorSourceScreens}
         </RootStack.Navigator>
         <EngagementSheets />
         <AccountSync />

@@ -1,24 +1,12 @@
-import {
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-  useController,
-} from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
-
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
-  TextFieldProps,
-  'value'
-> {
-  control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
-}
+import type { FormFieldProps } from './formField';
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: FormTextFieldProps<Values, Output>) {
+}: FormFieldProps<Values, Output, string> & Omit<TextFieldProps, 'value'>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -28,10 +16,10 @@ export function FormTextField<Values extends FieldValues, Output>({
     <TextField
       ref={ref}
       value={value}
-      error={error?.message}
       onChangeText={onChange}
       onBlur={onBlur}
       {...props}
+      error={error?.message ?? props.error}
     />
   );
 }

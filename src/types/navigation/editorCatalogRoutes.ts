@@ -1,6 +1,3 @@
 export type EditorCatalogRoutes = {
   EditorArtists: undefined;
-  EditorSources: undefined;
-  EditorAddLink: undefined;
-  EditorAlbums: undefined;
 };

@@ -6,6 +6,7 @@ import type { CommunityRoutes } from './communityRoutes';
 import type { DiscoverRoutes } from './discoverRoutes';
 import type { EditorCatalogRoutes } from './editorCatalogRoutes';
 import type { EditorRoutes } from './editorRoutes';
+import type { EditorSourceRoutes } from './editorSourceRoutes';
 import type { HomeRoutes } from './homeRoutes';
 import type { MessageRoutes } from './messageRoutes';
 
@@ -33,6 +34,7 @@ export type RootRoutes = ShellRoutes &
   DiscoverRoutes &
   EditorCatalogRoutes &
   EditorRoutes &
+  EditorSourceRoutes &
   HomeRoutes &
   MessageRoutes;
 

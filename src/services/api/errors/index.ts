@@ -7,6 +7,7 @@ import { communityMessages } from './communityMessages';
 import { discoverMessages } from './discoverMessages';
 import { editorCatalogMessages } from './editorCatalogMessages';
 import { editorMessages } from './editorMessages';
+import { editorSourceMessages } from './editorSourceMessages';
 import { engagementMessages } from './engagementMessages';
 
 const MESSAGE_BY_CODE: Record<string, string> = {
@@ -17,6 +18,7 @@ const MESSAGE_BY_CODE: Record<string, string> = {
   ...discoverMessages,
   ...editorCatalogMessages,
   ...editorMessages,
+  ...editorSourceMessages,
   ...engagementMessages,
 };
 

@@ -1,0 +1,5 @@
+export type EditorSourceRoutes = {
+  EditorSources: undefined;
+  EditorAddLink: undefined;
+  EditorHiddenItems: undefined;
+};
