@@ -229,6 +229,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "dm", "group", "artistOpen", name="conversationkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("pair_key", sqlmodel.AutoString(), nullable=True),
+        sa.Column("name", sqlmodel.AutoString(), nullable=True),
+        sa.Column("admin_id", sa.Uuid(), nullable=True),
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=True),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["admin_id"], ["users.id"], name=op.f("fk_conversations_admin_id")),
+        sa.ForeignKeyConstraint(
+            ["artist_id"],
+            ["artists.id"],
+            name=op.f("fk_conversations_artist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("artist_id", name=op.f("uq_conversations_artist_id")),
+        sa.UniqueConstraint("pair_key", name=op.f("uq_conversations_pair_key")),
+    )
+    op.create_table(
         "follows",
         sa.Column("follower_id", sa.Uuid(), nullable=False),
         sa.Column("followee_id", sa.Uuid(), nullable=False),
@@ -469,6 +495,44 @@ def upgrade() -> None:
         postgresql_ops={"title": "gin_trgm_ops"},
     )
     op.create_table(
+        "conversation_members",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_id", sa.Uuid(), nullable=True),
+        sa.Column("is_request", sa.Boolean(), nullable=False),
+        sa.Column("history_start", sa.Integer(), nullable=False),
+        sa.Column("last_read_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("last_received_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("joined_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_conversation_members_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["peer_id"], ["users.id"], name=op.f("fk_conversation_members_peer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_conversation_members_user_id")
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_members")),
+    )
+    op.create_index(
+        "ix_conversation_members_inbox",
+        "conversation_members",
+        ["user_id", "is_request", "last_message_at", "conversation_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_conversation_members_unread",
+        "conversation_members",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("last_received_sequence_number > last_read_sequence_number"),
+    )
+    op.create_table(
         "giveaway_entries",
         sa.Column("giveaway_id", sa.Uuid(), nullable=False),
         sa.Column("ticket", sqlmodel.AutoString(), nullable=False),
@@ -633,4 +697,75 @@ def upgrade() -> None:
         "likes",
         ["user_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_message_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("text", sqlmodel.AutoString(), nullable=True),
+        sa.Column("image_key", sqlmodel.AutoString(), nullable=True),
+        sa.Column("reply_to_message_id", sa.Uuid(), nullable=True),
+        sa.Column("content_item_id", sa.Uuid(), nullable=True),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("removed_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(content_item_id, post_id) <= 1",
+            name=op.f("ck_messages_one_shared_target"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_messages_content_item_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_messages_post_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reply_to_message_id"],
+            ["messages.id"],
+            name=op.f("fk_messages_reply_to_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "sequence_number",
+            name=op.f("uq_messages_conversation_id_sequence_number"),
+        ),
+        sa.UniqueConstraint(
+            "sender_id", "client_message_id", name=op.f("uq_messages_sender_id_client_message_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_content_item_id"),
+        "messages",
+        ["content_item_id"],
+        unique=False,
+        postgresql_where=sa.text("content_item_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_post_id"),
+        "messages",
+        ["post_id"],
+        unique=False,
+        postgresql_where=sa.text("post_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_reply_to_message_id"),
+        "messages",
+        ["reply_to_message_id"],
+        unique=False,
+        postgresql_where=sa.text("reply_to_message_id IS NOT NULL"),
     )
