@@ -1,17 +1,53 @@
+"""Loads the packaged catalog. Once a row is loaded, it belongs to the editors."""
+
 from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.models.artists import ENTERTAINMENT_ARTIST_ID, Artist, ArtistType
+from fanchant.catalog.artists import CatalogArtist, read_catalog_artists
+from fanchant.catalog.sources import read_catalog_sources
+from fanchant.models.artists import Artist, ArtistMember
+from fanchant.models.catalog import LoadedCatalogSource
+from fanchant.models.sources import Source
+
+
+async def insert_missing_artists(session: AsyncSession) -> list[CatalogArtist]:
+    """Return the artists that were inserted."""
+    artists = read_catalog_artists()
+    statement = insert(Artist).on_conflict_do_nothing().returning(col(Artist.id))
+    rows = [
+        artist.model_dump(exclude={"members", "video_channel_id"}) | {"needs_retagging": True}
+        for artist in artists
+    ]
+    # Without render_nulls, rows are split into one statement per combination of null columns.
+    inserted_ids = set(await session.scalars(statement.execution_options(render_nulls=True), rows))
+    return [artist for artist in artists if artist.id in inserted_ids]
+
+
+async def insert_members(session: AsyncSession, artists: list[CatalogArtist]) -> None:
+    session.add_all(
+        ArtistMember(artist_id=artist.id, position=position, **member.model_dump())
+        for artist in artists
+        for position, member in enumerate(artist.members)
+    )
+    await session.flush()
+
+
+async def insert_new_sources(session: AsyncSession) -> None:
+    sources = read_catalog_sources()
+    statement = (
+        insert(LoadedCatalogSource).on_conflict_do_nothing().returning(col(LoadedCatalogSource.url))
+    )
+    new_urls = set(await session.scalars(statement, [{"url": source.url} for source in sources]))
+    rows = [
+        Source(**source.model_dump()).model_dump() for source in sources if source.url in new_urls
+    ]
+    if rows:
+        await session.exec(insert(Source).on_conflict_do_nothing(), params=rows)
 
 
 async def load_catalog(session: AsyncSession) -> None:
-    """Insert what is missing. Existing rows keep the editors' changes."""
-    entertainment = Artist(
-        id=ENTERTAINMENT_ARTIST_ID,
-        name="Entertainment",
-        type=ArtistType.ENTERTAINMENT,
-        korean_name="연예",
-        primary_color="#D9C3A5",
-        secondary_color="#3D2817",
-    )
-    await session.exec(insert(Artist).values(entertainment.model_dump()).on_conflict_do_nothing())
+    """Insert what was never loaded. Editors' changes and removals are kept."""
+    new_artists = await insert_missing_artists(session)
+    await insert_members(session, new_artists)
+    await insert_new_sources(session)

@@ -72,6 +72,7 @@ def upgrade() -> None:
         sa.Column("follower_count", sa.Integer(), nullable=False),
         sa.Column("hot_score", sa.Float(), nullable=False),
         sa.Column("archived_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("needs_retagging", sa.Boolean(), nullable=False),
         sa.CheckConstraint(
             "follower_count >= 0", name=op.f("ck_artists_non_negative_follower_count")
         ),
@@ -84,6 +85,11 @@ def upgrade() -> None:
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_blocked_terms")),
         sa.UniqueConstraint("term", name=op.f("uq_blocked_terms_term")),
+    )
+    op.create_table(
+        "loaded_catalog_sources",
+        sa.Column("url", sqlmodel.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("url", name=op.f("pk_loaded_catalog_sources")),
     )
     op.create_table(
         "score_generations",
