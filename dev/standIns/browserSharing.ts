@@ -6,4 +6,10 @@ export const browserSharing: Sharing = {
     await navigator.clipboard.writeText(url);
     showToast('Link copied');
   },
+  async shareImage(pngDataUri) {
+    const link = document.createElement('a');
+    link.href = pngDataUri;
+    link.download = 'fanchant.png';
+    link.click();
+  },
 };

@@ -1,4 +1,5 @@
+/** Opens the system share sheet. Resolves when it closes, also after a cancellation. */
 export interface Sharing {
-  /** Opens the system share sheet. Resolves when it closes, also after a cancellation. */
   shareLink: (link: { title: string; url: string }) => Promise<void>;
+  shareImage: (pngDataUri: string) => Promise<void>;
 }

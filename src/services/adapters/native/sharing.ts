@@ -5,4 +5,14 @@ export const sharing: Sharing = {
   async shareLink({ title, url }) {
     await Share.open({ title, message: title, url, failOnCancel: false });
   },
+  async shareImage(pngDataUri) {
+    await Share.open({
+      url: pngDataUri,
+      type: 'image/png',
+      filename: 'fanchant',
+      // Android's external storage would need a permission.
+      useInternalStorage: true,
+      failOnCancel: false,
+    });
+  },
 };

@@ -1,0 +1,19 @@
+import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { ImageViewer } from './ImageViewer';
+
+const imageUrls = ['https://media.example/1.jpg', 'https://media.example/2.jpg'];
+const onClose = jest.fn();
+
+beforeEach(() =>
+  renderAsync(<ImageViewer imageUrls={imageUrls} initialIndex={1} onClose={onClose} />),
+);
+
+test('the viewer opens at initialIndex', () => {
+  expect(screen.getByText('2 / 2')).toBeOnTheScreen();
+});
+
+test('Close calls onClose', () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(onClose).toHaveBeenCalled();
+});
