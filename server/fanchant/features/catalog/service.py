@@ -6,6 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.catalog.artists import CatalogArtist, read_catalog_artists
 from fanchant.catalog.sources import read_catalog_sources
+from fanchant.features.open_chats.service import create_missing_open_chats
 from fanchant.models.artists import Artist, ArtistMember
 from fanchant.models.catalog import LoadedCatalogSource
 from fanchant.models.sources import Source
@@ -20,7 +21,8 @@ async def insert_missing_artists(session: AsyncSession) -> list[CatalogArtist]:
         for artist in artists
     ]
     # Without render_nulls, rows are split into one statement per combination of null columns.
-    inserted_ids = set(await session.scalars(statement.execution_options(render_nulls=True), rows))
+    result = await session.exec(statement.execution_options(render_nulls=True), params=rows)
+    inserted_ids = set(result.scalars())
     return [artist for artist in artists if artist.id in inserted_ids]
 
 
@@ -38,7 +40,8 @@ async def insert_new_sources(session: AsyncSession) -> None:
     statement = (
         insert(LoadedCatalogSource).on_conflict_do_nothing().returning(col(LoadedCatalogSource.url))
     )
-    new_urls = set(await session.scalars(statement, [{"url": source.url} for source in sources]))
+    result = await session.exec(statement, params=[{"url": source.url} for source in sources])
+    new_urls = set(result.scalars())
     rows = [
         Source(**source.model_dump()).model_dump() for source in sources if source.url in new_urls
     ]
@@ -51,3 +54,4 @@ async def load_catalog(session: AsyncSession) -> None:
     new_artists = await insert_missing_artists(session)
     await insert_members(session, new_artists)
     await insert_new_sources(session)
+    await create_missing_open_chats(session)
