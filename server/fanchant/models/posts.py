@@ -15,6 +15,9 @@ class PostStatus(StrEnum):
     FAILED = "failed"
 
 
+UNPUBLISHED_STATUSES = (PostStatus.UPLOADING, PostStatus.FAILED)
+
+
 class Post(SQLModel, table=True):
     __tablename__ = "posts"
     __table_args__ = (
@@ -24,6 +27,7 @@ class Post(SQLModel, table=True):
         Index(None, "author_id", "created_at", "id"),
         Index(None, "created_at", "id"),
         Index(None, "hashtags", postgresql_using="gin"),
+        Index(None, "caption", postgresql_using="gin", postgresql_ops={"caption": "gin_trgm_ops"}),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
@@ -37,4 +41,17 @@ class Post(SQLModel, table=True):
     status: PostStatus = Field(sa_type=create_enum_type(PostStatus))
     like_count: int = 0
     comment_count: int = 0
+    # Set again when the post turns live, so that a late Retry still tops the lists.
     created_at: datetime
+    # The latest step of the upload; null once the post is live or removed.
+    upload_active_at: datetime | None = Field(default=None, index=True)
+
+
+class PostArtistLink(SQLModel, table=True):
+    """The index of Community's artist tabs: one row per artist of each live post."""
+
+    __tablename__ = "post_artist_links"
+
+    artist_id: str = Field(foreign_key="artists.id", primary_key=True)
+    created_at: datetime = Field(primary_key=True)
+    post_id: UUID = Field(foreign_key="posts.id", ondelete="CASCADE", primary_key=True, index=True)

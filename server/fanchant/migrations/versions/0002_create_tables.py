@@ -346,6 +346,7 @@ def upgrade() -> None:
         sa.Column("like_count", sa.Integer(), nullable=False),
         sa.Column("comment_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("upload_active_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.CheckConstraint("comment_count >= 0", name=op.f("ck_posts_non_negative_comment_count")),
         sa.CheckConstraint("like_count >= 0", name=op.f("ck_posts_non_negative_like_count")),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id")),
@@ -360,10 +361,19 @@ def upgrade() -> None:
         ["author_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_posts_caption"),
+        "posts",
+        ["caption"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"caption": "gin_trgm_ops"},
+    )
     op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_posts_hashtags"), "posts", ["hashtags"], unique=False, postgresql_using="gin"
     )
+    op.create_index(op.f("ix_posts_upload_active_at"), "posts", ["upload_active_at"], unique=False)
     op.create_table(
         "sources",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -557,6 +567,94 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "user_id", "giveaway_id", name=op.f("uq_giveaway_entries_user_id_giveaway_id")
         ),
+    )
+    op.create_table(
+        "media",
+        sa.Column("key", sqlmodel.AutoString(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "post",
+                "avatar",
+                "message",
+                "editorial",
+                name="mediapurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum("image", "video", name="mediafilekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "confirmed", "released", name="mediastatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("content_type", sqlmodel.AutoString(), nullable=False),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("upload_expires_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("duration_seconds", sa.Float(), nullable=True),
+        sa.Column("is_animated", sa.Boolean(), nullable=False),
+        sa.Column("file_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("thumb_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("is_attached", sa.Boolean(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_media_post_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_file_url"), "media", ["file_url"], unique=False)
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_media_post_id_position"), "media", ["post_id", "position"], unique=False
+    )
+    op.create_index(
+        "ix_media_released",
+        "media",
+        ["key"],
+        unique=False,
+        postgresql_where=sa.text("status = 'released'"),
+    )
+    op.create_index(
+        "ix_media_unattached",
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_attached"),
+    )
+    op.create_index(
+        op.f("ix_media_upload_expires_at"), "media", ["upload_expires_at"], unique=False
+    )
+    op.create_table(
+        "post_artist_links",
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artists.id"], name=op.f("fk_post_artist_links_artist_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_post_artist_links_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "artist_id", "created_at", "post_id", name=op.f("pk_post_artist_links")
+        ),
+    )
+    op.create_index(
+        op.f("ix_post_artist_links_post_id"), "post_artist_links", ["post_id"], unique=False
     )
     op.create_table(
         "bookmarks",

@@ -1,0 +1,1 @@
+"""How other features use uploaded files. features/uploads receives and converts them."""

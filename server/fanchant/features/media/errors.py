@@ -1,0 +1,5 @@
+from fanchant.errors import InvalidInputError
+
+
+class MediaUnavailableError(InvalidInputError):
+    code = "media_unavailable"

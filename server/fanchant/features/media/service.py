@@ -1,0 +1,92 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fanchant.features.media.errors import MediaUnavailableError
+from fanchant.features.media.objects import get_object_names
+from fanchant.models.media import Media, MediaPurpose, MediaStatus
+from fanchant.runtime import run_after_commit
+
+
+async def lock_owned_media(
+    session: AsyncSession, keys: Sequence[str], *, owner_id: UUID, purpose: MediaPurpose
+) -> list[Media]:
+    """Lock the media of keys, and return it in that order."""
+    rows = await session.exec(
+        select(Media)
+        .where(
+            col(Media.key).in_(keys),
+            Media.owner_id == owner_id,
+            Media.purpose == purpose,
+            Media.status != MediaStatus.RELEASED,
+        )
+        .order_by(Media.key)
+        .with_for_update()
+    )
+    media_by_key = {media.key: media for media in rows}
+    if missing_keys := [key for key in keys if key not in media_by_key]:
+        raise MediaUnavailableError(
+            f"keys={missing_keys} are not uploads of owner_id={owner_id} for purpose={purpose}"
+        )
+    return [media_by_key[key] for key in keys]
+
+
+def mark_attached(media: Media) -> None:
+    # With two uses, releasing one would delete the other's file.
+    if media.is_attached:
+        raise MediaUnavailableError(f"key={media.key} is already attached")
+    media.is_attached = True
+
+
+async def attach_media(
+    session: AsyncSession, key: str, *, owner_id: UUID, purpose: MediaPurpose
+) -> Media:
+    """Claim a confirmed upload for its one use. It is then kept until it is released."""
+    [media] = await lock_owned_media(session, [key], owner_id=owner_id, purpose=purpose)
+    if media.status is not MediaStatus.CONFIRMED:
+        raise MediaUnavailableError(f"key={key} is not confirmed")
+    mark_attached(media)
+    return media
+
+
+async def release_matching_media(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
+    """Delete the media's objects after the commit. purge_media repeats a deletion that fails."""
+    released_media = await session.scalars(
+        update(Media)
+        .where(*conditions, col(Media.status) != MediaStatus.RELEASED)
+        .values(status=MediaStatus.RELEASED)
+        .returning(Media)
+    )
+    object_names = [name for media in released_media for name in get_object_names(media)]
+    run_after_commit(session, lambda adapters: adapters.storage.delete_objects(object_names))
+
+
+async def release_media(session: AsyncSession, key: str) -> None:
+    await release_matching_media(session, col(Media.key) == key)
+
+
+async def release_image_url(session: AsyncSession, url: str | None) -> None:
+    """Release the upload that is served at url, if there is one."""
+    if url is not None:
+        await release_matching_media(session, col(Media.file_url) == url)
+
+
+async def replace_image(
+    session: AsyncSession,
+    key: str | None,
+    *,
+    current_url: str | None,
+    owner_id: UUID,
+    purpose: MediaPurpose,
+) -> str | None:
+    """Attach key, release the image at current_url, and return the URL to store in its column."""
+    new_url = await session.scalar(select(Media.file_url).where(Media.key == key))
+    if new_url is not None and new_url == current_url:
+        return current_url
+    await release_image_url(session, current_url)
+    if key is None:
+        return None
+    return (await attach_media(session, key, owner_id=owner_id, purpose=purpose)).file_url

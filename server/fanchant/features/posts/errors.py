@@ -1,0 +1,5 @@
+from fanchant.errors import InvalidInputError
+
+
+class TooManyHashtagsError(InvalidInputError):
+    code = "too_many_hashtags"

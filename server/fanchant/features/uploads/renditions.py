@@ -1,0 +1,46 @@
+"""What converting an image or a video produces."""
+
+from dataclasses import dataclass
+from pathlib import Path
+
+from PIL import Image
+
+from fanchant.features.uploads.errors import TooManyPixelsError
+
+THUMB_EDGE = 960
+IMAGE_QUALITY = 85
+
+
+@dataclass(frozen=True)
+class Rendition:
+    path: Path
+    content_type: str
+
+
+@dataclass(frozen=True)
+class ConvertedMedia:
+    file: Rendition
+    thumb: Rendition
+    size: tuple[int, int]
+    duration_seconds: float | None = None
+    is_animated: bool = False
+
+
+def require_pixel_count(pixel_count: int, maximum: int) -> None:
+    if pixel_count > maximum:
+        raise TooManyPixelsError(f"pixel_count={pixel_count} exceeds maximum={maximum}")
+
+
+def save_still(image: Image.Image, path: Path) -> Rendition:
+    """Save an RGB or RGBA image with its colour profile and no other metadata."""
+    icc_profile = image.info.get("icc_profile")
+    image.info = {"icc_profile": icc_profile}
+    image_format = "webp" if image.mode == "RGBA" else "jpeg"
+    image.save(path, image_format, quality=IMAGE_QUALITY, icc_profile=icc_profile)
+    return Rendition(path, f"image/{image_format}")
+
+
+def save_thumb(image: Image.Image, output_directory: Path) -> Rendition:
+    thumb = image.copy()
+    thumb.thumbnail((THUMB_EDGE, THUMB_EDGE))
+    return save_still(thumb, output_directory / "thumb")
