@@ -1,7 +1,13 @@
 import { startSession } from '../src/stores/sessionStore';
+import { apiMock } from './apiMock';
+import { buildCurrentUser, FAN_ID } from './factories/accounts';
 
-export const FAN_ID = '00000000-0000-4000-8000-000000000001';
+export { FAN_ID };
 
-export function signInAsFan() {
-  startSession({ token: 'fan-token', userId: FAN_ID });
+/** Starts a session and answers GET /me. fields override the account, as in { role: 'editor' }. */
+export function signInAsFan(fields = {}) {
+  const user = buildCurrentUser(fields);
+  apiMock.onGet('/me').reply(200, user);
+  startSession({ token: 'fan-token', userId: user.id });
+  return user;
 }

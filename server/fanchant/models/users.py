@@ -30,6 +30,11 @@ class User(SQLModel, table=True):
     __table_args__ = (
         Index(None, "issuer", "subject", unique=True, postgresql_where=text("deleted_at IS NULL")),
         Index(
+            None,
+            "deleted_at",
+            postgresql_where=text("deleted_at IS NOT NULL AND purged_at IS NULL"),
+        ),
+        Index(
             "ix_users_handle_trigrams",
             "handle",
             postgresql_using="gin",
@@ -50,6 +55,8 @@ class User(SQLModel, table=True):
     # Non-null while the account is suspended.
     suspension_reason: str | None = None
     created_at: datetime
+    # When the handle step, which confirms the minimum age and the community rules, was completed.
+    rules_accepted_at: datetime | None = None
     deleted_at: datetime | None = None
     purged_at: datetime | None = None
 

@@ -1,7 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
+import { updateCurrentUserMutation } from '../../services/api/generated/@tanstack/react-query.gen';
 import { useGuestStore } from '../../stores/guestStore';
 import type { FeedFilter } from '../../types/feed';
+import { updateCachedCurrentUser } from './currentUserCache';
+import { useCurrentUser } from './useCurrentUser';
 
 export function useFeedFilter(): [FeedFilter, (feedFilter: FeedFilter) => void] {
-  const feedFilter = useGuestStore(state => state.feedFilter);
-  return [feedFilter, value => useGuestStore.setState({ feedFilter: value })];
+  const user = useCurrentUser();
+  const guestFilter = useGuestStore(state => state.feedFilter);
+  const { mutate: saveChanges } = useMutation({
+    ...updateCurrentUserMutation(),
+    scope: { id: 'feedFilter' },
+    // Filtering also works offline, so a failure to store the choice shows no error.
+    meta: { hasInlineError: true },
+  });
+
+  function setFeedFilter(feedFilter: FeedFilter) {
+    if (!user) return useGuestStore.setState({ feedFilter });
+    updateCachedCurrentUser(() => ({ feedFilter }));
+    saveChanges({ body: { feedFilter } });
+  }
+
+  return [user?.feedFilter ?? guestFilter, setFeedFilter];
 }

@@ -146,10 +146,18 @@ def upgrade() -> None:
         sa.Column("is_liked_grid_public", sa.Boolean(), nullable=False),
         sa.Column("suspension_reason", sqlmodel.AutoString(), nullable=True),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("rules_accepted_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("deleted_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("purged_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("handle", name=op.f("uq_users_handle")),
+    )
+    op.create_index(
+        op.f("ix_users_deleted_at"),
+        "users",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND purged_at IS NULL"),
     )
     op.create_index(
         "ix_users_handle_trigrams",
@@ -260,6 +268,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("artist_id", name=op.f("uq_conversations_artist_id")),
         sa.UniqueConstraint("pair_key", name=op.f("uq_conversations_pair_key")),
     )
+    op.create_table(
+        "feedback",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sqlmodel.AutoString(), nullable=False),
+        sa.Column("reply_email", sqlmodel.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("mailed_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_feedback_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feedback")),
+    )
+    op.create_index(
+        op.f("ix_feedback_created_at"),
+        "feedback",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("mailed_at IS NULL"),
+    )
+    op.create_index(op.f("ix_feedback_user_id"), "feedback", ["user_id"], unique=False)
     op.create_table(
         "follows",
         sa.Column("follower_id", sa.Uuid(), nullable=False),

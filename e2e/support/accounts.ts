@@ -1,0 +1,51 @@
+import { randomBytes } from 'node:crypto';
+import { API_URL } from './addresses';
+import { openAsGuest, seedStorage } from './storage';
+
+/** Calls the API as fan, or as a guest with null. Resolves to the JSON body; throws unless 2xx. */
+export async function callApi(fan, method, path, body?) {
+  const response = await fetch(`${API_URL}${path}`, {
+    method,
+    headers: {
+      'Content-Type': 'application/json',
+      ...(fan && { Authorization: `Bearer ${fan.token}` }),
+    },
+    body: JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
+  return text ? JSON.parse(text) : undefined;
+}
+
+/** Resolves to the fields of GET /me and a token. 'fan1', 'fan2' and 'editor' are samples. */
+export async function signInThroughApi(subject, guestArtistIds = []) {
+  const body = { idToken: `dev:${subject}`, guestArtistIds };
+  const { token, user } = await callApi(null, 'POST', '/auth/session', body);
+  return { ...user, token, subject };
+}
+
+/** prefix has at most 13 characters. */
+export function createUniqueHandle(prefix = 'fan') {
+  return `${prefix}_${randomBytes(3).toString('hex')}`;
+}
+
+/** Creates an account. Options other than handlePrefix and artistIds are fields of PATCH /me. */
+export async function createFan({
+  handlePrefix = 'fan',
+  artistIds = ['twice', 'bts', 'aespa'],
+  ...profile
+} = {}) {
+  const handle = createUniqueHandle(handlePrefix);
+  const fan = await signInThroughApi(handle, artistIds);
+  return { ...fan, ...(await callApi(fan, 'PATCH', '/me', { handle, ...profile })) };
+}
+
+export async function followEachOther(firstFan, secondFan) {
+  await callApi(firstFan, 'POST', '/follows', { userId: secondFan.id });
+  await callApi(secondFan, 'POST', '/follows', { userId: firstFan.id });
+}
+
+export async function openAsFan(page, fan, path = '/') {
+  await seedStorage(page, 'fanchant.session', { token: fan.token, userId: fan.id });
+  await openAsGuest(page, path);
+}

@@ -1,0 +1,30 @@
+from sqlalchemy import ColumnElement, and_, exists
+from sqlalchemy.orm import aliased
+from sqlmodel import col
+
+from fanchant.access.viewer import UserIdExpression
+from fanchant.models.relationships import Follow
+
+# An alias, so that the conditions also work in a statement that selects from follows.
+MatchingFollow = aliased(Follow, name="matching_follow")
+
+
+def is_following(
+    follower_id: UserIdExpression, followee_id: UserIdExpression
+) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(
+            col(MatchingFollow.follower_id) == follower_id,
+            col(MatchingFollow.followee_id) == followee_id,
+        )
+        .correlate_except(MatchingFollow)
+    )
+
+
+def is_mutual_follow(
+    first_user_id: UserIdExpression, second_user_id: UserIdExpression
+) -> ColumnElement[bool]:
+    return and_(
+        is_following(first_user_id, second_user_id), is_following(second_user_id, first_user_id)
+    )

@@ -1,0 +1,5 @@
+from fanchant.errors import ConflictError
+
+
+class ArtistFollowLimitError(ConflictError):
+    code = "artist_follow_limit"

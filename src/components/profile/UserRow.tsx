@@ -1,0 +1,75 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOpenProfile } from '../../hooks/profile/useOpenProfile';
+import type { UserSummary } from '../../services/api/generated';
+import { spacing } from '../../theme';
+import { Avatar } from '../ui/Avatar';
+import { CheckMark } from '../ui/CheckMark';
+import { Pressable, type PressableProps } from '../ui/Pressable';
+import { StatusTag } from '../ui/StatusTag';
+import { Text } from '../ui/Text';
+
+interface UserRowProps extends Pick<PressableProps, 'disabled' | 'style'> {
+  user: UserSummary & { bio?: string };
+  /** The second line; the bio by default. */
+  description?: string;
+  /** A control at the end of the row, outside its pressable area. */
+  accessory?: ReactNode;
+  /** When given, the row is a checkbox. */
+  isChecked?: boolean;
+  /** Opens the profile by default. */
+  onPress?: () => void;
+}
+
+export function UserRow({
+  user,
+  description = user.bio,
+  accessory,
+  isChecked,
+  onPress,
+  disabled,
+  style,
+}: UserRowProps) {
+  const openProfile = useOpenProfile();
+  const name = user.handle ? `@${user.handle}` : 'Deleted user';
+  const actionRole = onPress ? 'button' : 'link';
+
+  return (
+    <View style={[styles.row, style]}>
+      <Pressable
+        role={isChecked === undefined ? actionRole : 'checkbox'}
+        aria-label={name}
+        aria-checked={isChecked}
+        disabled={disabled || user.deleted}
+        onPress={onPress ?? (() => openProfile(user.id))}
+        style={[styles.row, styles.pressable]}
+      >
+        <Avatar user={user} size={48} />
+        <View style={styles.text}>
+          <View style={styles.nameRow}>
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+            {user.role === 'editor' && <StatusTag label="Editor" icon={BadgeCheck} color="link" />}
+          </View>
+          {description ? (
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {description}
+            </Text>
+          ) : null}
+        </View>
+        {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
+      </Pressable>
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  pressable: { flex: 1, paddingVertical: spacing.sm },
+  text: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+});
