@@ -349,6 +349,29 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "muted_push_types",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "push_type",
+            sa.Enum(
+                "like",
+                "reply",
+                "recommend",
+                "follow",
+                "giveaway",
+                "message",
+                name="pushtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_muted_push_types_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "push_type", name=op.f("pk_muted_push_types")),
+    )
+    op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
@@ -684,6 +707,19 @@ def upgrade() -> None:
         op.f("ix_post_artist_links_post_id"), "post_artist_links", ["post_id"], unique=False
     )
     op.create_table(
+        "push_tokens",
+        sa.Column("token", sqlmodel.AutoString(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_push_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(op.f("ix_push_tokens_session_id"), "push_tokens", ["session_id"], unique=False)
+    op.create_table(
         "bookmarks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -714,6 +750,66 @@ def upgrade() -> None:
         "bookmarks",
         ["user_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("client_comment_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("content_item_id", sa.Uuid(), nullable=True),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sqlmodel.AutoString(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("live", "removed", name="commentstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(content_item_id, post_id) = 1", name=op.f("ck_comments_one_target")
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_comments_content_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["parent_id"], ["comments.id"], name=op.f("fk_comments_parent_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint(
+            "author_id", "client_comment_id", name=op.f("uq_comments_author_id_client_comment_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_comments_content_item_id"), "comments", ["content_item_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_comments_content_item_id_created_at_id"),
+        "comments",
+        ["content_item_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_comments_parent_id_created_at_id"),
+        "comments",
+        ["parent_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_comments_post_id"), "comments", ["post_id"], unique=False)
+    op.create_index(
+        op.f("ix_comments_post_id_created_at_id"),
+        "comments",
+        ["post_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NULL"),
     )
     op.create_table(
         "content_artist_links",
@@ -899,4 +995,153 @@ def upgrade() -> None:
         ["reply_to_message_id"],
         unique=False,
         postgresql_where=sa.text("reply_to_message_id IS NOT NULL"),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "like",
+                "reply",
+                "recommend",
+                "follow",
+                "giveaway",
+                name="notificationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("content_item_id", sa.Uuid(), nullable=True),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("giveaway_id", sa.Uuid(), nullable=True),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(content_item_id, post_id, giveaway_id) = CASE WHEN type = 'follow' THEN 0 ELSE 1 END",
+            name=op.f("ck_notifications_one_target"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_notifications_content_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["giveaway_id"],
+            ["giveaways.id"],
+            name=op.f("fk_notifications_giveaway_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_notifications_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_content_item_id"), "notifications", ["content_item_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_giveaway_id"), "notifications", ["giveaway_id"], unique=False
+    )
+    op.create_index(op.f("ix_notifications_post_id"), "notifications", ["post_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "recommendations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("content_item_id", sa.Uuid(), nullable=True),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(content_item_id, post_id) = 1", name=op.f("ck_recommendations_one_target")
+        ),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_recommendations_content_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_recommendations_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_recommendations_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_recommendations_sender_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recommendations")),
+        sa.UniqueConstraint(
+            "content_item_id",
+            "sender_id",
+            "recipient_id",
+            name=op.f("uq_recommendations_content_item_id_sender_id_recipient_id"),
+        ),
+        sa.UniqueConstraint(
+            "post_id",
+            "sender_id",
+            "recipient_id",
+            name=op.f("uq_recommendations_post_id_sender_id_recipient_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_recommendations_recipient_id"), "recommendations", ["recipient_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_recommendations_sender_id"), "recommendations", ["sender_id"], unique=False
+    )
+    op.create_table(
+        "notification_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notification_actions_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["comment_id"],
+            ["comments.id"],
+            name=op.f("fk_notification_actions_comment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_notification_actions_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_actions")),
+    )
+    op.create_index(
+        op.f("ix_notification_actions_actor_id_notification_id"),
+        "notification_actions",
+        ["actor_id", "notification_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notification_actions_comment_id"),
+        "notification_actions",
+        ["comment_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notification_actions_notification_id_created_at"),
+        "notification_actions",
+        ["notification_id", "created_at"],
+        unique=False,
     )

@@ -1,0 +1,63 @@
+"""The statements behind comment threads. Each takes the parameter viewer_id."""
+
+from typing import Any
+
+from sqlalchemy import Uuid, bindparam, exists, func, or_
+from sqlalchemy.orm import aliased
+from sqlmodel import col, select
+
+from fanchant.access.comments import is_comment_visible
+from fanchant.database import select_columns
+from fanchant.features.comments.schemas import CommentOutput
+from fanchant.features.user_summaries.queries import bundle_user_summary
+from fanchant.features.user_summaries.schemas import UserSummary
+from fanchant.models.comments import Comment
+from fanchant.models.likes import TargetType
+from fanchant.models.users import User
+
+Reply = aliased(Comment, name="reply")
+
+VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+IS_VISIBLE = is_comment_visible(VIEWER_ID)
+VISIBLE_REPLY_CONDITIONS = (
+    col(Reply.parent_id) == Comment.id,
+    is_comment_visible(VIEWER_ID, Reply),
+)
+
+COMMENTS_STATEMENT = select_columns(
+    Comment.id,
+    Comment.content_item_id,
+    Comment.post_id,
+    Comment.parent_id,
+    Comment.text,
+    Comment.status,
+    Comment.created_at,
+    IS_VISIBLE.label("is_visible"),
+    select(func.count()).select_from(Reply).where(*VISIBLE_REPLY_CONDITIONS).label("reply_count"),
+    bundle_user_summary("author"),
+).outerjoin_from(Comment, User)
+
+# A root comment that the viewer may not read stays, as a placeholder, while it has replies.
+ROOT_COMMENTS_STATEMENT = COMMENTS_STATEMENT.where(
+    col(Comment.parent_id).is_(None), or_(IS_VISIBLE, exists().where(*VISIBLE_REPLY_CONDITIONS))
+)
+
+REPLIES_STATEMENT = COMMENTS_STATEMENT.where(
+    col(Comment.parent_id) == bindparam("root_id"), IS_VISIBLE
+)
+
+
+def build_comment(row: Any) -> CommentOutput:
+    author = UserSummary.model_validate(row.author) if row.is_visible else None
+    return CommentOutput(
+        id=row.id,
+        target_type=TargetType.POST if row.post_id else TargetType.CONTENT,
+        target_id=row.post_id or row.content_item_id,
+        parent_id=row.parent_id,
+        author_id=author.id if author else None,
+        author=author,
+        text=row.text if author else "",
+        status=row.status,
+        reply_count=row.reply_count,
+        created_at=row.created_at,
+    )

@@ -1,0 +1,5 @@
+from fanchant.errors import ForbiddenError
+
+
+class LikedGridPrivateError(ForbiddenError):
+    code = "liked_grid_private"

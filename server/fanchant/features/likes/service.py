@@ -1,0 +1,66 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fanchant.access.users import IS_USER_VISIBLE
+from fanchant.api.pagination import Page
+from fanchant.errors import NotFoundError
+from fanchant.features.likes.errors import LikedGridPrivateError
+from fanchant.features.likes.schemas import LikeState
+from fanchant.features.notifications.service import notify_like, retract_like_notification
+from fanchant.features.targets.schemas import TargetInput, TargetPreview
+from fanchant.features.targets.service import change_counter, get_visible_target, list_user_targets
+from fanchant.models.likes import Like
+from fanchant.models.users import User
+
+
+async def create_like(
+    session: AsyncSession, reference: TargetInput, *, user_id: UUID, now: datetime
+) -> LikeState:
+    target = await get_visible_target(session, reference, viewer_id=user_id)
+    new_like_id = await session.scalar(
+        insert(Like)
+        .values(
+            user_id=user_id,
+            content_item_id=target.content_item_id,
+            post_id=target.post_id,
+            created_at=now,
+        )
+        .on_conflict_do_nothing()
+        .returning(col(Like.id))
+    )
+    like_count = await change_counter(session, target, "like_count", 1 if new_like_id else 0)
+    if new_like_id:
+        await notify_like(session, target, actor_id=user_id, now=now)
+    return LikeState(is_liked=True, like_count=like_count)
+
+
+async def delete_like(session: AsyncSession, reference: TargetInput, *, user_id: UUID) -> LikeState:
+    target = await get_visible_target(session, reference, viewer_id=user_id)
+    deleted_like_id = await session.scalar(
+        delete(Like)
+        .where(target.match_rows(Like), col(Like.user_id) == user_id)
+        .returning(col(Like.id))
+    )
+    like_count = await change_counter(session, target, "like_count", -1 if deleted_like_id else 0)
+    if deleted_like_id:
+        await retract_like_notification(session, target, actor_id=user_id)
+    return LikeState(is_liked=False, like_count=like_count)
+
+
+async def list_user_likes(
+    session: AsyncSession, user_id: UUID, *, viewer_id: UUID, cursor: str | None
+) -> Page[TargetPreview]:
+    is_public = await session.scalar(
+        select(User.is_liked_grid_public).where(User.id == user_id, IS_USER_VISIBLE)
+    )
+    if is_public is None:
+        raise NotFoundError(f"user_id={user_id} does not exist or is deleted")
+    if not is_public and user_id != viewer_id:
+        raise LikedGridPrivateError(f"user_id={user_id} has is_liked_grid_public=False")
+    return await list_user_targets(
+        session, Like, user_id=user_id, viewer_id=viewer_id, cursor=cursor
+    )
