@@ -5,8 +5,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.database import select_columns
 from fanchant.errors import NotFoundError
-from fanchant.features.artists.schemas import ArtistSummary
-from fanchant.models.artists import Artist
+from fanchant.features.artists.schemas import ArtistDetail, ArtistMemberSummary, ArtistSummary
+from fanchant.models.artists import Artist, ArtistMember
+from fanchant.models.content import ContentArtistLink, ContentItem
+from fanchant.models.sources import SourceType
+
+BANNER_CANDIDATE_COUNT = 50
 
 IS_ARTIST_LISTED = col(Artist.archived_at).is_(None)
 
@@ -25,3 +29,42 @@ async def require_artists(session: AsyncSession, artist_ids: Collection[str]) ->
     statement = select(Artist.id).where(col(Artist.id).in_(artist_ids), IS_ARTIST_LISTED)
     if unknown_ids := set(artist_ids) - set(await session.exec(statement)):
         raise NotFoundError(f"artist_ids={sorted(unknown_ids)} are not in the catalog")
+
+
+async def find_banner_url(session: AsyncSession, artist_id: str) -> str | None:
+    recent_links = (
+        select(ContentArtistLink.item_id, ContentArtistLink.published_at)
+        .where(ContentArtistLink.artist_id == artist_id)
+        .order_by(col(ContentArtistLink.published_at).desc())
+        .limit(BANNER_CANDIDATE_COUNT)
+        .subquery()
+    )
+    return await session.scalar(
+        select(ContentItem.thumb_url)
+        .join(recent_links, recent_links.c.item_id == ContentItem.id)
+        .where(
+            ContentItem.source_type == SourceType.OFFICIAL, col(ContentItem.thumb_url).is_not(None)
+        )
+        .order_by(recent_links.c.published_at.desc())
+        .limit(1)
+    )
+
+
+async def get_artist_detail(session: AsyncSession, artist_id: str) -> ArtistDetail:
+    artist = await session.scalar(select(Artist).where(Artist.id == artist_id, IS_ARTIST_LISTED))
+    if artist is None:
+        raise NotFoundError(f"artist_id={artist_id} is not in the catalog")
+    members = await session.exec(
+        select(ArtistMember)
+        .where(ArtistMember.artist_id == artist_id)
+        .order_by(col(ArtistMember.position))
+    )
+    group_ids = await session.exec(
+        select(ArtistMember.artist_id).where(ArtistMember.solo_artist_id == artist_id)
+    )
+    return ArtistDetail(
+        **artist.model_dump(),
+        members=[ArtistMemberSummary.model_validate(member) for member in members],
+        group_ids=list(group_ids),
+        banner_url=await find_banner_url(session, artist_id),
+    )

@@ -175,6 +175,51 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_table(
+        "albums",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("music_catalog_id", sqlmodel.AutoString(), nullable=True),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("album", "ep", "single", name="albumkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("release_date", sqlmodel.AutoString(), nullable=False),
+        sa.Column("cover_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("cover_key", sqlmodel.AutoString(), nullable=True),
+        sa.Column("deleted_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["artist_id"], ["artists.id"], name=op.f("fk_albums_artist_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_albums")),
+        sa.UniqueConstraint(
+            "artist_id", "music_catalog_id", name=op.f("uq_albums_artist_id_music_catalog_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_albums_artist_id_release_date_id"),
+        "albums",
+        ["artist_id", "release_date", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("text", sqlmodel.AutoString(), nullable=False),
+        sa.Column("pinned_until", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artists.id"], name=op.f("fk_announcements_artist_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
+    op.create_index(
+        op.f("ix_announcements_created_at_id"), "announcements", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_announcements_pinned_until"), "announcements", ["pinned_until"], unique=False
+    )
+    op.create_table(
         "artist_follows",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
@@ -268,6 +313,34 @@ def upgrade() -> None:
         sa.UniqueConstraint("artist_id", name=op.f("uq_conversations_artist_id")),
         sa.UniqueConstraint("pair_key", name=op.f("uq_conversations_pair_key")),
     )
+    op.create_table(
+        "discography_imports",
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("next_import_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("last_error", sqlmodel.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artists.id"], name=op.f("fk_discography_imports_artist_id")
+        ),
+        sa.PrimaryKeyConstraint("artist_id", name=op.f("pk_discography_imports")),
+    )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "birthday", "comeback", "other", name="eventkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("time", sa.Time(), nullable=True),
+        sa.ForeignKeyConstraint(["artist_id"], ["artists.id"], name=op.f("fk_events_artist_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_date_id"), "events", ["date", "id"], unique=False)
     op.create_table(
         "feedback",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -720,6 +793,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_push_tokens_session_id"), "push_tokens", ["session_id"], unique=False)
     op.create_table(
+        "tracks",
+        sa.Column("album_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("duration_seconds", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["album_id"], ["albums.id"], name=op.f("fk_tracks_album_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("album_id", "position", name=op.f("pk_tracks")),
+    )
+    op.create_table(
         "bookmarks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -997,6 +1081,42 @@ def upgrade() -> None:
         postgresql_where=sa.text("reply_to_message_id IS NOT NULL"),
     )
     op.create_table(
+        "music_videos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("external_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("content_item_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("url", sqlmodel.AutoString(), nullable=False),
+        sa.Column("thumb_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("media_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("embed_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column("published_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["artist_id"], ["artists.id"], name=op.f("fk_music_videos_artist_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["content_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_music_videos_content_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_music_videos")),
+        sa.UniqueConstraint(
+            "artist_id", "external_id", name=op.f("uq_music_videos_artist_id_external_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_music_videos_artist_id_published_at_id"),
+        "music_videos",
+        ["artist_id", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_music_videos_content_item_id"), "music_videos", ["content_item_id"], unique=False
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1144,4 +1264,25 @@ def upgrade() -> None:
         "notification_actions",
         ["notification_id", "created_at"],
         unique=False,
+    )
+    op.create_table(
+        "songs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("rank", sa.Integer(), nullable=False),
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("title", sqlmodel.AutoString(), nullable=False),
+        sa.Column("album_id", sa.Uuid(), nullable=True),
+        sa.Column("music_video_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["album_id"], ["albums.id"], name=op.f("fk_songs_album_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["artist_id"], ["artists.id"], name=op.f("fk_songs_artist_id")),
+        sa.ForeignKeyConstraint(
+            ["music_video_id"],
+            ["music_videos.id"],
+            name=op.f("fk_songs_music_video_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_songs")),
+        sa.UniqueConstraint("rank", name=op.f("uq_songs_rank")),
     )

@@ -1,0 +1,48 @@
+from typing import Literal
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from fanchant.api.dependencies import DatabaseSession, Now
+from fanchant.api.pagination import Cursor, Page
+from fanchant.features.audit.recorder import AuditRecorder
+from fanchant.features.events import service
+from fanchant.features.events.schemas import EventInput, EventOutput
+
+router = APIRouter(tags=["editor"])
+
+
+@router.get("/events")
+async def list_editor_events(
+    session: DatabaseSession,
+    now: Now,
+    period: Literal["upcoming", "past"] = "upcoming",
+    cursor: Cursor | None = None,
+) -> Page[EventOutput]:
+    return await service.list_stored_events(
+        session, is_past=period == "past", cursor=cursor, now=now
+    )
+
+
+@router.post("/events", status_code=201)
+async def create_event(
+    body: EventInput, session: DatabaseSession, record_audit: AuditRecorder
+) -> EventOutput:
+    event = await service.create_event(session, body)
+    record_audit(event.id, event.title)
+    return event
+
+
+@router.put("/events/{id}")
+async def update_event(
+    id: UUID, body: EventInput, session: DatabaseSession, record_audit: AuditRecorder
+) -> EventOutput:
+    event = await service.update_event(session, id, body)
+    record_audit(id, event.title)
+    return event
+
+
+@router.delete("/events/{id}", status_code=204)
+async def delete_event(id: UUID, session: DatabaseSession, record_audit: AuditRecorder) -> None:
+    event = await service.delete_event(session, id)
+    record_audit(id, event.title)

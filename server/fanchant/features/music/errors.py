@@ -1,0 +1,5 @@
+from fanchant.errors import UnavailableError
+
+
+class AlbumsUnavailableError(UnavailableError):
+    code = "albums_unavailable"

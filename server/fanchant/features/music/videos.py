@@ -1,0 +1,103 @@
+from datetime import datetime, timedelta
+from urllib.parse import urlsplit
+from uuid import UUID
+
+from pydantic import AwareDatetime
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
+from fanchant.access.music import IS_MUSIC_VIDEO_VISIBLE
+from fanchant.api.pagination import Page, SortOrder, fetch_page
+from fanchant.database import select_columns
+from fanchant.errors import NotFoundError
+from fanchant.features.artists.service import IS_ARTIST_LISTED, require_artists
+from fanchant.features.music.schemas import MusicVideoOutput
+from fanchant.features.music.video_titles import find_song_title
+from fanchant.models.artists import Artist
+from fanchant.models.content import ContentItem, MediaKind
+from fanchant.models.music import MusicVideo
+from fanchant.models.sources import SourceType
+
+RECOGNITION_WINDOW = timedelta(days=30)
+
+NEWEST_FIRST = SortOrder(
+    [col(MusicVideo.published_at), col(MusicVideo.id)], tuple[AwareDatetime, UUID]
+)
+VISIBLE_VIDEOS_STATEMENT = select_columns(
+    *(getattr(MusicVideo, field_name) for field_name in MusicVideoOutput.model_fields)
+).where(IS_MUSIC_VIDEO_VISIBLE)
+
+
+async def list_music_videos(
+    session: AsyncSession, artist_id: str, *, cursor: str | None
+) -> Page[MusicVideoOutput]:
+    await require_artists(session, [artist_id])
+    return await fetch_page(
+        session,
+        VISIBLE_VIDEOS_STATEMENT.where(MusicVideo.artist_id == artist_id),
+        order=NEWEST_FIRST,
+        cursor=cursor,
+        build_item=MusicVideoOutput.model_validate,
+    )
+
+
+async def get_music_video(session: AsyncSession, video_id: UUID) -> MusicVideo:
+    video = await session.scalar(
+        select(MusicVideo)
+        .join(Artist)
+        .where(MusicVideo.id == video_id, IS_MUSIC_VIDEO_VISIBLE, IS_ARTIST_LISTED)
+    )
+    if video is None:
+        raise NotFoundError(f"video_id={video_id} does not exist or is hidden")
+    return video
+
+
+async def delete_music_video(session: AsyncSession, video_id: UUID, *, now: datetime) -> MusicVideo:
+    video = await get_music_video(session, video_id)
+    video.deleted_at = now
+    return video
+
+
+def get_external_id(item: ContentItem) -> str:
+    if item.embed_url is None:
+        return item.canonical_url
+    return urlsplit(item.embed_url).path.rpartition("/")[2]
+
+
+async def store_recognized_videos(session: AsyncSession, *, now: datetime) -> None:
+    """Add the music videos among recent official uploads. A catalog video gains its item."""
+    uploads = await session.exec(
+        select(ContentItem).where(
+            ContentItem.source_type == SourceType.OFFICIAL,
+            ContentItem.media_kind == MediaKind.VIDEO,
+            ContentItem.published_at >= now - RECOGNITION_WINDOW,
+            IS_CONTENT_ITEM_VISIBLE,
+        )
+    )
+    videos = [
+        {
+            "artist_id": artist_id,
+            "external_id": get_external_id(item),
+            "content_item_id": item.id,
+            "title": song_title,
+            **item.model_dump(
+                include={"url", "thumb_url", "media_url", "embed_url", "published_at"}
+            ),
+        }
+        for item in uploads
+        if (song_title := find_song_title(item.title))
+        for artist_id in item.artist_ids
+    ]
+    if not videos:
+        return
+    statement = insert(MusicVideo)
+    await session.exec(
+        statement.on_conflict_do_update(
+            index_elements=["artist_id", "external_id"],
+            set_={"content_item_id": statement.excluded.content_item_id},
+            where=col(MusicVideo.content_item_id).is_(None),
+        ),
+        params=videos,
+    )

@@ -1,0 +1,14 @@
+import regex
+
+# A mark between two Latin letters is an apostrophe. Hangul particles follow a closing mark directly.
+QUOTED_PHRASE_PATTERN = regex.compile(
+    r"""(?|
+        ["“「『] (.+?) ["”」』]
+        | (?<![\p{Latin}\d]) ['‘] (.+?) ['’] (?![\p{Latin}\d])
+    )""",
+    regex.VERBOSE,
+)
+
+
+def find_quoted_phrases(text: str) -> list[str]:
+    return [phrase.strip() for phrase in QUOTED_PHRASE_PATTERN.findall(text)]
