@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, type RefObject, useCallback, useRef } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
@@ -18,7 +18,9 @@ export interface PagedListProps<Item> extends Omit<
   header?: ReactNode;
   /** Shown after the last page of a list that has items. */
   endMarker?: ReactNode;
+  failureTitle?: string;
   rowGap?: number;
+  listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** A FlashList with pull-to-refresh, infinite scroll and every loading state. */
@@ -28,14 +30,17 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   header,
   endMarker,
+  failureTitle,
   rowGap = spacing.lg,
+  listRef,
   progressViewOffset,
   contentContainerStyle,
   ...props
 }: PagedListProps<Item>) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const list = useRef<FlashListRef<Item>>(null);
+  const ownListRef = useRef<FlashListRef<Item>>(null);
+  const list = listRef ?? ownListRef;
   const Separator = useCallback(() => <View style={{ height: rowGap }} />, [rowGap]);
   const { items, status, nextPageStatus } = query;
   const hasItems = items.length > 0;
@@ -65,7 +70,7 @@ export function PagedList<Item extends { id: string }>({
           {header}
           {status === 'failed' && (
             <View style={styles.failure}>
-              <RetryCard onRetry={query.refresh} />
+              <RetryCard title={failureTitle} onRetry={query.refresh} />
             </View>
           )}
         </View>
