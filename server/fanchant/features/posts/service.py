@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
@@ -12,7 +13,7 @@ from fanchant.errors import ForbiddenError, InvalidInputError, NotFoundError
 from fanchant.features.blocked_terms.service import reject_blocked_terms
 from fanchant.features.media.service import lock_owned_media, mark_attached
 from fanchant.features.posts.errors import TooManyHashtagsError
-from fanchant.features.posts.queries import select_post_columns
+from fanchant.features.posts.queries import VISIBLE_POSTS, select_post_columns
 from fanchant.features.posts.schemas import CreatePostInput, PostOutput
 from fanchant.features.posts.states import publish_post_if_complete, resume_post_upload
 from fanchant.models.artists import Artist
@@ -31,6 +32,15 @@ async def get_post(session: AsyncSession, post_id: UUID, *, viewer_id: UUID) -> 
     if row is None:
         raise NotFoundError(f"post_id={post_id} is not visible to user_id={viewer_id}")
     return PostOutput.model_validate(row)
+
+
+async def get_posts(
+    session: AsyncSession, post_ids: Collection[UUID], *, viewer_id: UUID
+) -> dict[UUID, PostOutput]:
+    """Map each live, visible post of post_ids to its output."""
+    statement = VISIBLE_POSTS.where(col(Post.id).in_(post_ids))
+    rows = await session.exec(statement, params={"viewer_id": viewer_id})
+    return {post.id: post for post in map(PostOutput.model_validate, rows)}
 
 
 async def require_post_author(session: AsyncSession, post_id: UUID, *, user_id: UUID) -> None:

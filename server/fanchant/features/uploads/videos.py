@@ -24,7 +24,7 @@ DURATION_TOLERANCE_SECONDS = 0.5
 def open_video(path: Path) -> InputContainer:
     # Other demuxers accept playlists, which make FFmpeg open the files and URLs that they name.
     options = {"format_whitelist": "mov,matroska", "protocol_whitelist": "file"}
-    return av.open(path, container_options=options, metadata_errors="ignore")
+    return av.open(path, container_options=options)
 
 
 def require_supported_stream(source_path: Path) -> None:
