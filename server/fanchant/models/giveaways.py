@@ -31,6 +31,7 @@ class Giveaway(SQLModel, table=True):
     __table_args__ = (
         require_non_negative("entry_count"),
         CheckConstraint("winner_count > 0", name="positive_winner_count"),
+        Index(None, "ends_at", "id"),
         Index(None, "status", "ends_at", "id"),
     )
 
@@ -85,5 +86,5 @@ class GiveawayAward(SQLModel, table=True):
     rank: int
     status: AwardStatus = Field(sa_type=create_enum_type(AwardStatus), index=True)
     claim_deadline: datetime | None = None
-    # The fields of DeliveryDetails, stored only while the status is claimed.
+    # The fields of DeliveryDetailsInput, stored only while the status is claimed.
     delivery_details: dict[str, str] | None = Field(default=None, sa_type=JSONB(none_as_null=True))

@@ -1,5 +1,16 @@
 export type DiscoverRoutes = {
-  Article: { articleId: string };
+  Article: { articleId: string; commentId?: string };
+  Articles: undefined;
+  DrawVerification: { giveawayId: string };
   GiveawayDetail: { giveawayId: string };
   HashtagResults: { hashtag: string };
+  PastWinners: undefined;
+  PrizeClaim: { giveawayId: string };
+  EditorArticles: undefined;
+  EditorArticleForm: { articleId?: string };
+  EditorGiveaways: undefined;
+  EditorGiveaway: { giveawayId: string };
+  EditorGiveawayForm: { giveawayId?: string };
+  EditorTrendingNotes: undefined;
+  EditorTrendingNoteForm: { itemId: string };
 };

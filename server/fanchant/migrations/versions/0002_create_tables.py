@@ -415,6 +415,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["artist_id"], ["artists.id"], name=op.f("fk_giveaways_artist_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_giveaways")),
     )
+    op.create_index(op.f("ix_giveaways_ends_at_id"), "giveaways", ["ends_at", "id"], unique=False)
     op.create_index(
         op.f("ix_giveaways_status_ends_at_id"),
         "giveaways",

@@ -1,0 +1,5 @@
+from fanchant.errors import InvalidInputError
+
+
+class ArticleIncompleteError(InvalidInputError):
+    code = "article_incomplete"

@@ -1,0 +1,73 @@
+"""Keeps an article's editorial ContentItem in step with its publication time."""
+
+from datetime import datetime
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fanchant.features.content.service import rebuild_artist_links
+from fanchant.models.articles import Article, ArticleStatus
+from fanchant.models.artists import Artist
+from fanchant.models.content import ContentItem, ContentStatus, MediaKind
+from fanchant.models.sources import SourceType
+from fanchant.text.hashtags import extract_hashtags, normalize_hashtags
+
+EDITORIAL_SOURCE_NAME = "Fanchant"
+
+
+async def get_article_hashtags(session: AsyncSession, article: Article) -> list[str]:
+    artist_names = await session.exec(
+        select(Artist.name).where(col(Artist.id).in_(article.artist_ids)).order_by(Artist.name)
+    )
+    written_hashtags = extract_hashtags(f"{article.title} {article.summary} {article.body}")
+    return normalize_hashtags([*written_hashtags, *artist_names])
+
+
+async def save_editorial_item(session: AsyncSession, article: Article, public_url: str) -> None:
+    url = f"{public_url}/open/articles/{article.id}"
+    article_fields = {
+        "title": article.title,
+        "summary": article.summary,
+        "thumb_url": article.cover_url,
+        "artist_ids": article.artist_ids,
+        "hashtags": await get_article_hashtags(session, article),
+        "published_at": article.published_at,
+    }
+    await session.exec(
+        insert(ContentItem)
+        .values(
+            id=article.id,
+            url=url,
+            canonical_url=url,
+            source_name=EDITORIAL_SOURCE_NAME,
+            source_type=SourceType.EDITORIAL,
+            media_kind=MediaKind.NEWS,
+            has_editor_tags=True,
+            **article_fields,
+        )
+        .on_conflict_do_update(index_elements=["id"], set_=article_fields)
+    )
+
+
+async def update_publication(
+    session: AsyncSession, article: Article, *, public_url: str, now: datetime
+) -> None:
+    """Set status from published_at. A withdrawn article's item is hidden, and keeps its likes."""
+    was_published = article.status is ArticleStatus.PUBLISHED
+    if article.published_at is None:
+        article.status = ArticleStatus.DRAFT
+    elif article.published_at > now:
+        article.status = ArticleStatus.SCHEDULED
+    else:
+        article.status = ArticleStatus.PUBLISHED
+        await save_editorial_item(session, article, public_url)
+
+    is_published = article.status is ArticleStatus.PUBLISHED
+    if is_published != was_published:
+        await session.exec(
+            update(ContentItem)
+            .where(col(ContentItem.id) == article.id)
+            .values(status=ContentStatus.LIVE if is_published else ContentStatus.HIDDEN)
+        )
+    await rebuild_artist_links(session, [article.id])

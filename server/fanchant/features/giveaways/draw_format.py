@@ -1,0 +1,33 @@
+"""The public format of a draw, which docs/giveaways.md specifies and the app implements too."""
+
+import hashlib
+import hmac
+import secrets
+from collections.abc import Collection
+
+# Crockford's Base32, which has no characters that look alike.
+TICKET_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
+
+
+def create_seed() -> str:
+    return secrets.token_hex(32)
+
+
+def create_ticket() -> str:
+    code = "".join(secrets.choice(TICKET_ALPHABET) for _ in range(10))
+    return f"{code[:5]}-{code[5:]}"
+
+
+def hash_seed(seed: str) -> str:
+    return hashlib.sha256(seed.encode()).hexdigest()
+
+
+def hash_ticket_list(tickets: Collection[str]) -> str:
+    lines = "".join(f"{ticket}\n" for ticket in sorted(tickets))
+    return hashlib.sha256(lines.encode()).hexdigest()
+
+
+def rank_tickets(tickets: Collection[str], seed: str) -> list[str]:
+    """Sort tickets into the drawn order, whose first ticket has rank 1."""
+    key = f"{seed}:{hash_ticket_list(tickets)}".encode()
+    return sorted(tickets, key=lambda ticket: hmac.digest(key, ticket.encode(), "sha256"))
