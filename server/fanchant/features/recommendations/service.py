@@ -4,10 +4,10 @@ from uuid import UUID
 
 from sqlalchemy import exists
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fanchant.access.follows import is_following
 from fanchant.access.users import IS_USER_VISIBLE
 from fanchant.api.pagination import Page, SortOrder, fetch_page
 from fanchant.database import ColumnSelect, select_columns
@@ -24,8 +24,6 @@ from fanchant.models.recommendations import Recommendation
 from fanchant.models.relationships import Follow
 from fanchant.models.users import User
 
-FollowBack = aliased(Follow, name="follow_back")
-
 LATEST_FOLLOW_FIRST = SortOrder(
     [col(Follow.created_at), col(Follow.followee_id)], tuple[datetime, UUID]
 )
@@ -35,8 +33,7 @@ def select_mutual_follows(user_id: UUID, *columns: Any) -> ColumnSelect:
     return (
         select_columns(User.id, *columns)
         .join_from(Follow, User, col(User.id) == Follow.followee_id)
-        .join(FollowBack, col(FollowBack.follower_id) == User.id)
-        .where(Follow.follower_id == user_id, FollowBack.followee_id == user_id, IS_USER_VISIBLE)
+        .where(Follow.follower_id == user_id, is_following(col(User.id), user_id), IS_USER_VISIBLE)
     )
 
 

@@ -499,6 +499,68 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_posts_upload_active_at"), "posts", ["upload_active_at"], unique=False)
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "post",
+                "comment",
+                "message",
+                "user",
+                "content",
+                name="reporttargettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("target_author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum("spam", "abuse", "other", name="reportreason", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "actioned", "dismissed", name="reportstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("snapshot_text", sqlmodel.AutoString(), nullable=False),
+        sa.Column("snapshot_thumb_url", sqlmodel.AutoString(), nullable=True),
+        sa.Column(
+            "snapshot_media_keys", postgresql.ARRAY(sa.String(), dimensions=1), nullable=False
+        ),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(
+            ["target_author_id"], ["users.id"], name=op.f("fk_reports_target_author_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_status_created_at_id"),
+        "reports",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reports_target_author_id"), "reports", ["target_author_id"], unique=False
+    )
+    op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_target_id_reporter_id"),
+        "reports",
+        ["target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
         "sources",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("url", sqlmodel.AutoString(), nullable=False),

@@ -1,0 +1,5 @@
+from fanchant.errors import InvalidInputError
+
+
+class SelfReportError(InvalidInputError):
+    code = "self_report"
