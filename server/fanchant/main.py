@@ -1,5 +1,7 @@
 """Production entry point of the API: uvicorn fanchant.main:app"""
 
+import gc
+
 from fanchant.application import create_app
 from fanchant.database import require_reachable_database
 from fanchant.logs import configure_logging
@@ -10,3 +12,7 @@ configure_logging()
 settings = load_settings(ProductionSettings)
 require_reachable_database(settings.database_url)
 app = create_app(settings, create_production_adapters(settings))
+
+# A chat fan-out allocates per listener, and the default thresholds would run full collections in it.
+gc.freeze()
+gc.set_threshold(50_000, 20, 20)

@@ -1,0 +1,95 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import X from 'lucide-react-native/icons/x';
+import { type FieldValues, useController } from 'react-hook-form';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import { useImageUpload } from '../../hooks/media/useImageUpload';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { radii, spacing } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Pressable } from '../ui/Pressable';
+import { RemoteImage } from '../ui/RemoteImage';
+import { Text } from '../ui/Text';
+import { Field } from './Field';
+import type { FormFieldProps } from './formField';
+
+/** key is null for the image that the record already has. */
+export const imageFieldSchema = z
+  .object({ key: z.string().nullable(), url: z.string() })
+  .nullable();
+
+export type ImageFieldValue = z.infer<typeof imageFieldSchema>;
+
+/** Uploads an editorial image as soon as it is picked. */
+export function FormImageField<Values extends FieldValues, Output>({
+  control,
+  name,
+  shape = 'wide',
+  ...fieldProps
+}: FormFieldProps<Values, Output, ImageFieldValue> & { shape?: 'wide' | 'square' }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const guardWrite = useWriteGuard();
+  const { pickAndUploadImage, isUploading, progress } = useImageUpload('editorial');
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const image: ImageFieldValue = isUploading ? null : value;
+  const noun = fieldProps.label.toLowerCase();
+
+  async function chooseImage() {
+    if (isUploading) return;
+    const media = await pickAndUploadImage();
+    if (media) onChange({ key: media.key, url: media.url });
+  }
+
+  return (
+    <Field {...fieldProps} error={error?.message}>
+      <View style={styles[shape]}>
+        <Pressable
+          aria-label={`${image ? 'Change' : 'Add'} ${noun}`}
+          {...guardWrite(chooseImage)}
+          style={[styles.frame, !image && styles.emptyFrame]}
+        >
+          {isUploading ? (
+            <ActivityIndicator aria-hidden color={colors.link} />
+          ) : (
+            <Icon icon={ImagePlus} size={26} color="link" />
+          )}
+          <Text variant="labelStrong" color="link">
+            {isUploading ? `Uploading ${Math.round(progress * 100)}%` : `Add ${noun}`}
+          </Text>
+          {image && <RemoteImage url={image.url} style={StyleSheet.absoluteFill} />}
+        </Pressable>
+        {image && (
+          <IconButton
+            icon={X}
+            label={`Remove ${noun}`}
+            variant="overlay"
+            onPress={() => onChange(null)}
+            style={styles.removeButton}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  wide: { height: 180 },
+  square: { width: 160, height: 160 },
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    overflow: 'hidden',
+    borderRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+  emptyFrame: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.border },
+  removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+}));
