@@ -1,10 +1,12 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { Avatar } from '../ui/Avatar';
 import { Pressable } from '../ui/Pressable';
 
 export function AccountButton() {
   const navigation = useNavigation();
+  const user = useCurrentUser();
 
   return (
     <Pressable
@@ -12,7 +14,7 @@ export function AccountButton() {
       onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
       style={styles.button}
     >
-      <Avatar size={32} />
+      <Avatar user={user} size={32} />
     </Pressable>
   );
 }

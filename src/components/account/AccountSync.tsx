@@ -1,3 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
+import { useSocketResync } from '../../hooks/useSocketEvent';
+import { matchOperation } from '../../services/api/queryCache';
+import { queryClient } from '../../services/api/queryClient';
+import { useGuestStore } from '../../stores/guestStore';
+import { useSessionStore } from '../../stores/sessionStore';
+
+function reloadCurrentUser() {
+  // The response would overwrite a pending optimistic change.
+  if (queryClient.isMutating() > 0) return;
+  void queryClient.invalidateQueries(matchOperation('getCurrentUser'), { cancelRefetch: false });
+}
+
+/** A fan who signed in during onboarding has no picks for a guest's feed. */
+function subscribeToSessionEnd(): () => void {
+  return useSessionStore.subscribe(({ session }) => {
+    if (session === null && useGuestStore.getState().artistIds.length === 0) {
+      useGuestStore.setState({ hasCompletedOnboarding: false });
+    }
+  });
+}
+
+/** Opens the screen that the account's state calls for, wherever the user is. */
 export function AccountSync() {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const hasSessionExpired = useSessionStore(state => state.hasExpired);
+  const needsHandle = user?.handle === null;
+  const isSuspended = Boolean(user?.suspensionReason);
+
+  useEffect(() => {
+    if (hasSessionExpired) navigation.navigate('SignIn');
+    else if (isSuspended) navigation.navigate('Suspension');
+    else if (needsHandle) navigation.navigate('ChooseHandle');
+  }, [navigation, hasSessionExpired, isSuspended, needsHandle]);
+
+  useEffect(subscribeToSessionEnd, []);
+  // A suspension ends the socket, which then reconnects.
+  useSocketResync(reloadCurrentUser);
+
   return null;
 }

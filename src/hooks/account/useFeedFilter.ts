@@ -11,7 +11,8 @@ export function useFeedFilter(): [FeedFilter, (feedFilter: FeedFilter) => void] 
   const { mutate: saveChanges } = useMutation({
     ...updateCurrentUserMutation(),
     scope: { id: 'feedFilter' },
-    // Filtering also works offline, so a failure to store the choice shows no error.
+    // The filter applies at once, so storing it can wait for a network, and fails silently.
+    networkMode: 'online',
     meta: { hasInlineError: true },
   });
 

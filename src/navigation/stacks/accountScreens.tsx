@@ -1,1 +1,26 @@
-export const accountScreens = null;
+import { ChooseHandleScreen } from '../../screens/auth/ChooseHandleScreen';
+import { SignInScreen } from '../../screens/auth/SignInScreen';
+import { SuspensionScreen } from '../../screens/auth/SuspensionScreen';
+import { FollowedArtistsScreen } from '../../screens/profile/FollowedArtistsScreen';
+import { ProfileFollowsScreen } from '../../screens/profile/ProfileFollowsScreen';
+import { ProfileFormScreen } from '../../screens/profile/ProfileFormScreen';
+import { BlockListScreen } from '../../screens/settings/BlockListScreen';
+import { CommunityRulesScreen } from '../../screens/settings/CommunityRulesScreen';
+import { FeedbackScreen } from '../../screens/settings/FeedbackScreen';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+import { RootStack, SLIDE_UP_OPTIONS } from '../RootStack';
+
+export const accountScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="SignIn" component={SignInScreen} options={SLIDE_UP_OPTIONS} />
+    <RootStack.Screen name="ChooseHandle" component={ChooseHandleScreen} />
+    <RootStack.Screen name="Suspension" component={SuspensionScreen} options={SLIDE_UP_OPTIONS} />
+    <RootStack.Screen name="EditProfile" component={ProfileFormScreen} />
+    <RootStack.Screen name="ProfileFollows" component={ProfileFollowsScreen} />
+    <RootStack.Screen name="FollowedArtists" component={FollowedArtistsScreen} />
+    <RootStack.Screen name="Settings" component={SettingsScreen} />
+    <RootStack.Screen name="BlockList" component={BlockListScreen} />
+    <RootStack.Screen name="CommunityRules" component={CommunityRulesScreen} />
+    <RootStack.Screen name="Feedback" component={FeedbackScreen} />
+  </RootStack.Group>
+);

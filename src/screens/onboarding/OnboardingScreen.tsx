@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ArtistGrid } from '../../components/catalog/ArtistGrid';
@@ -5,25 +6,28 @@ import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { Wordmark } from '../../components/ui/Wordmark';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { useGuestStore } from '../../stores/guestStore';
+import { useArtistFollows } from '../../hooks/account/useArtistFollow';
+import { completeOnboarding } from '../../stores/guestStore';
+import { useCurrentUserId } from '../../stores/sessionStore';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
-import { toggleValue } from '../../utils/arrays';
-
-function toggleArtist(artistId: string) {
-  useGuestStore.setState(state => ({ artistIds: toggleValue(state.artistIds, artistId) }));
-}
 
 export function OnboardingScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const artistIds = useGuestStore(state => state.artistIds);
+  const navigation = useNavigation();
+  const isGuest = useCurrentUserId() === null;
+  const { artistIds, toggleArtist } = useArtistFollows();
   const hasPicks = artistIds.length > 0;
+  const continueLabel = isGuest ? 'Continue as guest' : 'Continue';
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <View style={styles.introduction}>
         <View style={styles.brandRow}>
           <Wordmark />
+          {isGuest && (
+            <Button label="Sign in" variant="plain" onPress={() => navigation.navigate('SignIn')} />
+          )}
         </View>
         <Text role="heading" variant="display" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           Who do you stan?
@@ -35,9 +39,9 @@ export function OnboardingScreen() {
       <ArtistGrid selectedIds={artistIds} onPressArtist={toggleArtist} />
       <Button
         size="large"
-        label={hasPicks ? `Continue as guest · ${artistIds.length} picked` : 'Continue as guest'}
+        label={hasPicks ? `${continueLabel} · ${artistIds.length} picked` : continueLabel}
         disabled={!hasPicks}
-        onPress={() => useGuestStore.setState({ hasCompletedOnboarding: true })}
+        onPress={completeOnboarding}
         style={styles.continueButton}
       />
     </View>

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { Field } from '../forms/Field';
+import { CheckMark } from '../ui/CheckMark';
+import { Icon } from '../ui/Icon';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+
+interface ConsentFieldProps {
+  value: boolean;
+  error?: string;
+  onChange: (hasConsented: boolean) => void;
+}
+
+/** Confirms the minimum age and the community rules. */
+export function ConsentField({ value, error, onChange }: ConsentFieldProps) {
+  const navigation = useNavigation();
+
+  return (
+    <Field label="Before you join" error={error}>
+      <ListGroup>
+        <ListRow
+          role="checkbox"
+          aria-checked={value}
+          label="I’m 13 or older, and I agree to the community rules"
+          leading={<CheckMark isChecked={value} />}
+          accessory={null}
+          onPress={() => onChange(!value)}
+        />
+        <ListRow
+          label="Read the community rules"
+          leading={<Icon icon={ScrollText} size={24} color="link" strokeWidth={1.75} />}
+          onPress={() => navigation.navigate('CommunityRules')}
+        />
+      </ListGroup>
+    </Field>
+  );
+}

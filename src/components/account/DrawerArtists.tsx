@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useFollowedArtistIds } from '../../hooks/account/useFollowedArtistIds';
+import { useArtists } from '../../hooks/catalog/useArtistCatalog';
+import { spacing } from '../../theme';
+import { ArtistAvatar } from '../catalog/ArtistAvatar';
+import { ListRow } from '../ui/ListRow';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Text } from '../ui/Text';
+
+const MAXIMUM_ROW_COUNT = 12;
+
+/** Shortcuts to the pages of the followed artists. */
+export function DrawerArtists() {
+  const navigation = useNavigation();
+  const artists = useArtists(useFollowedArtistIds() ?? []);
+
+  return (
+    <View>
+      <SectionTitle
+        title="Your artists"
+        action={{
+          label: 'Manage',
+          'aria-label': 'Manage followed artists',
+          onPress: () => navigation.navigate('FollowedArtists'),
+        }}
+        style={styles.title}
+      />
+      {artists.slice(0, MAXIMUM_ROW_COUNT).map(artist => (
+        <ListRow
+          key={artist.id}
+          label={artist.name}
+          leading={<ArtistAvatar artist={artist} size={36} />}
+          accessory={null}
+          onPress={() => navigation.navigate('Artist', { artistId: artist.id })}
+        />
+      ))}
+      {artists.length > MAXIMUM_ROW_COUNT && (
+        <Text variant="caption" color="textMuted" style={styles.remainder}>
+          {`and ${artists.length - MAXIMUM_ROW_COUNT} more`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: spacing.md },
+  remainder: { padding: spacing.lg },
+});

@@ -1,0 +1,63 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
+import { handleSchema, useHandleStatus } from '../../hooks/account/useHandleStatus';
+import { accountMessages } from '../../services/api/errors/accountMessages';
+import type { HandleStatus } from '../../services/api/generated';
+import { LIMITS } from '../../services/api/limits';
+import { spacing } from '../../theme';
+import { TextField, type TextFieldProps } from '../forms/TextField';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+const ERROR_BY_STATUS: Partial<Record<HandleStatus, string>> = {
+  taken: accountMessages.handle_taken,
+  reserved: accountMessages.handle_reserved,
+};
+
+interface HandleFieldProps extends Pick<TextFieldProps, 'value' | 'error' | 'onChangeText'> {
+  /** The account's handle, which needs no check. */
+  currentHandle?: string | null;
+}
+
+/** A text field that checks the handle's availability as the user types. */
+export function HandleField({ currentHandle, error, ...props }: HandleFieldProps) {
+  const validHandle = handleSchema.safeParse(props.value).data ?? null;
+  const status = useHandleStatus(validHandle === currentHandle ? null : validHandle);
+
+  return (
+    <View>
+      <TextField
+        label="Handle"
+        placeholder="your_handle"
+        hint={`${LIMITS.handleMinimumLength}–${LIMITS.handleLength} lowercase letters, numbers or underscores`}
+        error={error ?? (status && ERROR_BY_STATUS[status])}
+        autoCapitalize="none"
+        autoComplete="username-new"
+        autoCorrect={false}
+        keyboardType="ascii-capable"
+        {...props}
+      />
+      <View aria-live="polite" style={styles.availability}>
+        {status === 'available' && (
+          <>
+            <Icon icon={CircleCheck} size={15} color="success" />
+            <Text variant="labelStrong" color="success">
+              Available
+            </Text>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  availability: {
+    position: 'absolute',
+    top: 0,
+    right: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { SupportContactRow } from './SupportContactRow';
+
+export function SupportGroup() {
+  const navigation = useNavigation();
+
+  return (
+    <ListGroup title="Help">
+      <ListRow
+        icon={ScrollText}
+        label="Community rules"
+        onPress={() => navigation.navigate('CommunityRules')}
+      />
+      <SupportContactRow />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,30 @@
+import { useDebounce } from 'use-debounce';
+import type { FanSummary } from '../../services/api/generated';
+import {
+  listFollowersInfiniteOptions,
+  listFollowingInfiniteOptions,
+} from '../../services/api/generated/@tanstack/react-query.gen';
+import { useCurrentUserId } from '../../stores/sessionStore';
+import type { FollowListKind } from '../../types/navigation/accountRoutes';
+import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
+
+const DEBOUNCE_DELAY_MS = 250;
+
+export function useFollowList(
+  userId: string,
+  kind: FollowListKind,
+  searchText: string,
+): PagedQuery<FanSummary> {
+  const isSignedIn = useCurrentUserId() !== null;
+  const [query] = useDebounce(searchText.trim(), DEBOUNCE_DELAY_MS);
+  const request = { path: { id: userId }, query: { query } };
+  const followers = usePagedQuery({
+    ...listFollowersInfiniteOptions(request),
+    enabled: isSignedIn && kind === 'followers',
+  });
+  const following = usePagedQuery({
+    ...listFollowingInfiniteOptions(request),
+    enabled: isSignedIn && kind === 'following',
+  });
+  return kind === 'followers' ? followers : following;
+}
