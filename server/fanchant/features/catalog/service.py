@@ -6,6 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.catalog.artists import CatalogArtist, read_catalog_artists
 from fanchant.catalog.sources import read_catalog_sources
+from fanchant.features.music.catalog_loading import load_catalog_music
 from fanchant.features.open_chats.service import create_missing_open_chats
 from fanchant.models.artists import Artist, ArtistMember
 from fanchant.models.catalog import LoadedCatalogSource
@@ -54,4 +55,5 @@ async def load_catalog(session: AsyncSession) -> None:
     new_artists = await insert_missing_artists(session)
     await insert_members(session, new_artists)
     await insert_new_sources(session)
+    await load_catalog_music(session)
     await create_missing_open_chats(session)

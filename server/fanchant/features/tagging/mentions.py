@@ -1,0 +1,123 @@
+"""One occurrence of a name, and what its spelling and the adjacent words say about it."""
+
+import re
+
+from fanchant.catalog.vocabulary import VOCABULARY
+from fanchant.features.tagging.names import LISTED_AMBIGUITIES, Ambiguity, Name, are_common_words
+from fanchant.features.tagging.phrases import PhraseMatch, TokenizedText
+
+ROLE_SCORE = 3
+STYLIZED_CASING_SCORE = 3
+LOWER_CASE_SCORE = -2
+POSITION_SCORE = 1
+
+CLAUSE_BOUNDARY_PATTERN = re.compile(r"[\n:;|\]#]|\.\.|[.!?] ")
+# Aggregators end a headline with the outlet's name, which is often in capitals.
+OUTLET_SEPARATORS = {" - ", " – ", " — ", " | "}
+# What follows the artist in 'Rain - Gang' and 'Rain (비)'.
+CREDIT_SEPARATORS = (" - ", " – ", " (", " '", ' "', " ‘", " “")
+LIST_SEPARATORS = {",", "·", "&", "+", "×", "/", "♥"}
+LIST_CONJUNCTIONS = {"and", "x", "with", "feat", "ft", "featuring"}
+
+
+class Mention:
+    def __init__(self, text: TokenizedText, match: PhraseMatch, name: Name) -> None:
+        self.text = text
+        self.start, self.end, self.words = match
+        self.name = name
+        self.performer = name.performer
+        self.spelling = text.get_spelling(self.start, self.end)
+        self.separator_before = text.separators[self.start]
+        self.separator_after = text.separators[self.end]
+        self.ambiguity = self.get_ambiguity()
+
+    def get_ambiguity(self) -> Ambiguity:
+        if self.words == self.name.words or self.name.ambiguity is Ambiguity.GROUP_ONLY:
+            return self.name.ambiguity
+        # Other word breaks can turn a name into plain words: 'DAY6' and 'day 6', 'i-dle' and 'idle'.
+        default = Ambiguity.FREQUENT if are_common_words(self.words) else self.name.ambiguity
+        return LISTED_AMBIGUITIES.get(self.words, default)
+
+    def is_lower_cased(self) -> bool:
+        """Whether the name lost its capitals. Hashtags and all-lower-case texts never have any."""
+        return (
+            self.spelling.islower()
+            and not self.name.spelling.islower()
+            and not self.separator_before.endswith("#")
+            and not self.text.text.islower()
+        )
+
+    def has_stylized_casing(self) -> bool:
+        """Whether the name has a casing of its own that the sentence does not explain."""
+        spelling = self.spelling
+        if spelling != self.name.spelling or spelling in (spelling.title(), spelling.lower()):
+            return False
+        is_outlet = self.separator_before in OUTLET_SEPARATORS and self.end == len(self.text.words)
+        is_all_capitals = self.text.text.isupper() and len(self.text.words) > len(self.words)
+        return not (is_outlet or is_all_capitals or self.ambiguity is Ambiguity.SHARED)
+
+    def starts_clause(self) -> bool:
+        return self.start == 0 or bool(CLAUSE_BOUNDARY_PATTERN.search(self.separator_before))
+
+    def is_possessive(self) -> bool:
+        return self.separator_after == "'" and self.text.get_word(self.end) == "s"
+
+    def is_subject(self) -> bool:
+        verb_index = self.end + 1 if self.text.get_word(self.end) == "to" else self.end
+        # A Korean headline marks its subject with a comma.
+        has_subject_comma = not self.spelling.isascii() and self.separator_after.startswith(",")
+        return (
+            self.is_possessive()
+            or self.text.get_word(verb_index) in VOCABULARY.context.verbs
+            or has_subject_comma
+            or (self.starts_clause() and self.separator_after.startswith(CREDIT_SEPARATORS))
+        )
+
+    def follows_word(self, words: set[str]) -> bool:
+        return self.separator_before == " " and self.text.get_word(self.start - 1) in words
+
+    def is_part_of_other_name(self) -> bool:
+        """Whether a person's name continues, as in 'Han Jimin' and 'Jin-woo'."""
+        is_hyphenated = "-" in (self.separator_before, self.separator_after)
+        return self.performer.is_person and (
+            self.follows_word(VOCABULARY.context.surnames)
+            or (is_hyphenated and self.spelling.isascii() and self.ambiguity >= Ambiguity.COMMON)
+        )
+
+    def follows_unknown_group(self) -> bool:
+        """As in "AOA's Jimin". In "NCT's Taeyong", the word is a part of the group's name."""
+        group_index = self.start - 2
+        if group_index < 0 or not self.follows_word({"s"}) or self.ambiguity is Ambiguity.UNIQUE:
+            return False
+        word = self.text.get_word(group_index)
+        return (
+            self.text.get_spelling(group_index, group_index + 1).isupper()
+            and word not in VOCABULARY.context.kpop
+            and not any(word in group_id for group_id in self.performer.group_ids)
+        )
+
+    def directly_precedes(self, other: "Mention") -> bool:
+        """As in 'SHINee Key', "SHINee's Key" and 'Key (SHINee)'."""
+        next_index = self.end + 1 if self.is_possessive() else self.end
+        return (
+            other.start == next_index
+            and other.text is self.text
+            and other.separator_before.strip(" ") in ("", "'", "(")
+        )
+
+    def precedes_in_list(self, other: "Mention") -> bool:
+        """As in 'Rain, PSY' and 'Rain and PSY'."""
+        if other.text is not self.text:
+            return False
+        if other.start == self.end:
+            return self.separator_after.strip() in LIST_SEPARATORS
+        return other.start == self.end + 1 and self.text.get_word(self.end) in LIST_CONJUNCTIONS
+
+    def compute_wording_score(self) -> int:
+        return (
+            ROLE_SCORE * self.follows_word(VOCABULARY.context.roles)
+            + STYLIZED_CASING_SCORE * self.has_stylized_casing()
+            + LOWER_CASE_SCORE * self.is_lower_cased()
+            + POSITION_SCORE * self.starts_clause()
+            + POSITION_SCORE * self.is_subject()
+        )
