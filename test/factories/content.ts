@@ -18,6 +18,7 @@ export function buildContentItem(fields = {}) {
     publishedAt: '2027-01-08T12:00:00Z',
     likeCount: 0,
     commentCount: 0,
+    additionalSourceCount: 0,
     editorNote: null,
     trendScore: 0,
     isLiked: false,

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, Index
+from sqlalchemy import BigInteger, Index, text
 from sqlmodel import Field, SQLModel
 
 from fanchant.models.columns import STRING_ARRAY, create_enum_type, require_non_negative
@@ -29,13 +29,30 @@ class ContentItem(SQLModel, table=True):
         require_non_negative("comment_count"),
         Index(None, "hashtags", postgresql_using="gin"),
         Index(None, "title", postgresql_using="gin", postgresql_ops={"title": "gin_trgm_ops"}),
+        Index(
+            None, "story_id", "published_at", "id", postgresql_where=text("story_id IS NOT NULL")
+        ),
+        Index(
+            "ix_content_items_noted",
+            "published_at",
+            "id",
+            postgresql_where=text("editor_note IS NOT NULL"),
+        ),
+        Index(
+            "ix_content_items_hidden",
+            "published_at",
+            "id",
+            postgresql_where=text("status = 'hidden'"),
+        ),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     url: str
     canonical_url: str = Field(unique=True)
     # Null for an editor's link or article.
-    source_id: UUID | None = Field(default=None, foreign_key="sources.id", ondelete="SET NULL")
+    source_id: UUID | None = Field(
+        default=None, foreign_key="sources.id", ondelete="SET NULL", index=True
+    )
     source_name: str
     source_type: SourceType = Field(sa_type=create_enum_type(SourceType))
     media_kind: MediaKind = Field(sa_type=create_enum_type(MediaKind))
@@ -52,6 +69,10 @@ class ContentItem(SQLModel, table=True):
     like_count: int = 0
     comment_count: int = 0
     source_engagement_count: int = Field(default=0, sa_type=BigInteger)
+    # Shared by the items that report one story. It has no table, so no item owns the story.
+    story_id: UUID | None = None
+    # The number of other visible items in the story, each from another source.
+    additional_source_count: int = Field(default=0, sa_column_kwargs={"server_default": "0"})
     editor_note: str | None = None
     # Ingestion leaves artist_ids alone once an editor has set them.
     has_editor_tags: bool = False

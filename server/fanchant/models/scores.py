@@ -22,7 +22,10 @@ class ScoreSnapshot(SQLModel, table=True):
     """
 
     __tablename__ = "score_snapshots"
-    __table_args__ = (Index(None, "generation", "item_id", postgresql_include=["trend_score"]),)
+    __table_args__ = (
+        Index(None, "generation", "item_id", postgresql_include=["trend_score"]),
+        Index(None, "generation", "trend_score", "item_id"),
+    )
 
     generation: int = Field(primary_key=True)
     artist_id: str = Field(primary_key=True)

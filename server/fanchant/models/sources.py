@@ -39,4 +39,5 @@ class Source(SQLModel, table=True):
     next_fetch_at: datetime | None = None
     last_success_at: datetime | None = None
     last_error: str | None = None
+    last_error_code: str | None = None
     failure_count: int = 0

@@ -62,6 +62,7 @@ def select_content_items(
         ContentItem.published_at,
         ContentItem.like_count,
         ContentItem.comment_count,
+        ContentItem.additional_source_count,
         ContentItem.editor_note,
         trend_score.label("trend_score"),
         has_viewer_row(Like, viewer_id).label("is_liked"),

@@ -23,6 +23,7 @@ class ContentItemOutput(ApiOutput):
     published_at: datetime
     like_count: int
     comment_count: int
+    additional_source_count: int
     editor_note: str | None
     trend_score: float
     is_liked: bool
