@@ -114,6 +114,12 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["trend_score"],
     )
+    op.create_index(
+        op.f("ix_score_snapshots_generation_trend_score_item_id"),
+        "score_snapshots",
+        ["generation", "trend_score", "item_id"],
+        unique=False,
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -591,6 +597,7 @@ def upgrade() -> None:
         sa.Column("next_fetch_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("last_success_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("last_error", sqlmodel.AutoString(), nullable=True),
+        sa.Column("last_error_code", sqlmodel.AutoString(), nullable=True),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["artist_id"], ["artists.id"], name=op.f("fk_sources_artist_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sources")),
@@ -656,6 +663,8 @@ def upgrade() -> None:
         sa.Column("like_count", sa.Integer(), nullable=False),
         sa.Column("comment_count", sa.Integer(), nullable=False),
         sa.Column("source_engagement_count", sa.BigInteger(), nullable=False),
+        sa.Column("story_id", sa.Uuid(), nullable=True),
+        sa.Column("additional_source_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("editor_note", sqlmodel.AutoString(), nullable=True),
         sa.Column("has_editor_tags", sa.Boolean(), nullable=False),
         sa.Column(
@@ -686,7 +695,31 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_index(
+        "ix_content_items_hidden",
+        "content_items",
+        ["published_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'hidden'"),
+    )
+    op.create_index(
+        "ix_content_items_noted",
+        "content_items",
+        ["published_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("editor_note IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_content_items_published_at"), "content_items", ["published_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_content_items_source_id"), "content_items", ["source_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_content_items_story_id_published_at_id"),
+        "content_items",
+        ["story_id", "published_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("story_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_content_items_title"),

@@ -1,0 +1,1 @@
+"""Invented outlets and the feeds that they publish."""
