@@ -4,6 +4,7 @@ from typing import Any
 
 from sqlalchemy import SQLColumnExpression, bindparam, func, literal_column
 from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import Bundle
 from sqlmodel import col, select
 
 from fanchant.access.posts import is_post_visible
@@ -60,7 +61,7 @@ def select_post_columns(viewer_id: UserIdExpression, *extra_columns: Any) -> Col
     return select_columns(
         Post.id,
         Post.author_id,
-        bundle_user_summary("author"),
+        Bundle("author", *bundle_user_summary("author").c, is_followed.label("is_following")),
         Post.caption,
         MEDIA_JSON.label("media"),
         Post.thumb_url,
@@ -72,7 +73,6 @@ def select_post_columns(viewer_id: UserIdExpression, *extra_columns: Any) -> Col
         Post.created_at,
         has_viewer_row(Like.user_id, viewer_id, Like.post_id == Post.id).label("is_liked"),
         has_viewer_row(Bookmark.user_id, viewer_id, Bookmark.post_id == Post.id).label("is_saved"),
-        is_followed.label("is_author_followed"),
         *extra_columns,
     ).join_from(Post, User, col(User.id) == Post.author_id)
 

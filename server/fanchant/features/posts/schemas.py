@@ -36,12 +36,16 @@ class PostListQuery(ApiInput):
     cursor: Cursor | None = None
 
 
+class PostAuthor(UserSummary):
+    is_following: bool
+
+
 class PostOutput(ApiOutput):
     """media holds the confirmed files. A removed post has no caption, hashtags or media."""
 
     id: UUID
     author_id: UUID
-    author: UserSummary
+    author: PostAuthor
     caption: str
     media: list[MediaOutput]
     thumb_url: str | None
@@ -53,4 +57,3 @@ class PostOutput(ApiOutput):
     created_at: datetime
     is_liked: bool
     is_saved: bool
-    is_author_followed: bool
