@@ -12,7 +12,10 @@ export function createFakeAdapters() {
     ImageViewer: 'ImageViewer',
     VideoEmbed: 'VideoEmbed',
     mediaFiles: createMockService(),
-    pushService: createMockService(),
+    pushService: Object.assign(createMockService(), {
+      onReceive: jest.fn(() => jest.fn()),
+      onOpen: jest.fn(() => jest.fn()),
+    }),
     reminderScheduler: createMockService(),
     sharing: createMockService(),
     signInProvider: createMockService(),

@@ -1,3 +1,60 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useThrottledCallback } from 'use-debounce';
+import { useAdapters } from '../../context/AdaptersContext';
+import {
+  getNotificationPath,
+  getNotificationText,
+} from '../../hooks/notifications/notificationContent';
+import { useDisplayNotification } from '../../hooks/notifications/useDisplayNotification';
+import {
+  invalidateNotifications,
+  useMarkNotificationRead,
+} from '../../hooks/notifications/useNotifications';
+import { usePushRegistration } from '../../hooks/notifications/usePushRegistration';
+import { useSocketEvent, useSocketResync } from '../../hooks/useSocketEvent';
+import type { PushMessage } from '../../services/adapters/pushService';
+import type { NotificationOutput } from '../../services/api/generated';
+import { zNotificationOutput, zNotificationsChanged } from '../../services/api/generated/zod.gen';
+
+/** A popular post causes many events a second. */
+const REFETCH_INTERVAL_MS = 1_000;
+/** Tells these messages apart from those of chats and reminders. */
+const MESSAGE_ID_PREFIX = 'notification:';
+
+function buildPushMessage(notification: NotificationOutput): PushMessage {
+  const { subject, predicate, excerpt } = getNotificationText(notification);
+  return {
+    id: MESSAGE_ID_PREFIX + notification.id,
+    title: `${subject} ${predicate}`,
+    body: excerpt,
+    path: getNotificationPath(notification),
+  };
+}
+
+/** Keeps the badge and the list live, shows local notifications, and opens the tapped ones. */
 export function NotificationSync() {
+  const { pushService } = useAdapters();
+  const linkTo = useLinkTo();
+  const displayNotification = useDisplayNotification();
+  const markNotificationRead = useMarkNotificationRead();
+  const refetchNotifications = useThrottledCallback(invalidateNotifications, REFETCH_INTERVAL_MS);
+
+  usePushRegistration();
+
+  useSocketResync(refetchNotifications);
+  useSocketEvent('notification:changed', zNotificationsChanged, refetchNotifications);
+  useSocketEvent('notification:new', zNotificationOutput, notification => {
+    refetchNotifications();
+    displayNotification(notification.type, buildPushMessage(notification));
+  });
+
+  const openMessage = useEffectEvent(({ id, path }: PushMessage) => {
+    if (id?.startsWith(MESSAGE_ID_PREFIX)) markNotificationRead(id.slice(MESSAGE_ID_PREFIX.length));
+    linkTo(path);
+  });
+  useEffect(() => pushService.onOpen(message => openMessage(message)), [pushService]);
+  useEffect(() => pushService.onReceive(refetchNotifications), [pushService, refetchNotifications]);
+
   return null;
 }

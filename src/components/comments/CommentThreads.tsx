@@ -1,0 +1,154 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../context/ThemeContext';
+import type { Thread } from '../../hooks/comments/buildThreads';
+import { useCommentThreads } from '../../hooks/comments/useCommentThreads';
+import { useCommentWrites } from '../../hooks/comments/useCommentWrites';
+import type { CommentOutput, TargetType } from '../../services/api/generated';
+import { useCurrentUserId } from '../../stores/sessionStore';
+import { spacing } from '../../theme';
+import { formatQuantity } from '../../utils/numbers';
+import { Button } from '../ui/Button';
+import { PagedList } from '../ui/PagedList';
+import { SectionTitle } from '../ui/SectionTitle';
+import { RowsSkeleton } from '../ui/Skeleton';
+import { StatusMessage } from '../ui/StatusMessage';
+import { CommentComposer, type CommentComposerHandle } from './CommentComposer';
+import { CommentMenu } from './CommentMenu';
+import { ThreadListItem } from './ThreadListItem';
+
+interface CommentThreadsProps {
+  targetType: TargetType;
+  target: { id: string; commentCount: number };
+  /** The comment of a notification, which shows first and is highlighted. */
+  linkedCommentId?: string;
+  renderHeader: (startComment: () => void) => ReactNode;
+}
+
+function containsComment({ root, pinnedReplies }: Thread, commentId?: string): boolean {
+  return [root, ...pinnedReplies].some(comment => comment.id === commentId);
+}
+
+/** The body of a detail screen: its header, the comments, and an input above the keyboard. */
+export function CommentThreads({
+  targetType,
+  target,
+  linkedCommentId,
+  renderHeader,
+}: CommentThreadsProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isGuest = useCurrentUserId() === null;
+  const list = useRef<FlashListRef<Thread>>(null);
+  const composer = useRef<CommentComposerHandle>(null);
+  const [expandedThreadIds, setExpandedThreadIds] = useState<string[]>([]);
+  const [menu, setMenu] = useState<{ comment: CommentOutput; isOpen: boolean }>();
+
+  const reference = { targetType, targetId: target.id };
+  const { sentComments, sendComment, deleteComment } = useCommentWrites(reference);
+  const threads = useCommentThreads(reference, sentComments, linkedCommentId);
+
+  const focusedCommentId = sentComments[0]?.id ?? linkedCommentId;
+  const focusedIndex = threads.items.findIndex(thread => containsComment(thread, focusedCommentId));
+  const hasFocusedThread = threads.status === 'loaded' && focusedIndex >= 0;
+  const revealFocusedThread = useEffectEvent(() =>
+    list.current?.scrollToIndex({ index: focusedIndex, viewPosition: 0.9, animated: true }),
+  );
+  useEffect(() => {
+    if (hasFocusedThread) void revealFocusedThread();
+  }, [hasFocusedThread, focusedCommentId]);
+
+  const rowHandlers = useMemo(
+    () => ({
+      onExpand: (threadId: string) => setExpandedThreadIds(ids => [...ids, threadId]),
+      onReply: (comment: CommentOutput) => composer.current?.startComment(comment),
+      onOpenMenu: (comment: CommentOutput) => setMenu({ comment, isOpen: true }),
+    }),
+    [],
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      // The keyboard covers the footer's bottom inset.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.container}
+    >
+      <PagedList
+        listRef={list}
+        query={threads}
+        rowGap={spacing.xs}
+        extraData={expandedThreadIds}
+        header={
+          <>
+            {renderHeader(() => composer.current?.startComment(null))}
+            <SectionTitle
+              title={
+                target.commentCount > 0
+                  ? formatQuantity(target.commentCount, 'comment')
+                  : 'Comments'
+              }
+              style={styles.title}
+            />
+          </>
+        }
+        skeleton={<RowsSkeleton rowCount={3} />}
+        failureTitle="Couldn’t load the comments"
+        emptyState={
+          <StatusMessage
+            icon={MessageCircleHeart}
+            title="No comments yet"
+            message="Be the first to say something."
+          />
+        }
+        renderItem={({ item: thread }) => (
+          <ThreadListItem
+            thread={thread}
+            isExpanded={expandedThreadIds.includes(thread.id)}
+            linkedCommentId={linkedCommentId}
+            {...rowHandlers}
+          />
+        )}
+        contentContainerStyle={styles.listContent}
+      />
+      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
+        {isGuest ? (
+          <Button
+            variant="outline"
+            label="Sign in to comment"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        ) : (
+          <CommentComposer ref={composer} onSend={sendComment} />
+        )}
+      </View>
+      {menu && (
+        <CommentMenu
+          {...menu}
+          onClose={() => setMenu({ ...menu, isOpen: false })}
+          onDelete={deleteComment}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1 },
+  title: { marginTop: spacing.lg, paddingLeft: spacing.xs },
+  listContent: { paddingBottom: spacing.lg },
+  footer: {
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,109 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { getNotificationText } from '../../hooks/notifications/notificationContent';
+import { useOpenNotification } from '../../hooks/notifications/useNotifications';
+import type { NotificationOutput } from '../../services/api/generated';
+import { brandColors, radii, spacing } from '../../theme';
+import { formatAge } from '../../utils/dates';
+import { TargetThumbnail } from '../engagement/TargetThumbnail';
+import { Avatar } from '../ui/Avatar';
+import { BrandStar } from '../ui/BrandStar';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
+import { PUSH_TYPES } from './pushTypes';
+
+const PICTURE_SIZE = 48;
+
+interface NotificationCardProps {
+  notification: NotificationOutput;
+}
+
+function ActorPicture({ notification: { actor, type } }: NotificationCardProps) {
+  const styles = useStyles();
+  const { icon: Glyph, color } = PUSH_TYPES[type];
+
+  return (
+    <View aria-hidden style={styles.picture}>
+      {actor ? <Avatar user={actor} size={PICTURE_SIZE} /> : <BrandStar size={26} />}
+      <View style={[styles.typeBadge, { backgroundColor: color }]}>
+        <Glyph size={12} strokeWidth={2.75} color={brandColors.onBadge} />
+      </View>
+    </View>
+  );
+}
+
+export const NotificationCard = memo(function NotificationCard({
+  notification,
+}: NotificationCardProps) {
+  const styles = useStyles();
+  const openNotification = useOpenNotification();
+  const { subject, predicate, excerpt } = getNotificationText(notification);
+
+  return (
+    <Pressable
+      role="link"
+      onPress={() => openNotification(notification)}
+      style={[styles.card, !notification.read && styles.unreadCard]}
+    >
+      <ActorPicture notification={notification} />
+      <View style={styles.body}>
+        <Text style={styles.sentence}>
+          <Text variant="bodyStrong" style={styles.sentence}>
+            {subject}
+          </Text>
+          {` ${predicate}`}
+        </Text>
+        {excerpt !== '' && (
+          <Text variant="caption" color="textMuted" numberOfLines={notification.comment ? 2 : 1}>
+            {excerpt}
+          </Text>
+        )}
+        <View style={styles.metadata}>
+          {!notification.read && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
+          <Text variant="label" color={notification.read ? 'textMuted' : 'link'}>
+            {formatAge(notification.createdAt)}
+          </Text>
+        </View>
+      </View>
+      {notification.target && <TargetThumbnail target={notification.target} size={PICTURE_SIZE} />}
+    </Pressable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  unreadCard: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  picture: {
+    width: PICTURE_SIZE,
+    height: PICTURE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryTint,
+  },
+  typeBadge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
+  body: { flex: 1, gap: 2 },
+  sentence: { fontSize: 14, lineHeight: 20 },
+  metadata: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  unreadDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.link },
+}));

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import { useState } from 'react';
+import { useNotifications } from '../../hooks/notifications/useNotifications';
+import type { NotificationType } from '../../services/api/generated';
+import { zNotificationType } from '../../services/api/generated/zod.gen';
+import { spacing } from '../../theme';
+import { ChipTabs } from '../ui/ChipTabs';
+import { PagedList } from '../ui/PagedList';
+import { RowsSkeleton } from '../ui/Skeleton';
+import { StatusMessage } from '../ui/StatusMessage';
+import { Text } from '../ui/Text';
+import { NotificationCard } from './NotificationCard';
+import { PUSH_TYPES } from './pushTypes';
+
+type NotificationFilter = NotificationType | 'all';
+
+const FILTER_OPTIONS: { value: NotificationFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  ...zNotificationType.options.map(type => ({ value: type, label: PUSH_TYPES[type].label })),
+];
+
+export function NotificationList() {
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState<NotificationFilter>('all');
+  const notifications = useNotifications(filter === 'all' ? undefined : filter);
+
+  function openCommunity() {
+    navigation.navigate('Main', { screen: 'Tabs', params: { screen: 'Community' } }, { pop: true });
+  }
+
+  const emptyState =
+    filter === 'all' ? (
+      <StatusMessage
+        icon={Bell}
+        title="No notifications yet"
+        message="Post, comment and follow other fans, and you’ll hear back here."
+        action={{ label: 'Explore Community', onPress: openCommunity }}
+      />
+    ) : (
+      <StatusMessage
+        icon={PUSH_TYPES[filter].icon}
+        title={`Nothing in ${PUSH_TYPES[filter].label}`}
+        message="New ones will appear here as they happen."
+        action={{ label: 'Show all', variant: 'outline', onPress: () => setFilter('all') }}
+      />
+    );
+
+  return (
+    <>
+      <ChipTabs options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+      <PagedList
+        key={filter}
+        query={notifications}
+        rowGap={spacing.sm}
+        skeleton={<RowsSkeleton />}
+        emptyState={emptyState}
+        endMarker={
+          <Text variant="caption" color="textMuted" align="center">
+            Notifications are kept for 90 days.
+          </Text>
+        }
+        renderItem={({ item }) => <NotificationCard notification={item} />}
+      />
+    </>
+  );
+}
