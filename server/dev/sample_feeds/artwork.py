@@ -3,7 +3,7 @@
 import colorsys
 from functools import cache
 
-HUE_DEGREES_BY_VARIANT = {1: 335, 2: 265, 3: 220, 4: 15, 5: 140}
+HUE_DEGREES_BY_VARIANT = {1: 335, 2: 265, 3: 230, 4: 15, 5: 140}
 MUTED_VARIANT = 6
 MINIMUM_SATURATION = 0.5
 VARIANT_COUNT = 6

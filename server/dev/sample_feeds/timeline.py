@@ -36,7 +36,10 @@ class SampleEntry:
 def list_categories(artist: CatalogArtist, category: str) -> list[str]:
     if artist.type is ArtistType.ENTERTAINMENT:
         return [category]
-    return [artist.name, category, artist.korean_name]
+    if artist.id in read_templates().songs_by_featured_artist_id:
+        return [artist.name, category, artist.korean_name]
+    # The tagger accepts a name such as Rain or Key when its Hangul form follows it.
+    return [artist.name, artist.korean_name, category]
 
 
 def choose_placeholders(artist: CatalogArtist, slot_index: int) -> dict[str, str]:

@@ -28,7 +28,6 @@ class ContentItem(SQLModel, table=True):
         require_non_negative("like_count"),
         require_non_negative("comment_count"),
         Index(None, "hashtags", postgresql_using="gin"),
-        Index(None, "title", postgresql_using="gin", postgresql_ops={"title": "gin_trgm_ops"}),
         Index(
             None, "story_id", "published_at", "id", postgresql_where=text("story_id IS NOT NULL")
         ),

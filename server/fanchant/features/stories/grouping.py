@@ -7,7 +7,7 @@ from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import any_, bindparam, func, true
+from sqlalchemy import ColumnElement, any_, bindparam, case, func, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 from sqlalchemy.types import Uuid
@@ -15,32 +15,45 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.features.stories.headlines import have_conflicting_details
-from fanchant.models.artists import ArtistMember
+from fanchant.models.artists import ENTERTAINMENT_ARTIST_ID, ArtistMember
 from fanchant.models.content import ContentArtistLink, ContentItem, ContentStatus, MediaKind
 from fanchant.models.sources import SourceType
 
 STORY_WINDOW = timedelta(hours=48)
 MINIMUM_SIMILARITY = 0.6
+# Entertainment is many people, so the tag says nothing and the headlines must agree more.
+MINIMUM_ENTERTAINMENT_SIMILARITY = 0.75
 CANDIDATE_COUNT = 5
 
 NewItem = aliased(ContentItem, name="new_item")
 SIMILARITY = func.similarity(ContentItem.title, NewItem.title)
+REQUIRED_SIMILARITY = case(
+    (col(NewItem.artist_ids) == [ENTERTAINMENT_ARTIST_ID], MINIMUM_ENTERTAINMENT_SIMILARITY),
+    else_=MINIMUM_SIMILARITY,
+)
 
-# The feed's index narrows the comparison to one artist's news, whatever the table's size.
+
+def is_report(item: type[ContentItem]) -> ColumnElement[bool]:
+    """Match outside news, and official items of any kind: a notice is often a picture."""
+    return (col(item.source_type) == SourceType.OFFICIAL) | (
+        (col(item.media_kind) == MediaKind.NEWS) & (col(item.source_type) != SourceType.EDITORIAL)
+    )
+
+
+# The feed's index narrows the comparison to one artist's items, whatever the table's size.
 CANDIDATES = (
     select(ContentItem.id, SIMILARITY.label("similarity"))
     .join(ContentArtistLink)
     .where(
         ContentArtistLink.artist_id == col(NewItem.artist_ids)[1],
-        ContentArtistLink.media_kind == MediaKind.NEWS,
         col(ContentArtistLink.published_at).between(
             NewItem.published_at - STORY_WINDOW, NewItem.published_at + STORY_WINDOW
         ),
         ContentItem.source_name != NewItem.source_name,
-        ContentItem.source_type != SourceType.EDITORIAL,
+        is_report(ContentItem),
         col(ContentItem.artist_ids).contains(NewItem.artist_ids),
         col(NewItem.artist_ids).contains(ContentItem.artist_ids),
-        SIMILARITY >= MINIMUM_SIMILARITY,
+        SIMILARITY >= REQUIRED_SIMILARITY,
     )
     .order_by(SIMILARITY.desc())
     .limit(CANDIDATE_COUNT)
@@ -51,7 +64,7 @@ SIMILAR_PAIRS_STATEMENT = (
     .join(CANDIDATES, true())
     .where(
         NewItem.id == any_(bindparam("item_ids", type_=ARRAY(Uuid()))),
-        NewItem.media_kind == MediaKind.NEWS,
+        is_report(NewItem),
     )
     .order_by(CANDIDATES.c.similarity.desc())
 )

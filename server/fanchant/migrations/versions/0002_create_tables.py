@@ -721,14 +721,6 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("story_id IS NOT NULL"),
     )
-    op.create_index(
-        op.f("ix_content_items_title"),
-        "content_items",
-        ["title"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"title": "gin_trgm_ops"},
-    )
     op.create_table(
         "conversation_members",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),

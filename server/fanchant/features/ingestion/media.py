@@ -1,0 +1,124 @@
+"""Finds an entry's thumbnail and what the app can play."""
+
+import mimetypes
+from dataclasses import dataclass
+from itertools import chain
+from urllib.parse import urlsplit
+
+from feedparser import FeedParserDict
+from selectolax.lexbor import LexborHTMLParser
+
+from fanchant.features.ingestion.images import (
+    ImageCandidate,
+    build_candidate,
+    choose_thumbnail,
+    iterate_body_images,
+    parse_pixel_count,
+)
+from fanchant.features.ingestion.urls import resolve_media_url
+from fanchant.features.ingestion.video_sites import find_hosted_video
+
+PREFERRED_VIDEO_HEIGHT_PIXELS = 1080
+
+# The formats that both iOS and Android play.
+PLAYABLE_VIDEO_TYPES = {
+    "video/mp4",
+    "video/quicktime",
+    "video/x-m4v",
+    "application/x-mpegurl",
+    "application/vnd.apple.mpegurl",
+}
+
+
+@dataclass(frozen=True)
+class Attachment:
+    url: str
+    mime_type: str
+    # The medium attribute of Media RSS, else the first part of mime_type.
+    medium: str
+    width: int | None
+    height: int | None
+
+
+@dataclass(frozen=True)
+class EntryMedia:
+    thumb_url: str | None = None
+    video_url: str | None = None
+    audio_url: str | None = None
+    embed_url: str | None = None
+    is_animation: bool = False
+
+
+def guess_mime_type(url: str) -> str:
+    return mimetypes.guess_type(urlsplit(url).path)[0] or ""
+
+
+def list_attachments(
+    entry: FeedParserDict, body: LexborHTMLParser, page_url: str
+) -> list[Attachment]:
+    players = [element.attributes for element in body.css("video, audio, source[src]")]
+    attachments = []
+    for fields in chain(entry.get("enclosures", []), entry.get("media_content", []), players):
+        reference = fields.get("href") or fields.get("url") or fields.get("src")
+        if url := resolve_media_url(reference, page_url):
+            mime_type = (fields.get("type") or guess_mime_type(url)).lower().partition(";")[0]
+            attachments.append(
+                Attachment(
+                    url=url,
+                    mime_type=mime_type,
+                    medium=fields.get("medium") or mime_type.partition("/")[0],
+                    width=parse_pixel_count(fields.get("width")),
+                    height=parse_pixel_count(fields.get("height")),
+                )
+            )
+    return attachments
+
+
+def list_declared_images(
+    entry: FeedParserDict, attachments: list[Attachment]
+) -> list[ImageCandidate]:
+    # An attachment of unknown type is nearly always an image from an address without a suffix.
+    images = [
+        ImageCandidate(attachment.url, attachment.width, attachment.height)
+        for attachment in attachments
+        if attachment.medium in ("image", "") and not attachment.mime_type.startswith("video/")
+    ]
+    thumbnails = [
+        build_candidate(fields.get("url"), fields) for fields in entry.get("media_thumbnail", [])
+    ]
+    return [*images, *thumbnails, ImageCandidate(entry.get("image", {}).get("href"))]
+
+
+def choose_video(attachments: list[Attachment]) -> Attachment | None:
+    """Return the playable rendition whose height is nearest to a phone's resolution."""
+    return min(
+        (attachment for attachment in attachments if attachment.mime_type in PLAYABLE_VIDEO_TYPES),
+        key=lambda video: abs((video.height or 0) - PREFERRED_VIDEO_HEIGHT_PIXELS),
+        default=None,
+    )
+
+
+def find_embed_url(entry: FeedParserDict, body: LexborHTMLParser, page_url: str) -> str | None:
+    frame_urls = [
+        resolve_media_url(frame.attributes.get("src"), page_url) for frame in body.css("iframe")
+    ]
+    for url in (page_url, *frame_urls):
+        if url and (video := find_hosted_video(url)):
+            return video.embed_url
+    # feedparser stores an element that it does not know as its attributes, or else as its text.
+    embed = entry.get("media_embed")
+    return resolve_media_url(embed.get("url"), page_url) if isinstance(embed, dict) else None
+
+
+def find_media(entry: FeedParserDict, body: LexborHTMLParser, page_url: str) -> EntryMedia:
+    attachments = list_attachments(entry, body, page_url)
+    images = chain(list_declared_images(entry, attachments), iterate_body_images(body))
+    thumb_url = choose_thumbnail(images, page_url)
+    if video := choose_video(attachments):
+        # Social sites convert a GIF to a video file and keep calling it an image.
+        return EntryMedia(thumb_url, video_url=video.url, is_animation=video.medium == "image")
+    if audio := next((file for file in attachments if file.medium == "audio"), None):
+        return EntryMedia(thumb_url, audio_url=audio.url)
+    if embed_url := find_embed_url(entry, body, page_url):
+        return EntryMedia(thumb_url, embed_url=embed_url)
+    return EntryMedia(thumb_url, is_animation=guess_mime_type(thumb_url or "") == "image/gif")

@@ -1,0 +1,44 @@
+"""Turns a feed's markup into the plain text that is stored."""
+
+import html
+import re
+import unicodedata
+
+from selectolax.lexbor import LexborHTMLParser
+
+BLOCK_SELECTOR = "p, br, div, li, td, blockquote, figure, h1, h2, h3, h4, h5, h6"
+NON_PROSE_TAGS = ["script", "style", "iframe", "video", "audio", "figcaption"]
+
+# html.unescape alone also converts references without a semicolon, as in "rock&notes".
+CHARACTER_REFERENCE_PATTERN = re.compile(r"&(?:amp;)*(#?\w+;)")
+# Only known tags, because Korean headlines put the names of works in angle brackets.
+FORMATTING_TAG_PATTERN = re.compile(
+    r"</?(?:a|b|i|u|em|strong|span|font|cite|sup|sub|img)(?:\s+[\w-]+=[^<>]*)?\s*/?>"
+)
+LINE_BREAK_TAG_PATTERN = re.compile(r"</?(?:br|p|div)(?:\s+[\w-]+=[^<>]*)?\s*/?>", re.IGNORECASE)
+# PostgreSQL rejects U+0000 and unpaired surrogates.
+CONTROL_CHARACTER_PATTERN = re.compile("[\x00-\x1f\x7f\ud800-\udfff\u200b\ufeff]")
+URL_PATTERN = re.compile(r"https?://\S+")
+FEED_FOOTER_PATTERN = re.compile(r"The post .{1,300} (?:appeared first|first appeared) on .*$")
+READ_MORE_PATTERN = re.compile(
+    r" ?(?:\[(?:…|\.\.\.)\]|(?:…|\.\.\.) ?(?:Continue reading|Read more)).*$"
+)
+
+
+def clean_text(text: str) -> str:
+    """Return one line in NFC, without character references or formatting tags."""
+    text = CHARACTER_REFERENCE_PATTERN.sub(lambda match: html.unescape(f"&{match[1]}"), text)
+    text = LINE_BREAK_TAG_PATTERN.sub(" ", FORMATTING_TAG_PATTERN.sub("", text))
+    return unicodedata.normalize("NFC", " ".join(CONTROL_CHARACTER_PATTERN.sub(" ", text).split()))
+
+
+def extract_prose(markup: str, maximum_length: int) -> str:
+    """Return the start of the text, without URLs and the footers that blog software adds."""
+    prose = LexborHTMLParser(markup)
+    prose.strip_tags(NON_PROSE_TAGS)
+    for block in prose.css(BLOCK_SELECTOR):
+        block.insert_before(" ")
+        block.insert_after(" ")
+    text = " ".join(prose.text().split())[:maximum_length]
+    text = clean_text(URL_PATTERN.sub("", text))
+    return READ_MORE_PATTERN.sub("…", FEED_FOOTER_PATTERN.sub("", text)).strip()

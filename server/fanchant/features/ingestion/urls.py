@@ -1,0 +1,71 @@
+import re
+from urllib.parse import quote, urljoin, urlsplit, urlunsplit
+
+from fanchant.features.ingestion.video_sites import find_hosted_video
+
+# A canonical URL must fit a B-tree index entry of about 2,700 bytes.
+MAXIMUM_URL_LENGTH = 2_000
+
+URL_PUNCTUATION = "%/:?#[]@!$&'()*+,;="
+PERCENT_ESCAPE_PATTERN = re.compile(r"%[0-9a-fA-F]{2}")
+HOST_PATTERN = re.compile(r"[\w:-]+(?:\.[\w-]+)*\.?")
+HOST_PREFIX_PATTERN = re.compile(r"^(?:(?:www|m|mobile)\.(?=.+\.))+")
+TRACKING_PARAMETER_PATTERN = re.compile(
+    r"(?:utm_\w+|mc_[ce]id|at_(?:medium|campaign)|(?:fb|g|d|y|ms|tw|tt)cl?k?id|igsh(?:id)?"
+    r"|ref_src|ref_url|cmpid|_ga)(?:=|$)|(?:ref|source|from)=(?:rss|feed)",
+    re.IGNORECASE,
+)
+
+
+def normalize_escapes(text: str) -> str:
+    escaped_text = quote(text, safe=URL_PUNCTUATION)
+    return PERCENT_ESCAPE_PATTERN.sub(lambda match: match[0].upper(), escaped_text)
+
+
+def resolve_web_url(reference: str | None, base_url: str = "") -> str | None:
+    """Return reference as an absolute HTTP URL, or None if it is anything else."""
+    reference = (reference or "").strip()
+    if not reference or not reference.isprintable():
+        return None
+    try:
+        url = urljoin(base_url, reference).replace(" ", "%20")
+        parts = urlsplit(url)
+        has_valid_host = HOST_PATTERN.fullmatch(parts.hostname or "") and parts.port != 0
+    except ValueError:
+        return None
+    if parts.scheme not in ("http", "https") or not has_valid_host or parts.username is not None:
+        return None
+    return url if len(normalize_escapes(url)) <= MAXIMUM_URL_LENGTH else None
+
+
+def resolve_media_url(reference: str | None, base_url: str = "") -> str | None:
+    """Resolve reference and upgrade it to HTTPS, because phones refuse cleartext media."""
+    url = resolve_web_url(reference, base_url)
+    if url is None:
+        return None
+    parts = urlsplit(url)
+    # A port other than the default serves one protocol, so changing the scheme would break it.
+    if parts.scheme == "http" and parts.port in (None, 80):
+        return urlunsplit(parts._replace(scheme="https", netloc=parts.netloc.removesuffix(":80")))
+    return url
+
+
+def canonicalize_url(url: str) -> str:
+    """Map the spellings of one page's address, from resolve_web_url, to one de-duplication key."""
+    parts = urlsplit(url)
+    host = HOST_PREFIX_PATTERN.sub("", (parts.hostname or "").rstrip("."))
+    if ":" in host:
+        host = f"[{host}]"
+    if parts.port not in (None, 80, 443):
+        host = f"{host}:{parts.port}"
+    path = normalize_escapes(parts.path).rstrip("/")
+    parameters = sorted(
+        parameter
+        for parameter in normalize_escapes(parts.query).split("&")
+        if parameter and not TRACKING_PARAMETER_PATTERN.match(parameter)
+    )
+    # Single-page sites route by fragment; any other fragment is a position within the page.
+    fragment = parts.fragment if parts.fragment.startswith(("/", "!")) else ""
+    canonical_url = urlunsplit(("https", host, path, "&".join(parameters), fragment))
+    video = find_hosted_video(canonical_url)
+    return video.page_url if video else canonical_url
