@@ -37,8 +37,8 @@ class Artist(SQLModel, table=True):
     follower_count: int = 0
     hot_score: float = 0
     archived_at: datetime | None = None
-    # Set when the names or archived_at change; the job retag_content clears it.
-    needs_retagging: bool = False
+    # The changes to the artist that the job retag_content has not applied to stored items yet.
+    retag_request_count: int = 0
 
 
 class ArtistMember(SQLModel, table=True):

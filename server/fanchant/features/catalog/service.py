@@ -8,6 +8,7 @@ from fanchant.catalog.artists import CatalogArtist, read_catalog_artists
 from fanchant.catalog.sources import read_catalog_sources
 from fanchant.features.music.catalog_loading import load_catalog_music
 from fanchant.features.open_chats.service import create_missing_open_chats
+from fanchant.features.search.artists import rebuild_artist_search_keys
 from fanchant.models.artists import Artist, ArtistMember
 from fanchant.models.catalog import LoadedCatalogSource
 from fanchant.models.sources import Source
@@ -18,7 +19,7 @@ async def insert_missing_artists(session: AsyncSession) -> list[CatalogArtist]:
     artists = read_catalog_artists()
     statement = insert(Artist).on_conflict_do_nothing().returning(col(Artist.id))
     rows = [
-        artist.model_dump(exclude={"members", "video_channel_id"}) | {"needs_retagging": True}
+        artist.model_dump(exclude={"members", "video_channel_id"}) | {"retag_request_count": 1}
         for artist in artists
     ]
     # Without render_nulls, rows are split into one statement per combination of null columns.
@@ -54,6 +55,7 @@ async def load_catalog(session: AsyncSession) -> None:
     """Insert what was never loaded. Editors' changes and removals are kept."""
     new_artists = await insert_missing_artists(session)
     await insert_members(session, new_artists)
+    await rebuild_artist_search_keys(session, [artist.id for artist in new_artists])
     await insert_new_sources(session)
     await load_catalog_music(session)
     await create_missing_open_chats(session)

@@ -54,7 +54,7 @@ class Mention:
             return False
         is_outlet = self.separator_before in OUTLET_SEPARATORS and self.end == len(self.text.words)
         is_all_capitals = self.text.text.isupper() and len(self.text.words) > len(self.words)
-        return not (is_outlet or is_all_capitals or self.ambiguity is Ambiguity.SHARED)
+        return not (is_outlet or is_all_capitals or self.ambiguity <= Ambiguity.SHARED)
 
     def starts_clause(self) -> bool:
         return self.start == 0 or bool(CLAUSE_BOUNDARY_PATTERN.search(self.separator_before))
@@ -77,12 +77,18 @@ class Mention:
         return self.separator_before == " " and self.text.get_word(self.start - 1) in words
 
     def is_part_of_other_name(self) -> bool:
-        """Whether a person's name continues, as in 'Han Jimin' and 'Jin-woo'."""
-        is_hyphenated = "-" in (self.separator_before, self.separator_after)
-        return self.performer.is_person and (
-            self.follows_word(VOCABULARY.context.surnames)
-            or (is_hyphenated and self.spelling.isascii() and self.ambiguity >= Ambiguity.COMMON)
+        """As in 'Han Jimin', 'Jin-woo' and 'Son Ye Jin'."""
+        surnames = VOCABULARY.context.surnames
+        if self.follows_word(surnames):
+            return True
+        if self.ambiguity < Ambiguity.COMMON or not self.spelling.isascii():
+            return False
+        ends_full_name = (
+            self.separator_before == " "
+            and self.text.get_word(self.start - 2) in surnames
+            and self.text.get_word(self.start - 1) not in VOCABULARY.common_words
         )
+        return ends_full_name or "-" in (self.separator_before, self.separator_after)
 
     def follows_unknown_group(self) -> bool:
         """As in "AOA's Jimin". In "NCT's Taeyong", the word is a part of the group's name."""

@@ -72,7 +72,7 @@ def upgrade() -> None:
         sa.Column("follower_count", sa.Integer(), nullable=False),
         sa.Column("hot_score", sa.Float(), nullable=False),
         sa.Column("archived_at", sqlmodel.UTCDateTime(), nullable=True),
-        sa.Column("needs_retagging", sa.Boolean(), nullable=False),
+        sa.Column("retag_request_count", sa.Integer(), nullable=False),
         sa.CheckConstraint(
             "follower_count >= 0", name=op.f("ck_artists_non_negative_follower_count")
         ),
@@ -85,6 +85,22 @@ def upgrade() -> None:
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_blocked_terms")),
         sa.UniqueConstraint("term", name=op.f("uq_blocked_terms_term")),
+    )
+    op.create_table(
+        "hashtag_counts",
+        sa.Column("hashtag", sqlmodel.AutoString(), nullable=False),
+        sa.Column("item_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("hashtag", name=op.f("pk_hashtag_counts")),
+    )
+    op.create_index(
+        op.f("ix_hashtag_counts_hashtag"),
+        "hashtag_counts",
+        ["hashtag"],
+        unique=False,
+        postgresql_ops={"hashtag": "text_pattern_ops"},
+    )
+    op.create_index(
+        op.f("ix_hashtag_counts_item_count"), "hashtag_counts", ["item_count"], unique=False
     )
     op.create_table(
         "loaded_catalog_sources",
@@ -265,6 +281,34 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_artist_members_artist_id"), "artist_members", ["artist_id"], unique=False
+    )
+    op.create_table(
+        "artist_search_keys",
+        sa.Column("artist_id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("key", sqlmodel.AutoString(), nullable=False),
+        sa.Column("member_name", sqlmodel.AutoString(), nullable=True),
+        sa.Column("typo_variants", postgresql.ARRAY(sa.String(), dimensions=1), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artist_id"],
+            ["artists.id"],
+            name=op.f("fk_artist_search_keys_artist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("artist_id", "key", name=op.f("pk_artist_search_keys")),
+    )
+    op.create_index(
+        op.f("ix_artist_search_keys_key"),
+        "artist_search_keys",
+        ["key"],
+        unique=False,
+        postgresql_ops={"key": "text_pattern_ops"},
+    )
+    op.create_index(
+        op.f("ix_artist_search_keys_typo_variants"),
+        "artist_search_keys",
+        ["typo_variants"],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_table(
         "audit_entries",
@@ -672,6 +716,15 @@ def upgrade() -> None:
             sa.Enum("live", "hidden", name="contentstatus", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column(
+            "title_words",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('simple', normalize(regexp_replace(regexp_replace(normalize(title, NFKD), '[\\u0300-\\u036f]', '', 'g'), '[\\W_]+', ' ', 'g'), NFC))",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
         sa.CheckConstraint(
             "comment_count >= 0", name=op.f("ck_content_items_non_negative_comment_count")
         ),
@@ -720,6 +773,13 @@ def upgrade() -> None:
         ["story_id", "published_at", "id"],
         unique=False,
         postgresql_where=sa.text("story_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_content_items_title_words"),
+        "content_items",
+        ["title_words"],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_table(
         "conversation_members",

@@ -1,0 +1,116 @@
+"""Headline search, newest first.
+
+Sorting all matches is slow for a frequent word, and scanning by date is slow for a rare one. So a
+bounded scan by date comes first, and only a word that does not fill a page there uses the index.
+"""
+
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    String,
+    bindparam,
+    func,
+    literal_column,
+    true,
+    tuple_,
+)
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
+from fanchant.api.pagination import PAGE_SIZE, CursorCodec, Page, build_page
+from fanchant.database import ColumnSelect, select_columns
+from fanchant.features.content.queries import select_content_items
+from fanchant.features.content.schemas import ContentItemOutput
+from fanchant.features.search.keys import split_search_words
+from fanchant.models.content import ContentItem
+from fanchant.models.search import TITLE_WORDS
+
+SCANNED_ITEM_COUNT = 4_000
+
+CURSOR_CODEC = CursorCodec(tuple[datetime, UUID])
+FIRST_PAGE_KEY = (datetime(9999, 1, 1, tzinfo=UTC), UUID(int=0))
+
+TEXT_QUERY = select(
+    func.to_tsquery(literal_column("'simple'"), bindparam("text_query"))
+).scalar_subquery()
+
+ITEMS_AFTER_CURSOR = select_columns(ContentItem.id, ContentItem.published_at).where(
+    IS_CONTENT_ITEM_VISIBLE,
+    tuple_(col(ContentItem.published_at), col(ContentItem.id))
+    < tuple_(bindparam("published_at"), bindparam("item_id")),
+)
+SCANNED_ITEMS = (
+    ITEMS_AFTER_CURSOR.add_columns(col(ContentItem.title), TITLE_WORDS)
+    .order_by(col(ContentItem.published_at).desc(), col(ContentItem.id).desc())
+    .limit(SCANNED_ITEM_COUNT)
+    .subquery()
+)
+# MATERIALIZED keeps the planner from replacing the index with an unbounded scan by date.
+INDEXED_ITEMS = (
+    ITEMS_AFTER_CURSOR.where(TITLE_WORDS.bool_op("@@")(TEXT_QUERY))
+    .cte()
+    .prefix_with("MATERIALIZED")
+)
+
+
+def select_newest_items(candidates: FromClause, condition: ColumnElement[bool]) -> ColumnSelect:
+    newest = (
+        select(candidates.c.id)
+        .where(condition)
+        .order_by(candidates.c.published_at.desc(), candidates.c.id.desc())
+        .limit(bindparam("row_count"))
+    )
+    return (
+        select_content_items(bindparam("viewer_id"))
+        .where(col(ContentItem.id).in_(newest))
+        .order_by(col(ContentItem.published_at).desc(), col(ContentItem.id).desc())
+    )
+
+
+WORD_SCAN_STATEMENT = select_newest_items(
+    SCANNED_ITEMS, SCANNED_ITEMS.c.title_words.bool_op("@@")(TEXT_QUERY)
+)
+SYMBOL_SCAN_STATEMENT = select_newest_items(
+    SCANNED_ITEMS, func.strpos(SCANNED_ITEMS.c.title, bindparam("symbols", type_=String)) > 0
+)
+INDEX_STATEMENT = select_newest_items(INDEXED_ITEMS, true())
+
+
+def build_text_query(words: list[str]) -> str:
+    """Match each word as a prefix, which covers Korean particles. A single letter is a name: V."""
+    return " & ".join(word if len(word) == 1 and word.isascii() else f"{word}:*" for word in words)
+
+
+async def search_headlines(
+    session: AsyncSession,
+    query: str,
+    *,
+    viewer_id: UUID | None,
+    cursor: str | None = None,
+    page_size: int = PAGE_SIZE,
+) -> Page[ContentItemOutput]:
+    """A query without words, such as '%' or an emoji, is literal text and has no index."""
+    words = split_search_words(query)
+    published_at, item_id = CURSOR_CODEC.decode(cursor) if cursor else FIRST_PAGE_KEY
+    params = {
+        "text_query": build_text_query(words),
+        "symbols": query,
+        "published_at": published_at,
+        "item_id": item_id,
+        "row_count": page_size + 1,
+        "viewer_id": viewer_id,
+    }
+    scan_statement = WORD_SCAN_STATEMENT if words else SYMBOL_SCAN_STATEMENT
+    rows = (await session.exec(scan_statement, params=params)).all()
+    if words and len(rows) <= page_size:
+        rows = (await session.exec(INDEX_STATEMENT, params=params)).all()
+    return build_page(
+        rows,
+        build_item=ContentItemOutput.model_validate,
+        build_cursor=lambda row: CURSOR_CODEC.encode((row.published_at, row.id)),
+        page_size=page_size,
+    )

@@ -1,0 +1,3 @@
+async def search(client, query):
+    response = await client.get("/search", params={"query": query})
+    return response.raise_for_status().json()
