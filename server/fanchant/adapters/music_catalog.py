@@ -1,6 +1,6 @@
 """Discographies from an API that is compatible with MusicBrainz's /ws/2."""
 
-import asyncio
+from asyncio import sleep
 from dataclasses import dataclass
 from typing import Protocol, TypeVar
 
@@ -142,7 +142,7 @@ class MusicBrainzCatalog:
 
     async def fetch_body(self, body_type: type[BodyT], path: str, **params: str | int) -> BodyT:
         # The import job holds a lock, so this interval applies across all workers.
-        await asyncio.sleep(REQUEST_INTERVAL_SECONDS)
+        await sleep(REQUEST_INTERVAL_SECONDS)
         try:
             async with httpx.AsyncClient(
                 base_url=self.base_url,

@@ -30,8 +30,6 @@ class Album(SQLModel, table=True):
     # YYYY-MM-DD, YYYY-MM, YYYY, or empty when it is unknown.
     release_date: str
     cover_url: str | None = None
-    # Set when an editor uploaded the cover.
-    cover_key: str | None = None
     # The row stays, so that neither the catalog nor an import adds the album again.
     deleted_at: datetime | None = None
 

@@ -1,9 +1,10 @@
 import regex
 
-# A mark between two Latin letters is an apostrophe. Hangul particles follow a closing mark directly.
+# A mark between two Latin letters is an apostrophe. A Hangul particle may follow a closing mark.
 QUOTED_PHRASE_PATTERN = regex.compile(
     r"""(?|
         ["“「『] (.+?) ["”」』]
+        | ‘ ([^‘]+?) ’ (?![\p{Latin}\d])
         | (?<![\p{Latin}\d]) ['‘] (.+?) ['’] (?![\p{Latin}\d])
     )""",
     regex.VERBOSE,

@@ -12,16 +12,19 @@ from fanchant.api.pagination import Page, SortOrder, fetch_page
 from fanchant.database import select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.artists.service import IS_ARTIST_LISTED, require_artists
+from fanchant.features.media.service import release_image_url, replace_image
 from fanchant.features.music.errors import AlbumsUnavailableError
 from fanchant.features.music.schemas import (
     AlbumDetail,
     AlbumInput,
     AlbumSummary,
+    CreateAlbumInput,
     TrackInput,
     TrackOutput,
 )
 from fanchant.features.music.song_names import is_alternate_version, list_song_names
 from fanchant.models.artists import Artist
+from fanchant.models.media import MediaPurpose
 from fanchant.models.music import Album, DiscographyImport, MusicVideo, Track
 
 NEWEST_FIRST = SortOrder([col(Album.release_date), col(Album.id)], tuple[str, UUID])
@@ -106,20 +109,38 @@ async def replace_tracks(
     )
 
 
-async def create_album(session: AsyncSession, fields: AlbumInput) -> Album:
+async def replace_cover(
+    session: AsyncSession, album: Album, cover_key: str | None, *, editor_id: UUID
+) -> None:
+    album.cover_url = await replace_image(
+        session,
+        cover_key,
+        current_url=album.cover_url,
+        owner_id=editor_id,
+        purpose=MediaPurpose.EDITORIAL,
+    )
+
+
+async def create_album(
+    session: AsyncSession, fields: CreateAlbumInput, *, editor_id: UUID
+) -> Album:
     await require_artists(session, [fields.artist_id])
     album = Album(**fields.model_dump(exclude={"cover_key", "tracks"}))
     session.add(album)
+    await replace_cover(session, album, fields.cover_key, editor_id=editor_id)
     await replace_tracks(session, album.id, fields.tracks)
     return album
 
 
-async def update_album(session: AsyncSession, album_id: UUID, fields: AlbumInput) -> Album:
-    await require_artists(session, [fields.artist_id])
+async def update_album(
+    session: AsyncSession, album_id: UUID, fields: AlbumInput, *, editor_id: UUID
+) -> Album:
     album = await get_album(session, album_id)
     # Two concurrent updates would otherwise insert the same track positions.
     await session.refresh(album, with_for_update=True)
     album.sqlmodel_update(fields.model_dump(exclude={"cover_key", "tracks"}))
+    if "cover_key" in fields.model_fields_set:
+        await replace_cover(session, album, fields.cover_key, editor_id=editor_id)
     await replace_tracks(session, album.id, fields.tracks)
     return album
 
@@ -127,4 +148,5 @@ async def update_album(session: AsyncSession, album_id: UUID, fields: AlbumInput
 async def delete_album(session: AsyncSession, album_id: UUID, *, now: datetime) -> Album:
     album = await get_album(session, album_id)
     album.deleted_at = now
+    await release_image_url(session, album.cover_url)
     return album

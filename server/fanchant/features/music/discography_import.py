@@ -1,4 +1,4 @@
-"""Imports discographies in short runs, so that the paced requests never occupy a worker for long."""
+"""Imports discographies in short runs, so that paced requests never hold a worker for long."""
 
 from datetime import datetime, timedelta
 

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 
 from fanchant.api.input_limits import LIMITS
 from fanchant.api.schemas import ApiInput, ApiOutput, ArtistId, limit_text
+from fanchant.features.media.schemas import MediaKey
 from fanchant.models.music import AlbumKind
 
 MAXIMUM_TRACK_COUNT = 200
@@ -52,14 +53,17 @@ class TrackInput(ApiInput):
 
 
 class AlbumInput(ApiInput):
-    artist_id: ArtistId
     title: Annotated[str, limit_text(LIMITS.title_length)]
     kind: AlbumKind
     release_date: PartialDate
-    cover_key: str | None = Field(
+    cover_key: MediaKey | None = Field(
         default=None, description="Omit it to keep the cover; null removes the cover."
     )
     tracks: list[TrackInput] = Field(min_length=1, max_length=MAXIMUM_TRACK_COUNT)
+
+
+class CreateAlbumInput(AlbumInput):
+    artist_id: ArtistId
 
 
 class MusicVideoOutput(ApiOutput):

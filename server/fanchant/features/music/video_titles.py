@@ -10,7 +10,7 @@ MUSIC_VIDEO_LABEL_PATTERN = re.compile(
 )
 DERIVED_VIDEO_PATTERN = re.compile(
     r"(?<![a-z])(?:teasers?|trailer|preview|spoiler|reactions?|reacts?|reacting|behind|making"
-    r"|sketch|shoot(?:ing)?|commentary|bloopers|highlight medley|countdown|challenge|shorts"
+    r"|sketch|(?<=v )shoot(?:ing)?|commentary|bloopers|highlight medley|countdown|challenge|shorts"
     r"|practice|vlog|episode|out now|views)(?![a-z])|티저|예고|리액션|비하인드|메이킹|촬영",
     re.IGNORECASE,
 )

@@ -209,7 +209,6 @@ def upgrade() -> None:
         ),
         sa.Column("release_date", sqlmodel.AutoString(), nullable=False),
         sa.Column("cover_url", sqlmodel.AutoString(), nullable=True),
-        sa.Column("cover_key", sqlmodel.AutoString(), nullable=True),
         sa.Column("deleted_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(["artist_id"], ["artists.id"], name=op.f("fk_albums_artist_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_albums")),
