@@ -13,6 +13,6 @@ settings = load_settings(ProductionSettings)
 require_reachable_database(settings.database_url)
 app = create_app(settings, create_production_adapters(settings))
 
-# A chat fan-out allocates per listener, and the default thresholds would run full collections in it.
+# A chat fan-out allocates per listener, and default thresholds would run full collections in it.
 gc.freeze()
 gc.set_threshold(50_000, 20, 20)

@@ -9,6 +9,7 @@ import { AccountSync } from '../components/account/AccountSync';
 import { PostUploadSync } from '../components/community/PostUploadSync';
 import { EngagementSheets } from '../components/engagement/EngagementSheets';
 import { ReminderSync } from '../components/events/ReminderSync';
+import { MuteSourceSheet } from '../components/feedControls/MuteSourceSheet';
 import { MessageSync } from '../components/messages/MessageSync';
 import { NotificationSync } from '../components/notifications/NotificationSync';
 import { ConfirmationDialog } from '../components/ui/ConfirmationDialog';
@@ -60,6 +61,7 @@ export function RootNavigator() {
           {editorSourceScreens}
         </RootStack.Navigator>
         <EngagementSheets />
+        <MuteSourceSheet />
         <AccountSync />
         <MessageSync />
         <NotificationSync />

@@ -74,8 +74,8 @@ async def test_item_arriving_between_pages_causes_no_repeat_or_gap(guest_client,
     assert sorted(get_titles(first_page) + get_titles(second_page)) == expected_titles
 
 
-async def test_guest_page_takes_one_query(guest_client, session, count_queries):
-    for _ in range(20):
+async def test_full_guest_page_takes_one_query(guest_client, session, count_queries):
+    for _ in range(21):
         await create_content_item(session)
 
     assert await count_queries(guest_client.get("/feed?artists=twice")) == 1

@@ -11,17 +11,17 @@ import { SourceLine } from './SourceLine';
 
 interface TextBodyProps {
   item: ContentItemOutput;
-  onPress: () => void;
+  pressProps: Pick<PressableProps, 'onPress' | 'onLongPress'>;
 }
 
 interface ImageBodyProps extends TextBodyProps {
   image: { url: string; onError: () => void };
 }
 
-function Headline({ item, onPress, summary }: TextBodyProps & { summary?: string }) {
+function Headline({ item, pressProps, summary }: TextBodyProps & { summary?: string }) {
   return (
     <View style={styles.headline}>
-      <Pressable role="link" onPress={onPress} style={styles.headlineLink}>
+      <Pressable role="link" {...pressProps} style={styles.headlineLink}>
         <SourceLine item={item} />
         <Text variant="headline" numberOfLines={4}>
           {item.title}
@@ -42,50 +42,50 @@ function ImageLink(props: PressableProps) {
   return <Pressable aria-hidden tabIndex={-1} {...props} />;
 }
 
-export function TextCardBody({ item, onPress }: TextBodyProps) {
+export function TextCardBody({ item, pressProps }: TextBodyProps) {
   return (
     <View style={styles.row}>
-      <Headline item={item} onPress={onPress} summary={item.summary} />
+      <Headline item={item} pressProps={pressProps} summary={item.summary} />
     </View>
   );
 }
 
-export function NewsCardBody({ item, image, onPress }: ImageBodyProps) {
+export function NewsCardBody({ item, image, pressProps }: ImageBodyProps) {
   return (
     <View style={styles.row}>
-      <Headline item={item} onPress={onPress} />
-      <ImageLink onPress={onPress}>
+      <Headline item={item} pressProps={pressProps} />
+      <ImageLink {...pressProps}>
         <RemoteImage {...image} style={styles.thumbnail} />
       </ImageLink>
     </View>
   );
 }
 
-export function MusicCardBody({ item, image, onPress }: ImageBodyProps) {
+export function MusicCardBody({ item, image, pressProps }: ImageBodyProps) {
   return (
     <View style={styles.row}>
-      <ImageLink onPress={onPress}>
+      <ImageLink {...pressProps}>
         <RemoteImage {...image} style={styles.thumbnail} />
         <PlayBadge size={34} />
       </ImageLink>
-      <Headline item={item} onPress={onPress} />
+      <Headline item={item} pressProps={pressProps} />
     </View>
   );
 }
 
-export function MediaCardBody({ item, image, onPress }: ImageBodyProps) {
+export function MediaCardBody({ item, image, pressProps }: ImageBodyProps) {
   const isMotionReduced = useReducedMotion();
   const aspectRatio = item.mediaKind === 'photo' ? 4 / 3 : 16 / 9;
 
   return (
     <>
-      <ImageLink onPress={onPress}>
+      <ImageLink {...pressProps}>
         <RemoteImage {...image} autoplay={!isMotionReduced} style={{ aspectRatio }} />
         {item.mediaKind === 'video' && <PlayBadge />}
         {item.mediaKind === 'gif' && <MediaBadge label="GIF" />}
       </ImageLink>
       <View style={styles.row}>
-        <Headline item={item} onPress={onPress} />
+        <Headline item={item} pressProps={pressProps} />
       </View>
     </>
   );

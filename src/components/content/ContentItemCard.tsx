@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useImageFallback } from '../../hooks/content/useImageFallback';
 import { useOpenContentItem } from '../../hooks/content/useOpenContentItem';
 import type { ContentItemOutput } from '../../services/api/generated';
+import { openMuteSourceSheet } from '../../stores/muteSourceStore';
 import { EngagementBar } from '../engagement/EngagementBar';
 import { Card } from '../ui/Card';
 import { MediaCardBody, MusicCardBody, NewsCardBody, TextCardBody } from './ContentCardBodies';
@@ -28,13 +29,15 @@ export const ContentItemCard = memo(function ContentItemCard({
   const { url, onError } = useImageFallback(item.thumbUrl);
   const Body = BODY_BY_MEDIA_KIND[item.mediaKind];
   const onPress = () => openContentItem(item);
+  const onLongPress = item.sourceId ? () => openMuteSourceSheet(item) : undefined;
+  const pressProps = { onPress, onLongPress };
 
   return (
     <Card role="article" isPadded={false} testID={`content-item-${item.id}`}>
       {url ? (
-        <Body item={item} image={{ url, onError }} onPress={onPress} />
+        <Body item={item} image={{ url, onError }} pressProps={pressProps} />
       ) : (
-        <TextCardBody item={item} onPress={onPress} />
+        <TextCardBody item={item} pressProps={pressProps} />
       )}
       <EngagementBar targetType="content" target={item} onPressComments={onPress} />
     </Card>

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ContentItemOutput, SourceType } from '../../services/api/generated';
 import { spacing } from '../../theme';
 import { formatAge } from '../../utils/dates';
+import { formatQuantity } from '../../utils/numbers';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -31,6 +32,11 @@ export function SourceLine({ item }: { item: ContentItemOutput }) {
         {item.sourceName}
       </Text>
       <Text variant="caption" color="textMuted">{`· ${formatAge(item.publishedAt)}`}</Text>
+      {item.additionalSourceCount > 0 && (
+        <Text variant="label" color="link">
+          {`· +${formatQuantity(item.additionalSourceCount, 'source')}`}
+        </Text>
+      )}
     </View>
   );
 }

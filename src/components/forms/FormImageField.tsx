@@ -37,7 +37,7 @@ export function FormImageField<Values extends FieldValues, Output>({
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const image: ImageFieldValue = isUploading ? null : value;
+  const image = isUploading ? null : imageFieldSchema.parse(value);
   const noun = fieldProps.label.toLowerCase();
 
   async function chooseImage() {

@@ -17,6 +17,8 @@ interface FormScreenProps<Values extends FieldValues, Output> extends PropsWithC
   form: UseFormReturn<Values, unknown, Output>;
   /** Its mutation sets meta.hasInlineError, because the screen shows the failure. */
   onSubmit: (values: Output) => Promise<unknown>;
+  /** False while the form waits for something, such as an upload. */
+  canSubmit?: boolean;
   /** Closes the screen without a question, for example after its record is deleted. */
   shouldClose?: boolean;
 }
@@ -27,6 +29,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   submitLabel = 'Save',
   form,
   onSubmit,
+  canSubmit = true,
   shouldClose = false,
   children,
 }: FormScreenProps<Values, Output>) {
@@ -55,7 +58,7 @@ export function FormScreen<Values extends FieldValues, Output>({
           label={submitLabel}
           size="small"
           isLoading={isSubmitting}
-          disabled={!isOnline}
+          disabled={!isOnline || !canSubmit}
           onPress={() => submitForm()}
           style={styles.submitButton}
         />

@@ -5,6 +5,8 @@ import { getFeedInfiniteOptions } from '../../services/api/generated/@tanstack/r
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../../services/api/queryClient';
 import type { FeedFilter } from '../../types/feed';
 import { useFollowedArtistIds } from '../account/useFollowedArtistIds';
+import { applyFeedControls } from '../feedControls/applyFeedControls';
+import { useFeedControls } from '../feedControls/useFeedControls';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 import { mergeOfflineItems, selectOfflineItems } from './offlineItems';
 
@@ -13,6 +15,7 @@ const OFFLINE_ITEMS_KEY = ['offlineFeedItems'];
 /** The Home feed. Stored items stand in until its first page arrives. */
 export function useHomeItems(filter: FeedFilter): PagedQuery<ContentItemOutput> {
   const artistIds = useFollowedArtistIds();
+  const { data: controls } = useFeedControls();
   const feed = usePagedQuery({
     ...getFeedInfiniteOptions({
       query: { artists: artistIds, kind: filter === 'all' ? undefined : filter },
@@ -34,5 +37,6 @@ export function useHomeItems(filter: FeedFilter): PagedQuery<ContentItemOutput> 
   }, [feed.items]);
 
   if (feed.status === 'loaded') return feed;
-  return { ...feed, items: selectOfflineItems(storedItems, artistIds ?? [], filter) };
+  const items = selectOfflineItems(storedItems, artistIds ?? [], filter);
+  return { ...feed, items: controls ? applyFeedControls(items, artistIds ?? [], controls) : items };
 }

@@ -1,5 +1,5 @@
 export type HomeRoutes = {
-  ContentDetail: { itemId: string };
+  ContentDetail: { itemId: string; commentId?: string };
   Digest: { since: string };
   FeedControls: undefined;
   MuteWord: undefined;

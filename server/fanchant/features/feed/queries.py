@@ -1,14 +1,18 @@
 """The feed's statements, built once because building one costs more than running it.
 
-Each takes every artist's first page from an index, merges those pages, and only then joins the
-content. The cost depends on the number of artists, not on the table size or the page number.
+Each takes every artist's first rows from an index, merges them, and only then joins the content.
+The cost depends on the number of artists, not on the table size or the page number.
 """
 
-from typing import Any
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any, TypedDict
+from uuid import UUID
 
 from sqlalchemy import (
+    DateTime,
     Integer,
-    Select,
     Subquery,
     Uuid,
     any_,
@@ -18,21 +22,29 @@ from sqlalchemy import (
     true,
     tuple_,
 )
+from sqlalchemy.orm import Mapped
 from sqlmodel import col, select
 
 from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
 from fanchant.api.pagination import PAGE_SIZE
 from fanchant.database import ColumnSelect, select_columns
 from fanchant.features.content.queries import LATEST_GENERATION, select_content_items
+from fanchant.features.feed_controls.conditions import (
+    is_allowed_for_artist,
+    is_story_repeat,
+    is_unmuted,
+)
 from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.content import ContentArtistLink, ContentItem
 from fanchant.models.relationships import ArtistFollow
 from fanchant.models.scores import ScoreSnapshot
 
-# The extra row shows that another page exists. A literal lets PostgreSQL reuse the plan.
-ROW_LIMIT = literal_column(str(PAGE_SIZE + 1), Integer())
+# The extra row shows that another page exists.
+ROW_COUNT = PAGE_SIZE + 1
+CANDIDATE_COUNT = 32
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+NOW = bindparam("now", type_=DateTime(timezone=True))
 GENERATION = func.coalesce(bindparam("generation", type_=Integer()), LATEST_GENERATION)
 
 FOLLOWED_ARTIST_IDS = (
@@ -47,64 +59,103 @@ FEED_ARTISTS = (
 )
 
 
-def merge_artist_pages(artist_index: Select[Any, Any]) -> Subquery:
-    """Merge the (sort key, item_id) rows that artist_index selects for each of FEED_ARTISTS."""
-    sort_key, item_id = artist_index.selected_columns
-    cursor_key = tuple_(
-        bindparam("last_sort_key", type_=sort_key.type), bindparam("last_item_id", type_=Uuid())
-    )
-    artist_page = (
-        artist_index.where(tuple_(sort_key, item_id) < cursor_key)
-        .order_by(sort_key.desc(), item_id.desc())
-        .limit(ROW_LIMIT)
-        .lateral("artist_page")
-    )
+class FeedScope(TypedDict):
+    """The bind parameters that the feed and the digest share."""
+
+    viewer_id: UUID | None
+    # None stands for the artists that the viewer follows.
+    artist_ids: list[str] | None
+    now: datetime
+
+
+@dataclass(frozen=True)
+class FeedStatements:
+    """Two statements for the same page."""
+
+    # Filters only the first CANDIDATE_COUNT index rows, so it can return too few.
+    bounded: ColumnSelect
+    # Filters each artist's rows until they fill a page, which reads many more items.
+    exhaustive: ColumnSelect
+
+
+def take_first_rows(rows: ColumnSelect, row_count: int) -> ColumnSelect:
+    columns = rows.selected_columns
+    # A literal limit lets PostgreSQL reuse the plan.
+    limit = literal_column(str(row_count), Integer())
+    return rows.order_by(columns.sort_key.desc(), columns.item_id.desc()).limit(limit)
+
+
+def merge_artists(artist_rows: ColumnSelect, row_count: int) -> ColumnSelect:
+    first_rows = take_first_rows(artist_rows, row_count).lateral()
+    return select_columns(*first_rows.c).join_from(FEED_ARTISTS, first_rows, true())
+
+
+def filter_rows(index_rows: ColumnSelect) -> ColumnSelect:
+    rows = index_rows.subquery()
     return (
-        select_columns(*artist_page.c)
-        .join_from(FEED_ARTISTS, artist_page, true())
-        .distinct()
-        .order_by(*(column.desc() for column in artist_page.c))
-        .limit(ROW_LIMIT)
-        .subquery("page")
-    )
-
-
-def select_recent_items(*, filters_media_kind: bool) -> ColumnSelect:
-    links = select(ContentArtistLink.published_at, ContentArtistLink.item_id).where(
-        ContentArtistLink.artist_id == FEED_ARTISTS.c.id
-    )
-    if filters_media_kind:
-        links = links.where(col(ContentArtistLink.media_kind) == bindparam("media_kind"))
-    page = merge_artist_pages(links)
-    return (
-        select_content_items(VIEWER_ID)
-        .join(page, page.c.item_id == ContentItem.id)
-        .order_by(page.c.published_at.desc(), page.c.item_id.desc())
-    )
-
-
-def select_popular_items() -> ColumnSelect:
-    # An editor may have hidden or retagged an item since the snapshot.
-    snapshots = (
-        select(ScoreSnapshot.trend_score, ScoreSnapshot.item_id)
-        .join(ContentItem, col(ContentItem.id) == ScoreSnapshot.item_id)
+        select_columns(rows.c.sort_key, rows.c.item_id)
+        .join(ContentItem, col(ContentItem.id) == rows.c.item_id)
         .where(
-            ScoreSnapshot.generation == GENERATION,
-            ScoreSnapshot.artist_id == FEED_ARTISTS.c.id,
-            ScoreSnapshot.artist_id == any_(col(ContentItem.artist_ids)),
+            # An editor may have hidden or retagged an item since a score snapshot.
             IS_CONTENT_ITEM_VISIBLE,
+            rows.c.artist_id == any_(col(ContentItem.artist_ids)),
+            is_allowed_for_artist(VIEWER_ID, rows.c.artist_id),
+            is_unmuted(VIEWER_ID, NOW),
+            ~is_story_repeat(VIEWER_ID, NOW),
         )
     )
-    page = merge_artist_pages(snapshots)
+
+
+def select_index_rows(
+    index: type[ContentArtistLink | ScoreSnapshot], sort_key: Mapped[Any]
+) -> ColumnSelect:
+    """Select one artist's rows below the cursor."""
+    cursor_key = tuple_(bindparam("last_sort_key"), bindparam("last_item_id"))
     return (
-        select_content_items(
-            VIEWER_ID, GENERATION.label("generation"), trend_score=page.c.trend_score
+        select_columns(sort_key.label("sort_key"), index.item_id, index.artist_id)
+        .where(
+            index.artist_id == FEED_ARTISTS.c.id, tuple_(sort_key, col(index.item_id)) < cursor_key
         )
-        .join(page, page.c.item_id == ContentItem.id)
-        .order_by(page.c.trend_score.desc(), page.c.item_id.desc())
+        .correlate(FEED_ARTISTS)
     )
 
 
-ALL_ITEMS_STATEMENT = select_recent_items(filters_media_kind=False)
-MEDIA_KIND_STATEMENT = select_recent_items(filters_media_kind=True)
-POPULAR_STATEMENT = select_popular_items()
+def build_statements(
+    index_rows: ColumnSelect, select_items: Callable[[Subquery], ColumnSelect]
+) -> FeedStatements:
+    def select_page(filtered_rows: ColumnSelect) -> ColumnSelect:
+        page = take_first_rows(filtered_rows.distinct(), ROW_COUNT).subquery("page")
+        return (
+            select_items(page)
+            .join_from(ContentItem, page, page.c.item_id == ContentItem.id)
+            .order_by(page.c.sort_key.desc(), page.c.item_id.desc())
+        )
+
+    candidates = take_first_rows(merge_artists(index_rows, CANDIDATE_COUNT), CANDIDATE_COUNT)
+    return FeedStatements(
+        bounded=select_page(filter_rows(candidates)),
+        exhaustive=select_page(merge_artists(filter_rows(index_rows), ROW_COUNT)),
+    )
+
+
+def select_recent_items(_page: Subquery) -> ColumnSelect:
+    return select_content_items(VIEWER_ID)
+
+
+def select_popular_items(page: Subquery) -> ColumnSelect:
+    return select_content_items(
+        VIEWER_ID, GENERATION.label("generation"), trend_score=page.c.sort_key
+    )
+
+
+LINK_ROWS = select_index_rows(ContentArtistLink, col(ContentArtistLink.published_at))
+SNAPSHOT_ROWS = select_index_rows(ScoreSnapshot, col(ScoreSnapshot.trend_score))
+
+ALL_ITEMS_STATEMENTS = build_statements(LINK_ROWS, select_recent_items)
+MEDIA_KIND_STATEMENTS = build_statements(
+    LINK_ROWS.where(col(ContentArtistLink.media_kind) == bindparam("media_kind")),
+    select_recent_items,
+)
+POPULAR_STATEMENTS = build_statements(
+    SNAPSHOT_ROWS.where(ScoreSnapshot.generation == GENERATION), select_popular_items
+)

@@ -1,5 +1,3 @@
-"""Feed pages. artist_ids=None stands for the artists that the viewer follows."""
-
 import math
 from collections.abc import Sequence
 from datetime import UTC, datetime
@@ -13,9 +11,12 @@ from fanchant.api.pagination import CursorCodec, Page, build_page
 from fanchant.features.content.schemas import ContentItemOutput
 from fanchant.features.feed.errors import CursorExpiredError
 from fanchant.features.feed.queries import (
-    ALL_ITEMS_STATEMENT,
-    MEDIA_KIND_STATEMENT,
-    POPULAR_STATEMENT,
+    ALL_ITEMS_STATEMENTS,
+    MEDIA_KIND_STATEMENTS,
+    POPULAR_STATEMENTS,
+    ROW_COUNT,
+    FeedScope,
+    FeedStatements,
 )
 from fanchant.models.content import MediaKind
 from fanchant.models.scores import ScoreGeneration
@@ -28,51 +29,46 @@ FIRST_RECENT_KEY = (datetime(9999, 1, 1, tzinfo=UTC), UUID(int=0))
 FIRST_POPULAR_KEY = (None, math.inf, UUID(int=0))
 
 
+async def fetch_rows(
+    session: AsyncSession, statements: FeedStatements, **params: object
+) -> Sequence[Any]:
+    rows = (await session.exec(statements.bounded, params=params)).all()
+    if len(rows) == ROW_COUNT:
+        return rows
+    return (await session.exec(statements.exhaustive, params=params)).all()
+
+
 async def get_recent_page(
-    session: AsyncSession,
-    *,
-    viewer_id: UUID | None,
-    artist_ids: list[str] | None,
-    media_kind: MediaKind | None,
-    cursor: str | None,
+    session: AsyncSession, scope: FeedScope, *, media_kind: MediaKind | None, cursor: str | None
 ) -> Page[ContentItemOutput]:
     published_at, item_id = RECENT_CURSOR.decode(cursor) if cursor else FIRST_RECENT_KEY
-    result = await session.exec(
-        MEDIA_KIND_STATEMENT if media_kind else ALL_ITEMS_STATEMENT,
-        params={
-            "viewer_id": viewer_id,
-            "artist_ids": artist_ids,
-            "media_kind": media_kind,
-            "last_sort_key": published_at,
-            "last_item_id": item_id,
-        },
+    rows = await fetch_rows(
+        session,
+        MEDIA_KIND_STATEMENTS if media_kind else ALL_ITEMS_STATEMENTS,
+        media_kind=media_kind,
+        last_sort_key=published_at,
+        last_item_id=item_id,
+        **scope,
     )
     return build_page(
-        result.all(),
+        rows,
         build_item=ContentItemOutput.model_validate,
         build_cursor=lambda row: RECENT_CURSOR.encode((row.published_at, row.id)),
     )
 
 
 async def get_popular_page(
-    session: AsyncSession,
-    *,
-    viewer_id: UUID | None,
-    artist_ids: list[str] | None,
-    cursor: str | None,
+    session: AsyncSession, scope: FeedScope, *, cursor: str | None
 ) -> Page[ContentItemOutput]:
     generation, score, item_id = POPULAR_CURSOR.decode(cursor) if cursor else FIRST_POPULAR_KEY
-    result = await session.exec(
-        POPULAR_STATEMENT,
-        params={
-            "viewer_id": viewer_id,
-            "artist_ids": artist_ids,
-            "generation": generation,
-            "last_sort_key": score,
-            "last_item_id": item_id,
-        },
+    rows = await fetch_rows(
+        session,
+        POPULAR_STATEMENTS,
+        generation=generation,
+        last_sort_key=score,
+        last_item_id=item_id,
+        **scope,
     )
-    rows: Sequence[Any] = result.all()
     if cursor and not rows and await session.get(ScoreGeneration, generation) is None:
         raise CursorExpiredError(f"generation={generation} is no longer stored")
     return build_page(

@@ -391,6 +391,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_events_date_id"), "events", ["date", "id"], unique=False)
     op.create_table(
+        "feed_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "official_only_artist_ids", postgresql.ARRAY(sa.String(), dimensions=1), nullable=False
+        ),
+        sa.Column("groups_stories", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_feed_preferences_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_feed_preferences")),
+    )
+    op.create_table(
         "feedback",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -907,6 +919,26 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_media_upload_expires_at"), "media", ["upload_expires_at"], unique=False
+    )
+    op.create_table(
+        "mutes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sqlmodel.AutoString(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("word_pattern", sqlmodel.AutoString(), nullable=True),
+        sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(source_id, word_pattern) = 1", name=op.f("ck_mutes_one_target")
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_id"], ["sources.id"], name=op.f("fk_mutes_source_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_mutes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mutes")),
+        sa.UniqueConstraint("user_id", "source_id", name=op.f("uq_mutes_user_id_source_id")),
+        sa.UniqueConstraint("user_id", "word_pattern", name=op.f("uq_mutes_user_id_word_pattern")),
     )
     op.create_table(
         "post_artist_links",

@@ -5,6 +5,7 @@ export const commonMessages = {
   forbidden: 'You don’t have permission to do that.',
   handle_required: 'Choose your handle first.',
   invalid_input: 'Something you entered isn’t valid. Check it and try again.',
+  mute_limit_reached: 'You’ve reached the limit of mutes. Unmute something first.',
   not_found: 'This is no longer available.',
   rate_limited: 'That was a little fast. Try again in a moment.',
   unauthenticated: 'Sign in to continue.',

@@ -1,0 +1,5 @@
+from fanchant.errors import ConflictError
+
+
+class MuteLimitError(ConflictError):
+    code = "mute_limit_reached"

@@ -1,0 +1,33 @@
+import { buildContentItem } from '../../../test/factories/content';
+import { applyFeedControls } from './applyFeedControls';
+
+const rumour = buildContentItem({ title: 'A Spoiler', sourceId: 'wire' });
+const teaser = buildContentItem({ title: 'Teaser', sourceType: 'official' });
+
+function filterItems(controls) {
+  const defaults = { mutes: [], officialOnlyArtistIds: [] };
+  return applyFeedControls(
+    [rumour, teaser],
+    ['twice'],
+    { ...defaults, ...controls },
+    new Date('2027-01-08'),
+  );
+}
+
+test('a muted word hides a stored item', () => {
+  expect(filterItems({ mutes: [{ wordPattern: 'spoiler' }] })).toEqual([teaser]);
+});
+
+test('a muted source hides a stored item', () => {
+  expect(filterItems({ mutes: [{ sourceId: 'wire' }] })).toEqual([teaser]);
+});
+
+test('an expired mute hides nothing', () => {
+  const mute = { sourceId: 'wire', expiresAt: '2027-01-07T00:00:00Z' };
+
+  expect(filterItems({ mutes: [mute] })).toEqual([rumour, teaser]);
+});
+
+test('official only hides the other stored items', () => {
+  expect(filterItems({ officialOnlyArtistIds: ['twice'] })).toEqual([teaser]);
+});

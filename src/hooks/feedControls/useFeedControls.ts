@@ -1,0 +1,56 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { FeedControlsOutput } from '../../services/api/generated';
+import {
+  createMuteMutation,
+  deleteMuteMutation,
+  getFeedControlsOptions,
+  updateFeedControlsMutation,
+} from '../../services/api/generated/@tanstack/react-query.gen';
+import { invalidateOperations } from '../../services/api/queryCache';
+import { PERSISTED_QUERY_OPTIONS, queryClient } from '../../services/api/queryClient';
+import { useCurrentUserId } from '../../stores/sessionStore';
+
+type FeedPreferences = Omit<FeedControlsOutput, 'mutes'>;
+
+/** Has no data for a guest. */
+export function useFeedControls() {
+  const isSignedIn = useCurrentUserId() !== null;
+  return useQuery({ ...getFeedControlsOptions(), ...PERSISTED_QUERY_OPTIONS, enabled: isSignedIn });
+}
+
+function reloadFeeds(): void {
+  void invalidateOperations('getFeed', 'getDigest', 'listTrendingItems');
+}
+
+function storeControls(controls: FeedControlsOutput): void {
+  queryClient.setQueryData(getFeedControlsOptions().queryKey, controls);
+  reloadFeeds();
+}
+
+/** Returns a function that applies changes at once, and restores the stored ones on failure. */
+export function useUpdateFeedPreferences(): (changes: Partial<FeedPreferences>) => void {
+  const { mutate } = useMutation({
+    ...updateFeedControlsMutation(),
+    scope: { id: 'feedPreferences' },
+    onSuccess: reloadFeeds,
+  });
+
+  return changes => {
+    const { queryKey } = getFeedControlsOptions();
+    const previous = queryClient.getQueryData(queryKey);
+    queryClient.setQueryData(queryKey, previous && { ...previous, ...changes });
+    mutate({ body: changes }, { onError: () => queryClient.setQueryData(queryKey, previous) });
+  };
+}
+
+export function useCreateMute({ hasInlineError = false } = {}) {
+  return useMutation({
+    ...createMuteMutation(),
+    onSuccess: storeControls,
+    meta: { hasInlineError },
+  });
+}
+
+export function useDeleteMute() {
+  return useMutation({ ...deleteMuteMutation(), onSuccess: storeControls });
+}

@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { MUTE_DURATION_OPTIONS } from '../../components/feedControls/muteDurations';
+import { FormChoiceField } from '../../components/forms/FormChoiceField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { useCreateMute } from '../../hooks/feedControls/useFeedControls';
+import { zMuteDuration } from '../../services/api/generated/zod.gen';
+import { LIMITS } from '../../services/api/limits';
+import { createTextSchema } from '../../utils/textLength';
+
+const muteSchema = z.object({
+  word: createTextSchema(LIMITS.nameLength, 'Enter a word or phrase'),
+  duration: zMuteDuration,
+});
+
+export function MuteWordScreen() {
+  const creation = useCreateMute({ hasInlineError: true });
+  const form = useForm({
+    resolver: zodResolver(muteSchema),
+    defaultValues: { word: '', duration: 'week' },
+  });
+
+  return (
+    <FormScreen
+      title="Mute a word"
+      submitLabel="Mute"
+      form={form}
+      onSubmit={body => creation.mutateAsync({ body })}
+    >
+      <FormTextField
+        control={form.control}
+        name="word"
+        label="Word or phrase"
+        hint="Items that mention it stay out of Home, Trending and your catch-up."
+        autoCapitalize="none"
+        autoFocus
+      />
+      <FormChoiceField
+        control={form.control}
+        name="duration"
+        label="How long"
+        options={MUTE_DURATION_OPTIONS}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import { recordActivity, useAbsenceStore } from './absenceStore';
+
+const BEDTIME = '2027-01-08T00:00:00.000Z';
+
+function getDigestSinceAfter(...timestamps) {
+  timestamps.forEach(timestamp => recordActivity(new Date(timestamp)));
+  return useAbsenceStore.getState().digestSince;
+}
+
+test('the first start offers no digest', () => {
+  expect(getDigestSinceAfter(BEDTIME)).toBeNull();
+});
+
+test('less than six hours away offers no digest', () => {
+  expect(getDigestSinceAfter(BEDTIME, '2027-01-08T05:59:00Z')).toBeNull();
+});
+
+test('six hours away offers a digest from the last activity', () => {
+  expect(getDigestSinceAfter(BEDTIME, '2027-01-08T06:00:00Z')).toBe(BEDTIME);
+});
+
+test('an unread digest outlasts further activity', () => {
+  expect(getDigestSinceAfter(BEDTIME, '2027-01-08T07:00:00Z', '2027-01-08T07:01:00Z')).toBe(
+    BEDTIME,
+  );
+});
