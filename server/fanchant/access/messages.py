@@ -1,12 +1,23 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, and_, case, select
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    SQLColumnExpression,
+    and_,
+    case,
+    exists,
+    or_,
+    select,
+)
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
-from fanchant.access.blocks import has_blocked
+from fanchant.access.blocks import has_block_between, has_blocked
+from fanchant.access.follows import is_following
 from fanchant.access.viewer import UserIdExpression
 from fanchant.models.messages import Conversation, ConversationKind, ConversationMember, Message
+from fanchant.models.users import User
 
 OPEN_CHAT_HISTORY_LENGTH = 500
 
@@ -48,3 +59,29 @@ def is_message_visible(
         col(message.removed_at).is_(None),
         ~has_blocked(viewer_id, col(message.sender_id)),
     )
+
+
+PeerAccount = aliased(User, name="peer_account")
+PeerMember = aliased(ConversationMember, name="peer_member")
+
+# Matches a ConversationMember whose DM accepts no further message.
+IS_DM_FROZEN = or_(
+    has_block_between(col(ConversationMember.user_id), col(ConversationMember.peer_id)),
+    exists()
+    .where(
+        col(PeerAccount.id) == ConversationMember.peer_id, col(PeerAccount.deleted_at).is_not(None)
+    )
+    .correlate_except(PeerAccount),
+)
+
+# Matches a ConversationMember whose DM would arrive under the peer's Requests.
+IS_DM_PENDING = (
+    exists()
+    .where(
+        col(PeerMember.conversation_id) == ConversationMember.conversation_id,
+        col(PeerMember.user_id) == ConversationMember.peer_id,
+        col(PeerMember.is_request),
+        ~is_following(col(PeerMember.user_id), col(ConversationMember.user_id)),
+    )
+    .correlate_except(PeerMember)
+)

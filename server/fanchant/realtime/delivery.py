@@ -1,26 +1,27 @@
 """Delivers the event bus to the sockets of this process."""
 
 import asyncio
-from collections.abc import Sequence
 
 import structlog
 from socketio import AsyncServer
 
 from fanchant.adapters.event_bus import EventBus
-from fanchant.realtime.events import BUS_EVENT_ADAPTER, Broadcast, BusEvent, Disconnect
+from fanchant.realtime.batching import RoomBatcher
+from fanchant.realtime.events import (
+    BUS_EVENT_ADAPTER,
+    BatchedBroadcast,
+    Broadcast,
+    BusEvent,
+    Disconnect,
+)
+from fanchant.realtime.rooms import get_socket_ids
 
 RESUBSCRIBE_DELAY_SECONDS = 1
 
 logger = structlog.get_logger()
 
 
-def get_socket_ids(server: AsyncServer, rooms: Sequence[str]) -> list[str]:
-    return [
-        socket_id for room in rooms for socket_id, _ in server.manager.get_participants("/", room)
-    ]
-
-
-async def deliver_event(server: AsyncServer, event: BusEvent) -> None:
+async def deliver_event(server: AsyncServer, batcher: RoomBatcher, event: BusEvent) -> None:
     match event:
         case Broadcast():
             await server.emit(
@@ -29,6 +30,8 @@ async def deliver_event(server: AsyncServer, event: BusEvent) -> None:
                 to=list(event.rooms),
                 skip_sid=get_socket_ids(server, event.excluded_rooms),
             )
+        case BatchedBroadcast():
+            batcher.add_broadcast(event)
         case Disconnect():
             for socket_id in get_socket_ids(server, [event.room]):
                 await server.disconnect(socket_id)
@@ -36,13 +39,16 @@ async def deliver_event(server: AsyncServer, event: BusEvent) -> None:
 
 async def deliver_events(server: AsyncServer, event_bus: EventBus) -> None:
     """Run until cancelled."""
-    while True:
-        try:
-            async with event_bus.subscribe() as messages:
-                # Sockets that were connected during a bus outage missed events, and refetch.
-                await server.emit("stream:reset")
-                async for message in messages:
-                    await deliver_event(server, BUS_EVENT_ADAPTER.validate_json(message))
-        except Exception:
-            logger.exception("event_bus_failed")
-        await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
+    async with asyncio.TaskGroup() as task_group:
+        batcher = RoomBatcher(server, task_group)
+        while True:
+            try:
+                async with event_bus.subscribe() as messages:
+                    # Sockets that were connected during a bus outage missed events, and refetch.
+                    await server.emit("stream:reset")
+                    async for message in messages:
+                        event = BUS_EVENT_ADAPTER.validate_json(message)
+                        await deliver_event(server, batcher, event)
+            except Exception:
+                logger.exception("event_bus_failed")
+            await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)

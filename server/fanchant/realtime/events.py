@@ -18,12 +18,31 @@ class Broadcast(BaseModel):
     excluded_rooms: Sequence[str]
 
 
+class PayloadOverride(BaseModel):
+    """The sockets in rooms receive this payload instead, or nothing when it is None."""
+
+    rooms: Sequence[str]
+    payload: dict[str, Any] | None
+
+
+class BatchedBroadcast(BaseModel):
+    """An event for a large room. Under load, batch_event_name carries a list of payloads."""
+
+    kind: Literal["batched_broadcast"] = "batched_broadcast"
+    event_name: str
+    batch_event_name: str
+    payload: dict[str, Any]
+    room: str
+    # The last override that matches a socket applies.
+    overrides: Sequence[PayloadOverride]
+
+
 class Disconnect(BaseModel):
     kind: Literal["disconnect"] = "disconnect"
     room: str
 
 
-BusEvent = Annotated[Broadcast | Disconnect, Field(discriminator="kind")]
+BusEvent = Annotated[Broadcast | BatchedBroadcast | Disconnect, Field(discriminator="kind")]
 BUS_EVENT_ADAPTER: TypeAdapter[BusEvent] = TypeAdapter(BusEvent)
 
 

@@ -17,6 +17,7 @@ from fanchant.api.error_responses import EXPECTED_ERRORS, convert_to_api_error
 from fanchant.api.schemas import ApiInput, ApiOutput
 from fanchant.errors import RateLimitedError, UnauthenticatedError
 from fanchant.realtime.events import get_session_room, get_user_room
+from fanchant.realtime.rooms import NAMESPACE
 from fanchant.runtime import Runtime
 
 MAXIMUM_FRAME_BYTES = 256 * 1024
@@ -44,8 +45,12 @@ class SocketContext:
     server: AsyncServer
     runtime: Runtime
     socket_id: str
-    # None for a guest.
-    session_id: UUID | None
+    # Both are None for a guest.
+    user_id: UUID | None = None
+    session_id: UUID | None = None
+
+    def is_connected(self) -> bool:
+        return bool(self.server.manager.is_connected(self.socket_id, NAMESPACE))
 
     async def get_viewer(self, session: AsyncSession) -> Viewer:
         if self.session_id is None:
@@ -90,7 +95,9 @@ def register_connection_handlers(server: AsyncServer, runtime: Runtime) -> None:
             raise HandshakeRefusedError(convert_to_api_error(error).code) from error
         if viewer is None:
             return
-        await server.save_session(socket_id, {"session_id": viewer.session_id})
+        await server.save_session(
+            socket_id, {"user_id": viewer.user_id, "session_id": viewer.session_id}
+        )
         await server.enter_room(socket_id, get_user_room(viewer.user_id))
         await server.enter_room(socket_id, get_session_room(viewer.session_id))
         lifetime = viewer.session_expires_at - runtime.adapters.get_now()
@@ -109,7 +116,7 @@ def register_connection_handlers(server: AsyncServer, runtime: Runtime) -> None:
 def register_handler(server: AsyncServer, runtime: Runtime, handler: SocketHandler[Any]) -> None:
     async def handle_event(socket_id: str, payload: object = None, *_: object) -> dict[str, Any]:
         socket_session = await server.get_session(socket_id)
-        context = SocketContext(server, runtime, socket_id, socket_session.get("session_id"))
+        context = SocketContext(server, runtime, socket_id, **socket_session)
         try:
             ack = await handler.function(context, handler.payload_type.model_validate(payload))
         except EXPECTED_ERRORS as error:
