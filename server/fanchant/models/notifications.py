@@ -23,8 +23,7 @@ class Notification(SQLModel, table=True):
     __table_args__ = (
         # The target of a follow is the recipient.
         CheckConstraint(
-            "num_nonnulls(content_item_id, post_id, giveaway_id)"
-            " = CASE WHEN type = 'follow' THEN 0 ELSE 1 END",
+            "num_nonnulls(content_item_id, post_id, giveaway_id) = (type <> 'follow')::int",
             name="one_target",
         ),
         Index(None, "user_id", "created_at", "id"),

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
-import type { Thread } from '../../hooks/comments/buildThreads';
 import { useCommentThreads } from '../../hooks/comments/useCommentThreads';
 import { useCommentWrites } from '../../hooks/comments/useCommentWrites';
+import { useScrollToComment } from '../../hooks/comments/useScrollToComment';
 import type { CommentOutput, TargetType } from '../../services/api/generated';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
@@ -30,8 +29,20 @@ interface CommentThreadsProps {
   renderHeader: (startComment: () => void) => ReactNode;
 }
 
-function containsComment({ root, pinnedReplies }: Thread, commentId?: string): boolean {
-  return [root, ...pinnedReplies].some(comment => comment.id === commentId);
+function ThreadsHeader({
+  target: { commentCount },
+  renderHeader,
+  onStartComment,
+}: Pick<CommentThreadsProps, 'target' | 'renderHeader'> & { onStartComment: () => void }) {
+  const styles = useStyles();
+  const title = commentCount > 0 ? formatQuantity(commentCount, 'comment') : 'Comments';
+
+  return (
+    <>
+      {renderHeader(onStartComment)}
+      <SectionTitle title={title} style={styles.title} />
+    </>
+  );
 }
 
 /** The body of a detail screen: its header, the comments, and an input above the keyboard. */
@@ -45,7 +56,6 @@ export function CommentThreads({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isGuest = useCurrentUserId() === null;
-  const list = useRef<FlashListRef<Thread>>(null);
   const composer = useRef<CommentComposerHandle>(null);
   const [expandedThreadIds, setExpandedThreadIds] = useState<string[]>([]);
   const [menu, setMenu] = useState<{ comment: CommentOutput; isOpen: boolean }>();
@@ -53,16 +63,7 @@ export function CommentThreads({
   const reference = { targetType, targetId: target.id };
   const { sentComments, sendComment, deleteComment } = useCommentWrites(reference);
   const threads = useCommentThreads(reference, sentComments, linkedCommentId);
-
-  const focusedCommentId = sentComments[0]?.id ?? linkedCommentId;
-  const focusedIndex = threads.items.findIndex(thread => containsComment(thread, focusedCommentId));
-  const hasFocusedThread = threads.status === 'loaded' && focusedIndex >= 0;
-  const revealFocusedThread = useEffectEvent(() =>
-    list.current?.scrollToIndex({ index: focusedIndex, viewPosition: 0.9, animated: true }),
-  );
-  useEffect(() => {
-    if (hasFocusedThread) void revealFocusedThread();
-  }, [hasFocusedThread, focusedCommentId]);
+  const list = useScrollToComment(threads, sentComments[0]?.id ?? linkedCommentId);
 
   const rowHandlers = useMemo(
     () => ({
@@ -87,17 +88,11 @@ export function CommentThreads({
         rowGap={spacing.xs}
         extraData={expandedThreadIds}
         header={
-          <>
-            {renderHeader(() => composer.current?.startComment(null))}
-            <SectionTitle
-              title={
-                target.commentCount > 0
-                  ? formatQuantity(target.commentCount, 'comment')
-                  : 'Comments'
-              }
-              style={styles.title}
-            />
-          </>
+          <ThreadsHeader
+            target={target}
+            renderHeader={renderHeader}
+            onStartComment={() => composer.current?.startComment(null)}
+          />
         }
         skeleton={<RowsSkeleton rowCount={3} />}
         failureTitle="Couldn’t load the comments"

@@ -1319,7 +1319,7 @@ def upgrade() -> None:
         sa.Column("is_read", sa.Boolean(), nullable=False),
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.CheckConstraint(
-            "num_nonnulls(content_item_id, post_id, giveaway_id) = CASE WHEN type = 'follow' THEN 0 ELSE 1 END",
+            "num_nonnulls(content_item_id, post_id, giveaway_id) = (type <> 'follow')::int",
             name=op.f("ck_notifications_one_target"),
         ),
         sa.ForeignKeyConstraint(
