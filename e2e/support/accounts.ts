@@ -49,3 +49,19 @@ export async function openAsFan(page, fan, path = '/') {
   await seedStorage(page, 'fanchant.session', { token: fan.token, userId: fan.id });
   await openAsGuest(page, path);
 }
+
+/** scope is a page or a locator. */
+export function pressButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+/** Signs in from the Sign-in screen. loginLabel is a sample handle or 'New account'. */
+export async function signInThroughPicker(page, loginLabel) {
+  await pressButton(page, 'Continue with Google');
+  await page.getByRole('dialog', { name: 'Test logins' }).getByText(loginLabel).click();
+}
+
+export async function openDrawerRow(page, name) {
+  await pressButton(page, 'Open menu');
+  await pressButton(page, name);
+}

@@ -46,13 +46,15 @@ class GoogleIdentityProvider:
         self.settings = settings
         # Keeps Google's certificates for as long as their Cache-Control header allows.
         self.http_session = CacheControl(requests.Session())
+        # A Request closes its session when it is garbage-collected, so there is only one.
+        self.request_certificates = partial(Request(self.http_session), timeout=TIMEOUT_SECONDS)
 
     async def verify_id_token(self, id_token: str) -> Identity:
         try:
             claims = await asyncio.to_thread(
                 verify_oauth2_token,
                 id_token,
-                partial(Request(self.http_session), timeout=TIMEOUT_SECONDS),
+                self.request_certificates,
                 audience=[self.settings.google_ios_client_id, self.settings.google_web_client_id],
                 clock_skew_in_seconds=CLOCK_SKEW_SECONDS,
             )

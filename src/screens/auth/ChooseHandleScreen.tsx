@@ -3,6 +3,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { AvatarField } from '../../components/account/AvatarField';
 import { ConsentField } from '../../components/account/ConsentField';
 import { HandleField } from '../../components/account/HandleField';
 import { FormError } from '../../components/forms/FormError';
@@ -14,6 +15,7 @@ import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { handleSchema } from '../../hooks/account/useHandleStatus';
 import { signOut } from '../../hooks/account/useSignOut';
 import { useUpdateProfile } from '../../hooks/account/useUpdateProfile';
+import { useImageUpload } from '../../hooks/media/useImageUpload';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/api/errors';
 import { requestConfirmation } from '../../stores/confirmationStore';
@@ -43,6 +45,7 @@ export function ChooseHandleScreen({ navigation }: ScreenProps<'ChooseHandle'>) 
   const hasHandle = Boolean(useCurrentUser()?.handle);
   const isFinished = isGuest || hasHandle;
   const updateProfile = useUpdateProfile();
+  const avatarUpload = useImageUpload('avatar');
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { handle: '', hasConsented: false },
@@ -65,6 +68,13 @@ export function ChooseHandleScreen({ navigation }: ScreenProps<'ChooseHandle'>) 
         <Text color="textMuted" align="center">
           This is how other fans will know you. You can change it later.
         </Text>
+        <Controller
+          control={control}
+          name="avatarKey"
+          render={({ field }) => (
+            <AvatarField savedUrl={null} upload={avatarUpload} onChange={field.onChange} />
+          )}
+        />
         <Controller
           control={control}
           name="handle"
@@ -92,7 +102,7 @@ export function ChooseHandleScreen({ navigation }: ScreenProps<'ChooseHandle'>) 
           label="Join Fanchant"
           size="large"
           isLoading={formState.isSubmitting}
-          disabled={!isOnline}
+          disabled={!isOnline || avatarUpload.isUploading}
           onPress={() => submitForm()}
         />
       </ScreenScrollView>

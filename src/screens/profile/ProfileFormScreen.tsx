@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { AvatarField } from '../../components/account/AvatarField';
 import { HandleField } from '../../components/account/HandleField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -10,6 +11,7 @@ import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { useCurrentUserQuery } from '../../hooks/account/useCurrentUser';
 import { handleSchema } from '../../hooks/account/useHandleStatus';
 import { useUpdateProfile } from '../../hooks/account/useUpdateProfile';
+import { useImageUpload } from '../../hooks/media/useImageUpload';
 import type { CurrentUserOutput } from '../../services/api/generated';
 import { LIMITS } from '../../services/api/limits';
 import { createTextSchema } from '../../utils/textLength';
@@ -24,6 +26,7 @@ const formSchema = z.object({
 
 function ProfileForm({ user }: { user: CurrentUserOutput }) {
   const updateProfile = useUpdateProfile();
+  const avatarUpload = useImageUpload('avatar');
   const form = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onChange',
@@ -31,7 +34,19 @@ function ProfileForm({ user }: { user: CurrentUserOutput }) {
   });
 
   return (
-    <FormScreen title={TITLE} form={form} onSubmit={updateProfile}>
+    <FormScreen
+      title={TITLE}
+      form={form}
+      canSubmit={!avatarUpload.isUploading}
+      onSubmit={updateProfile}
+    >
+      <Controller
+        control={form.control}
+        name="avatarKey"
+        render={({ field }) => (
+          <AvatarField savedUrl={user.avatarUrl} upload={avatarUpload} onChange={field.onChange} />
+        )}
+      />
       <Controller
         control={form.control}
         name="handle"

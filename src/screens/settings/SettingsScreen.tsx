@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import { PushSettingsGroup } from '../../components/notifications/PushSettingsGroup';
 import { AccountActionsGroup } from '../../components/settings/AccountActionsGroup';
 import { PrivacyGroup } from '../../components/settings/PrivacyGroup';
 import { SupportGroup } from '../../components/settings/SupportGroup';
@@ -50,6 +51,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <ListGroup title="Theme">
           <ThemePicker />
         </ListGroup>
+        {isSignedIn && <PushSettingsGroup />}
         {isSignedIn && <PrivacyGroup />}
         <SupportGroup />
         {isSignedIn && <AccountActionsGroup />}

@@ -7,6 +7,7 @@ from pydantic import StringConstraints
 
 from fanchant.api.input_limits import LIMITS
 from fanchant.api.schemas import ApiInput, ApiOutput, limit_text
+from fanchant.features.media.schemas import MediaKey
 from fanchant.models.users import FeedFilter, UserRole
 
 Handle = Annotated[
@@ -47,6 +48,6 @@ class UpdateCurrentUserInput(ApiInput):
 
     handle: Handle | None = None
     bio: Annotated[str, limit_text(LIMITS.bio_length, allow_empty=True)] | None = None
-    avatar_key: Annotated[str, StringConstraints(max_length=200)] | None = None
+    avatar_key: MediaKey | None = None
     feed_filter: FeedFilter | None = None
     is_liked_grid_public: bool | None = None

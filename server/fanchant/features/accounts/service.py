@@ -14,7 +14,9 @@ from fanchant.features.accounts.schemas import CurrentUserOutput, UpdateCurrentU
 from fanchant.features.accounts.tasks import purge_deleted_accounts
 from fanchant.features.artist_follows.queries import FOLLOWED_ARTIST_IDS
 from fanchant.features.blocked_terms.service import reject_blocked_terms
+from fanchant.features.media.service import replace_image
 from fanchant.jobs import queue_job
+from fanchant.models.media import MediaPurpose
 from fanchant.models.users import User, UserRole, UserSession
 from fanchant.realtime.events import get_user_room, queue_socket_disconnect
 
@@ -50,6 +52,14 @@ async def update_current_user(
     if changes.bio is not None:
         await reject_blocked_terms(session, changes.bio)
         user.bio = changes.bio
+    if "avatar_key" in changes.model_fields_set:
+        user.avatar_url = await replace_image(
+            session,
+            changes.avatar_key,
+            current_url=user.avatar_url,
+            owner_id=user.id,
+            purpose=MediaPurpose.AVATAR,
+        )
     if changes.feed_filter is not None:
         user.feed_filter = changes.feed_filter
     if changes.is_liked_grid_public is not None:

@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.blocks import require_no_block
 from fanchant.errors import InvalidInputError
+from fanchant.features.notifications.service import notify_follow, retract_follow_notification
 from fanchant.features.profiles.service import require_profile
 from fanchant.models.relationships import Follow
 
@@ -26,16 +27,21 @@ async def follow_user(
     await require_profile(session, followee_id)
     await lock_user_pair(session, follower_id, followee_id)
     await require_no_block(session, follower_id, followee_id)
-    await session.exec(
+    inserted_id = await session.scalar(
         insert(Follow)
         .values(follower_id=follower_id, followee_id=followee_id, created_at=now)
         .on_conflict_do_nothing()
+        .returning(col(Follow.followee_id))
     )
+    if inserted_id:
+        await notify_follow(session, follower_id=follower_id, followee_id=followee_id, now=now)
 
 
 async def unfollow_user(session: AsyncSession, *, follower_id: UUID, followee_id: UUID) -> None:
-    await session.exec(
+    result = await session.exec(
         delete(Follow).where(
             col(Follow.follower_id) == follower_id, col(Follow.followee_id) == followee_id
         )
     )
+    if result.rowcount:
+        await retract_follow_notification(session, follower_id=follower_id, followee_id=followee_id)

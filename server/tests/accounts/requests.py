@@ -1,0 +1,32 @@
+from tests.fixtures.clients import build_client
+
+
+async def request_session(guest_client, subject="new", **fields):
+    return await guest_client.post("/auth/session", json={"idToken": f"dev:{subject}", **fields})
+
+
+async def sign_in(app, subject="new"):
+    """Return a client with a new session."""
+    response = await request_session(build_client(app), subject)
+    token = response.raise_for_status().json()["token"]
+    return build_client(app, {"Authorization": f"Bearer {token}"})
+
+
+async def follow_user(client, user):
+    return await client.post("/follows", json={"userId": str(user.id)})
+
+
+async def block_user(client, user):
+    return await client.post("/blocks", json={"userId": str(user.id)})
+
+
+async def get_json(client, path, **params):
+    return (await client.get(path, params=params)).raise_for_status().json()
+
+
+async def list_handles(client, path, **params):
+    return [item["handle"] for item in (await get_json(client, path, **params))["items"]]
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
