@@ -42,14 +42,19 @@ def merge_hashtags(*label_lists: Sequence[str]) -> list[str]:
 
 
 @dataclass(frozen=True)
-class EntryLabeler:
-    tagger: ArtistTagger
+class ArtistHashtags:
     name_by_artist_id: dict[str, str]
 
-    def get_artist_hashtags(self, artist_ids: Iterable[str]) -> list[str]:
+    def list_hashtags(self, artist_ids: Iterable[str]) -> list[str]:
         return normalize_hashtags(
             [self.name_by_artist_id.get(artist_id, "") for artist_id in artist_ids]
         )
+
+
+@dataclass(frozen=True)
+class EntryLabeler:
+    tagger: ArtistTagger
+    artist_hashtags: ArtistHashtags
 
     def label_entries(self, entries: Iterable[FeedEntry], source: Source) -> list[LabeledEntry]:
         """Return one result per canonical URL, with the labels of all its entries."""
@@ -68,13 +73,17 @@ class EntryLabeler:
             result = result_by_url.setdefault(url, LabeledEntry(entry, url, [], []))
             result.artist_ids = merge_artist_ids(result.artist_ids, artist_ids)
             result.hashtags = merge_hashtags(
-                result.hashtags, self.get_artist_hashtags(artist_ids), topics
+                result.hashtags, self.artist_hashtags.list_hashtags(artist_ids), topics
             )
         return list(result_by_url.values())
 
 
-async def load_entry_labeler(session: AsyncSession) -> EntryLabeler:
+async def load_artist_hashtags(session: AsyncSession) -> ArtistHashtags:
     names = await session.exec(
         select(Artist.id, Artist.name).where(Artist.id != ENTERTAINMENT_ARTIST_ID)
     )
-    return EntryLabeler(await load_artist_tagger(session), dict(names.all()))
+    return ArtistHashtags(dict(names.all()))
+
+
+async def load_entry_labeler(session: AsyncSession) -> EntryLabeler:
+    return EntryLabeler(await load_artist_tagger(session), await load_artist_hashtags(session))

@@ -122,3 +122,17 @@ def find_media(entry: FeedParserDict, body: LexborHTMLParser, page_url: str) -> 
     if embed_url := find_embed_url(entry, body, page_url):
         return EntryMedia(thumb_url, embed_url=embed_url)
     return EntryMedia(thumb_url, is_animation=guess_mime_type(thumb_url or "") == "image/gif")
+
+
+def find_link_media(url: str) -> EntryMedia:
+    """Return the media of a link that is itself a file, or a video site's page."""
+    if video := find_hosted_video(url):
+        return EntryMedia(embed_url=video.embed_url)
+    mime_type = guess_mime_type(url)
+    file_url = resolve_media_url(url)
+    return EntryMedia(
+        thumb_url=file_url if mime_type.startswith("image/") else None,
+        video_url=file_url if mime_type in PLAYABLE_VIDEO_TYPES else None,
+        audio_url=file_url if mime_type.startswith("audio/") else None,
+        is_animation=mime_type == "image/gif",
+    )

@@ -78,11 +78,6 @@ def list_bodies(entry: FeedParserDict) -> list[str]:
     return [markup for detail in details if (markup := get_markup(detail))]
 
 
-def find_text(bodies: list[str]) -> str:
-    texts = (extract_prose(body, SCANNED_TEXT_LENGTH) for body in bodies)
-    return next(filter(None, texts), "")
-
-
 def find_published_at(entry: FeedParserDict, default_zone: tzinfo, now: datetime) -> datetime:
     for key in ("published", "created", "updated"):
         if key in entry and (date := parse_date(entry[key], default_zone)):
@@ -110,7 +105,9 @@ def parse_entry(
     entry: FeedParserDict, url: str, *, source: Source, fallback_title: str, now: datetime
 ) -> FeedEntry:
     bodies = list_bodies(entry)
-    text = find_text(bodies)
+    texts = [extract_prose(body, SCANNED_TEXT_LENGTH) for body in bodies]
+    text = next(filter(None, texts), "")
+    full_text = max(texts, key=len, default="")
     caption = remove_trailing_hashtags(text)
     own_title = clean_text(entry.get("title", ""))
     title = own_title or truncate_graphemes(caption or text, DERIVED_TITLE_LENGTH) or fallback_title
@@ -122,10 +119,10 @@ def parse_entry(
         categories=[
             clean_text(tag.get("label") or tag.get("term") or "") for tag in entry.get("tags", [])
         ],
-        text_hashtags=extract_hashtags(f"{own_title} {text}"),
+        text_hashtags=extract_hashtags(f"{own_title} {full_text}"),
         published_at=find_published_at(entry, ZoneInfo(source.time_zone), now),
         media_kind=classify_entry(
-            url=url, title=title, text=text, media=media, source_type=source.source_type
+            url=url, title=title, text=full_text, media=media, source_type=source.source_type
         ),
         thumb_url=media.thumb_url,
         media_url=media.video_url or media.audio_url,

@@ -1,0 +1,5 @@
+from fanchant.errors import ConflictError
+
+
+class LinkExistsError(ConflictError):
+    code = "link_exists"

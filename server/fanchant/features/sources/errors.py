@@ -1,0 +1,5 @@
+from fanchant.errors import ConflictError
+
+
+class SourceExistsError(ConflictError):
+    code = "source_exists"

@@ -1,0 +1,151 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from fanchant.features.ingestion.errors import NotAFeedError
+from tests.fixtures.application import NOW
+from tests.ingestion.feeds import build_atom, build_item, build_rss, parse_entries, parse_item
+
+NINE_UTC = datetime(2027, 1, 8, 9, tzinfo=UTC)
+
+
+def parse_published_at(date_text, **source_fields):
+    return parse_item(build_item(f"<pubDate>{date_text}</pubDate>"), **source_fields).published_at
+
+
+@pytest.mark.parametrize(
+    "date_text",
+    [
+        "Fri, 08 Jan 2027 18:00:00 KST",
+        "Fri, 08 Jan 2027 04:00:00 EST",
+        "Fri, 08 Jan 2027 09:00:00 GMT",
+        "08 Jan 2027 09:00 +0000",
+        "2027-01-08T18:00:00+09:00",
+        "Fri Jan 08 2027 18:00:00 GMT+0900",
+        "금, 08 Jan 2027 18:00:00 +0900",
+    ],
+)
+def test_date_with_a_zone_is_converted_to_utc(date_text):
+    assert parse_published_at(date_text, time_zone="Europe/Paris") == NINE_UTC
+
+
+@pytest.mark.parametrize("date_text", ["2027.01.08 18:00:00", "2027-01-08 18:00", "20270108180000"])
+def test_date_without_a_zone_uses_the_source_time_zone(date_text):
+    assert parse_published_at(date_text, time_zone="Asia/Seoul") == NINE_UTC
+
+
+@pytest.mark.parametrize(
+    "date_text", ["", "yesterday", "18:00", "0001-01-01T00:00:00+09:00", "1970-01-01"]
+)
+def test_missing_date_is_the_first_seen_time(date_text):
+    assert parse_published_at(date_text) == NOW
+
+
+@pytest.mark.parametrize("date_text", ["2027-01-08T14:00:00Z", "2027-01-08T21:00:00Z"])
+def test_future_date_is_the_first_seen_time(date_text):
+    assert parse_published_at(date_text) == NOW
+
+
+def test_missing_title_comes_from_the_text():
+    body = "<p>Encore night.</p><p>https://short.example/a <a>#<span>TWICE</span></a></p>"
+
+    entry = parse_item(build_item(title="", body=body))
+
+    assert (entry.title, entry.summary) == ("Encore night.", "")
+
+
+def test_entry_without_text_is_titled_by_its_source():
+    assert parse_item(build_item(title=""), name="Front Row").title == "Front Row"
+
+
+@pytest.mark.parametrize(
+    ("title", "expected"),
+    [
+        ("IU&rsquo;s encore", "IU’s encore"),
+        ("IU&amp;#8217;s encore", "IU’s encore"),
+        ("<b>IU</b> returns<br/>today", "IU returns today"),
+        ("&TEAM sing R&B", "&TEAM sing R&B"),
+        ("드라마 <도깨비> and <A Love Song>", "드라마 <도깨비> and <A Love Song>"),
+    ],
+)
+def test_title_is_plain_text(title, expected):
+    assert parse_item(build_item(title=title)).title == expected
+
+
+def test_summary_omits_scripts_and_the_blog_footer():
+    body = (
+        "<script>run()</script><p>Tickets are out.</p><p>The post Tour appeared first on Wire.</p>"
+    )
+
+    assert parse_item(build_item(body=body)).summary == "Tickets are out."
+
+
+def test_summary_is_never_the_whole_article():
+    assert len(parse_item(build_item(body="word " * 2_000)).summary) <= 280
+
+
+def test_hashtags_are_read_from_the_title_and_the_text():
+    entry = parse_item(build_item(title="#BTS! today", body="<a>#<span>뷔</span></a> #bts"))
+
+    assert entry.text_hashtags == ["bts", "뷔"]
+
+
+@pytest.mark.parametrize(
+    "item",
+    [
+        build_item(link="javascript:alert(1)"),
+        build_item(link=""),
+        build_item('<media:content url="a.jpg"><media:rating>adult</media:rating></media:content>'),
+    ],
+)
+def test_unusable_entry_is_skipped(item):
+    assert parse_entries(build_rss(item)) == []
+
+
+def test_relative_link_resolves_against_the_feed():
+    assert parse_item(build_item(link="/2027/tour")).url == "https://news.example/2027/tour"
+
+
+def test_alternate_link_is_preferred_to_the_comments_link():
+    links = '<link rel="replies" href="/a#comments"/><link rel="alternate" href="/a"/>'
+
+    [entry] = parse_entries(build_atom(links))
+
+    assert entry.url == "https://news.example/a"
+
+
+def test_declared_korean_encoding_is_decoded():
+    document = '<?xml version="1.0" encoding="euc-kr"?>' + build_rss(build_item(title="컴백"))
+
+    assert [entry.title for entry in parse_entries(document.encode("euc-kr"))] == ["컴백"]
+
+
+def test_feed_with_an_unescaped_ampersand_is_read():
+    document = build_rss(build_item(title="Q&A")).replace("&amp;", "&")
+
+    assert [entry.title for entry in parse_entries(document)] == ["Q&A"]
+
+
+@pytest.mark.parametrize("content", ["", "<html><body>Accept cookies</body></html>", __file__])
+def test_other_document_is_not_a_feed(content):
+    with pytest.raises(NotAFeedError):
+        parse_entries(content)
+
+
+@pytest.mark.parametrize(
+    ("element", "expected"),
+    [
+        ('<media:statistics views="66195"/>', 66_195),
+        ("<slash:comments>12</slash:comments>", 12),
+        ('<media:statistics views="-1"/>', 0),
+        (f'<media:statistics views="{"9" * 30}"/>', 0),
+    ],
+)
+def test_engagement_count_is_read(element, expected):
+    assert parse_item(build_item(element)).engagement_count == expected
+
+
+def test_source_can_ignore_engagement():
+    item = build_item('<media:statistics views="66195"/>')
+
+    assert parse_item(item, ignores_engagement=True).engagement_count == 0
