@@ -159,6 +159,14 @@ def test_lower_case_categories_match(tagger):
     assert artist_ids == ["twice"]
 
 
+def test_latin_and_hangul_names_confirm_each_other(tagger):
+    assert tagger.detect_artist_ids("Last night #Lisa #리사") == ["lisa", "blackpink"]
+
+
+def test_music_video_abbreviation_is_not_a_name(tagger):
+    assert tagger.detect_artist_ids("BTS “Dynamite” M/V") == ["bts"]
+
+
 def test_hashtags_match(tagger):
     assert tagger.detect_artist_ids("Last night! #straykids #BTS_V") == ["stray-kids", "bts", "v"]
 

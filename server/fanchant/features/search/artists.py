@@ -2,6 +2,7 @@ from collections.abc import Collection, Iterator
 from typing import Any
 
 from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import col, delete, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -70,7 +71,7 @@ def select_artist_matches(condition: ColumnElement[bool]) -> ColumnSelect:
     best_keys = (
         select(ArtistSearchKey.artist_id, ArtistSearchKey.member_name, is_partial)
         .where(condition)
-        .distinct(col(ArtistSearchKey.artist_id))
+        .ext(distinct_on(col(ArtistSearchKey.artist_id)))
         .order_by(
             col(ArtistSearchKey.artist_id),
             is_partial,

@@ -38,6 +38,9 @@ class Mention:
         default = Ambiguity.FREQUENT if are_common_words(self.words) else self.name.ambiguity
         return LISTED_AMBIGUITIES.get(self.words, default)
 
+    def is_hangul(self) -> bool:
+        return "가" <= self.spelling[-1] <= "힣"
+
     def is_lower_cased(self) -> bool:
         """Whether the name lost its capitals. Hashtags and all-lower-case texts never have any."""
         return (
@@ -65,7 +68,7 @@ class Mention:
     def is_subject(self) -> bool:
         verb_index = self.end + 1 if self.text.get_word(self.end) == "to" else self.end
         # A Korean headline marks its subject with a comma.
-        has_subject_comma = not self.spelling.isascii() and self.separator_after.startswith(",")
+        has_subject_comma = self.is_hangul() and self.separator_after.startswith(",")
         return (
             self.is_possessive()
             or self.text.get_word(verb_index) in VOCABULARY.context.verbs
@@ -81,7 +84,7 @@ class Mention:
         surnames = VOCABULARY.context.surnames
         if self.follows_word(surnames):
             return True
-        if self.ambiguity < Ambiguity.COMMON or not self.spelling.isascii():
+        if self.ambiguity < Ambiguity.COMMON or self.is_hangul():
             return False
         ends_full_name = (
             self.separator_before == " "

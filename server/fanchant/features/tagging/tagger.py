@@ -22,12 +22,20 @@ def are_related(first: Mention, second: Mention) -> bool:
 
 
 def has_adjacent_related_name(mention: Mention, mentions: Sequence[Mention]) -> bool:
-    """As in '아이들 민니' and 'Rain (비)', where two ambiguous names confirm each other."""
+    """As in '아이들 민니', where two ambiguous names confirm each other."""
     return not mention.is_lower_cased() and any(
         (mention.directly_precedes(other) or other.directly_precedes(mention))
         and other.words != mention.words
         and are_related(mention, other)
         and not other.is_lower_cased()
+        for other in mentions
+    )
+
+
+def is_named_in_both_scripts(mention: Mention, mentions: Sequence[Mention]) -> bool:
+    """As in '#Lisa #리사'."""
+    return any(
+        other.performer is mention.performer and other.is_hangul() != mention.is_hangul()
         for other in mentions
     )
 
@@ -48,7 +56,11 @@ def is_namesake(mention: Mention, mentions: Sequence[Mention]) -> bool:
 
 def has_enough_evidence(mention: Mention, mentions: Sequence[Mention], context_score: int) -> bool:
     score = mention.compute_wording_score() + context_score
-    return score >= mention.ambiguity or has_adjacent_related_name(mention, mentions)
+    return (
+        score >= mention.ambiguity
+        or has_adjacent_related_name(mention, mentions)
+        or is_named_in_both_scripts(mention, mentions)
+    )
 
 
 def confirm_mentions(mentions: Sequence[Mention], texts: Sequence[TokenizedText]) -> list[Mention]:
