@@ -18,6 +18,11 @@ async def list_editor_announcements(
     return await service.list_announcements(session, cursor=cursor)
 
 
+@router.get("/announcements/{id}")
+async def get_editor_announcement(id: UUID, session: DatabaseSession) -> AnnouncementOutput:
+    return AnnouncementOutput.model_validate(await service.get_announcement(session, id))
+
+
 @router.post("/announcements", status_code=201)
 async def create_announcement(
     body: AnnouncementInput, session: DatabaseSession, record_audit: AuditRecorder, now: Now

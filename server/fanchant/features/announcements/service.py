@@ -48,7 +48,7 @@ async def list_pinned_announcements(
 
 
 async def get_announcement(session: AsyncSession, announcement_id: UUID) -> Announcement:
-    announcement = await session.get(Announcement, announcement_id, with_for_update=True)
+    announcement = await session.get(Announcement, announcement_id)
     if announcement is None:
         raise NotFoundError(f"announcement_id={announcement_id} does not exist")
     return announcement

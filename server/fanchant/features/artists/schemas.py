@@ -29,7 +29,6 @@ class ArtistMemberSummary(ApiOutput):
 
 
 class ArtistDetail(ArtistSummary):
-    debut_date: date | None
     members: list[ArtistMemberSummary]
     group_ids: list[str] = Field(description="The groups that a soloist is a member of.")
     banner_url: str | None = Field(description="The picture of a recent official item.")

@@ -24,6 +24,11 @@ async def list_editor_events(
     )
 
 
+@router.get("/events/{id}")
+async def get_editor_event(id: UUID, session: DatabaseSession) -> EventOutput:
+    return service.build_event_output(await service.get_stored_event(session, id))
+
+
 @router.post("/events", status_code=201)
 async def create_event(
     body: EventInput, session: DatabaseSession, record_audit: AuditRecorder

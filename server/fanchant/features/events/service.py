@@ -112,7 +112,7 @@ async def list_stored_events(
 
 
 async def get_stored_event(session: AsyncSession, event_id: UUID) -> Event:
-    event = await session.get(Event, event_id, with_for_update=True)
+    event = await session.get(Event, event_id)
     if event is None:
         raise NotFoundError(f"event_id={event_id} does not exist")
     return event

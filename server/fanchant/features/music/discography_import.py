@@ -86,19 +86,16 @@ async def import_next_discography(runtime: Runtime, now: datetime) -> None:
         return
 
     artist_id, artist_catalog_id = artist
+    state = DiscographyImport(artist_id=artist_id, next_import_at=now, last_error=None)
     try:
         album_count = await import_new_albums(
             runtime, music_catalog, artist_id=artist_id, artist_catalog_id=artist_catalog_id
         )
+        if album_count < ALBUMS_PER_RUN:
+            state.next_import_at = now + REFRESH_INTERVAL
     except MusicCatalogError as error:
         logger.warning("discography_import_failed", artist_id=artist_id, error=str(error))
-        delay, last_error = RETRY_INTERVAL, str(error)
-    else:
-        is_complete = album_count < ALBUMS_PER_RUN
-        delay, last_error = REFRESH_INTERVAL if is_complete else timedelta(), None
+        state.next_import_at = now + RETRY_INTERVAL
+        state.last_error = str(error)
     async with runtime.begin_transaction() as session:
-        await session.merge(
-            DiscographyImport(
-                artist_id=artist_id, next_import_at=now + delay, last_error=last_error
-            )
-        )
+        await session.merge(state)

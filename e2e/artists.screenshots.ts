@@ -1,0 +1,157 @@
+import { openAsFan, signInThroughApi } from './support/accounts';
+import { openEditorSection } from './support/artists';
+import { expect, test } from './support/capture';
+import { failRequests, replyToRequests, stallRequests } from './support/network';
+import { openAsGuest } from './support/storage';
+
+const ARTISTS_TAB_PATHS = /^\/(artists|songs|events|announcements)$/;
+const ALBUMS_PATH = /\/albums$/;
+
+test.use({ timezoneId: 'America/Los_Angeles' });
+
+function scrollToTop(locator) {
+  return locator.evaluate(element => element.scrollIntoView());
+}
+
+test('artists tab', async ({ page, capture }) => {
+  await openAsGuest(page, '/artists');
+  await expect(page.getByRole('link', { name: 'Number 1,' })).toBeVisible();
+  await capture('artists');
+
+  await page.getByRole('tab', { name: 'All artists' }).click();
+  await page
+    .getByRole('radio', { name: /, [2-4] events/ })
+    .last()
+    .click();
+  await scrollToTop(page.getByRole('heading', { name: 'Calendar' }));
+  await capture('artists-calendar');
+
+  await scrollToTop(page.getByRole('heading', { name: 'Directory' }));
+  await capture('artists-directory-preview');
+
+  await page.context().setOffline(true);
+  await page.mouse.wheel(0, -3000);
+  await capture('artists-offline');
+});
+
+for (const title of ['Hot Artists', 'Songs', 'Directory']) {
+  test(`see all: ${title}`, async ({ page, capture }) => {
+    await openAsGuest(page, '/artists');
+    await page.getByRole('button', { name: `See all: ${title}` }).click();
+    await capture(`artists-${title.toLowerCase().replace(' ', '-')}`);
+  });
+}
+
+test('artists tab while loading', async ({ page, capture }) => {
+  await stallRequests(page, ARTISTS_TAB_PATHS);
+  await openAsGuest(page, '/artists');
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await capture('artists-loading');
+});
+
+test('artists tab after a failure', async ({ page, capture }) => {
+  await failRequests(page, ARTISTS_TAB_PATHS);
+  await openAsGuest(page, '/artists');
+  await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
+  await capture('artists-failed');
+});
+
+test('artists tab without songs or events', async ({ page, capture }) => {
+  await replyToRequests(page, /^\/(songs|events|announcements)$/);
+  await openAsGuest(page, '/artists');
+  await expect(page.getByText('The chart is warming up')).toBeVisible();
+  await capture('artists-empty');
+});
+
+test('artist page', async ({ page, capture }) => {
+  await openAsFan(page, await signInThroughApi('fan1'), '/artists/twice');
+  await expect(page.getByRole('article').first()).toBeVisible();
+  await capture('artist-feed');
+
+  await page.getByRole('tab', { name: 'Albums' }).click();
+  await capture('artist-albums');
+
+  await page.mouse.wheel(0, 600);
+  for (const name of ['Music Videos', 'Events', 'Open Chat']) {
+    await page.getByRole('tab', { name }).click();
+    await capture(`artist-${name.toLowerCase().replace(' ', '-')}`);
+  }
+});
+
+for (const artistId of ['blackpink', 'jungkook', 'entertainment']) {
+  test(`artist page as a guest: ${artistId}`, async ({ page, capture }) => {
+    await openAsGuest(page, `/artists/${artistId}?tab=albums`);
+    await expect(page.getByRole('tab', { name: 'Albums' })).toBeVisible();
+    await expect(page.getByRole('progressbar')).toBeHidden();
+    await capture(`artist-${artistId}`);
+  });
+}
+
+test('albums while loading', async ({ page, capture }) => {
+  await stallRequests(page, /^\/artists\/aespa/);
+  await openAsGuest(page, '/artists/aespa?tab=albums');
+  await expect(page.getByRole('tab', { name: 'Albums' })).toBeVisible();
+  await capture('artist-albums-loading');
+});
+
+test('albums after a failure', async ({ page, capture }) => {
+  await failRequests(page, ALBUMS_PATH);
+  await openAsGuest(page, '/artists/stray-kids?tab=albums');
+  await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+  await capture('artist-albums-failed');
+
+  await page.context().setOffline(true);
+  await page.getByRole('tab', { name: 'Feed' }).click();
+  await capture('artist-offline');
+});
+
+test('album and music video', async ({ page, capture }) => {
+  await openAsGuest(page, '/artists/twice?tab=albums');
+  await page.getByRole('link', { name: 'FANCY YOU' }).click();
+  await expect(page.getByRole('link', { name: 'Watch FANCY' })).toBeVisible();
+  await capture('album');
+
+  await page.getByRole('link', { name: 'Watch FANCY' }).click();
+  await expect(page.getByRole('button', { name: 'Play FANCY' })).toBeVisible();
+  await capture('music-video');
+});
+
+test('comeback countdown', async ({ page, capture }) => {
+  await openAsGuest(page);
+  await page.getByRole('switch', { name: 'Remind me' }).click();
+  await capture('home-countdown');
+});
+
+test('editor announcements', async ({ page, capture }) => {
+  await openEditorSection(page, 'Announcements');
+  await expect(page.getByRole('button', { name: 'Encore shows' })).toBeVisible();
+  await capture('editor-announcements');
+
+  await page.getByRole('button', { name: 'New announcement' }).click();
+  await page.getByRole('button', { name: 'Pin', exact: true }).click();
+  await capture('editor-announcement-form-invalid');
+});
+
+test('editor events', async ({ page, capture }) => {
+  await openEditorSection(page, 'Events');
+  await expect(page.getByRole('button', { name: 'aespa comeback' })).toBeVisible();
+  await capture('editor-events');
+
+  await page.getByRole('button', { name: 'aespa comeback' }).click();
+  await capture('editor-event-form');
+});
+
+test('editor albums', async ({ page, capture }) => {
+  await openEditorSection(page, 'Albums');
+  await page.getByRole('searchbox').fill('아이유');
+  await page.getByRole('link', { name: 'IU', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Single' })).toBeVisible();
+  await capture('editor-albums');
+
+  await page.getByRole('button', { name: 'Single' }).click();
+  await expect(page.getByRole('button', { name: 'Change cover' })).toBeVisible();
+  await capture('editor-album-form');
+
+  await page.getByRole('button', { name: 'Delete album' }).scrollIntoViewIfNeeded();
+  await capture('editor-album-form-tracks');
+});

@@ -1,0 +1,122 @@
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isThisMonth } from 'date-fns/isThisMonth';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { useFollowedArtistIds } from '../../hooks/account/useFollowedArtistIds';
+import { useEvents } from '../../hooks/events/useEvents';
+import type { EventOutput } from '../../services/api/generated';
+import { spacing } from '../../theme';
+import type { Option } from '../../types/options';
+import { getEventStart } from '../../services/events/eventTimes';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { QueryView } from '../ui/QueryView';
+import { SegmentedTabs } from '../ui/SegmentedTabs';
+import { RowsSkeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { EventMarkerLegend } from './EventMarker';
+import { EventRow } from './EventRow';
+import { MonthGrid } from './MonthGrid';
+
+type CalendarScope = 'followed' | 'all';
+
+const SCOPE_OPTIONS: Option<CalendarScope>[] = [
+  { value: 'followed', label: 'My artists' },
+  { value: 'all', label: 'All artists' },
+];
+
+export function CalendarCard() {
+  const styles = useStyles();
+  const followedIds = useFollowedArtistIds() ?? [];
+  const [scope, setScope] = useState<CalendarScope>('followed');
+  const [selectedDay, setSelectedDay] = useState(() => new Date());
+  const month = startOfMonth(selectedDay);
+  const query = useEvents(month, endOfMonth(month), scope === 'all' ? undefined : followedIds);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text role="heading" aria-live="polite" variant="headline" style={styles.month}>
+          {format(month, 'MMMM yyyy')}
+        </Text>
+        {!isThisMonth(month) && (
+          <Button
+            variant="plain"
+            size="small"
+            label="Today"
+            onPress={() => setSelectedDay(new Date())}
+          />
+        )}
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous month"
+          onPress={() => setSelectedDay(addMonths(month, -1))}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label="Next month"
+          onPress={() => setSelectedDay(addMonths(month, 1))}
+        />
+      </View>
+      <SegmentedTabs
+        options={SCOPE_OPTIONS}
+        value={scope}
+        onChange={setScope}
+        style={styles.scope}
+      />
+      <MonthGrid selectedDay={selectedDay} events={query.data ?? []} onSelectDay={setSelectedDay} />
+      <EventMarkerLegend />
+      <View style={styles.agenda}>
+        <Text variant="overline" color="textMuted">
+          {format(selectedDay, 'EEEE, MMMM d')}
+        </Text>
+        <QueryView
+          query={query}
+          skeleton={<RowsSkeleton rowCount={1} />}
+          failureTitle="Couldn’t load events"
+          statusStyle={styles.status}
+        >
+          {events => (
+            <DayEvents
+              events={events.filter(event => isSameDay(getEventStart(event), selectedDay))}
+            />
+          )}
+        </QueryView>
+      </View>
+    </Card>
+  );
+}
+
+function DayEvents({ events }: { events: EventOutput[] }) {
+  const styles = useStyles();
+
+  if (events.length > 0) return events.map(event => <EventRow key={event.id} event={event} />);
+  return (
+    <Text color="textMuted" style={styles.status}>
+      Nothing on this day. Tap a marked date.
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { padding: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  month: { flex: 1, paddingLeft: spacing.sm },
+  scope: { marginHorizontal: spacing.sm, marginTop: spacing.xs, marginBottom: spacing.lg },
+  agenda: {
+    marginHorizontal: spacing.sm,
+    marginTop: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  status: { paddingVertical: spacing.sm },
+}));

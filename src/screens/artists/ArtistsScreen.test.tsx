@@ -1,0 +1,64 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { apiMock, buildPage } from '../../../test/apiMock';
+import { buildArtist } from '../../../test/factories/artists';
+import { buildEvent } from '../../../test/factories/events';
+import { buildSong } from '../../../test/factories/music';
+import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
+import { formatIsoDate } from '../../services/events/eventTimes';
+import { ArtistsScreen } from './ArtistsScreen';
+
+beforeEach(() => {
+  const event = buildEvent({ date: formatIsoDate(new Date()) });
+  apiMock.onGet('/events').reply(200, buildPage([event]));
+});
+
+async function pressSong(song) {
+  apiMock.onGet('/songs').reply(200, buildPage([song]));
+  await renderScreen(ArtistsScreen);
+  fireEvent.press(await screen.findByText(song.title));
+}
+
+test('Hot Artists are ranked by hotScore, without Entertainment', async () => {
+  const catalog = [
+    buildArtist({ hotScore: 1 }),
+    buildArtist({ id: 'bts', name: 'BTS', hotScore: 2 }),
+    buildArtist({ id: 'entertainment', type: 'entertainment' }),
+  ];
+  apiMock.onGet('/artists').reply(200, buildPage(catalog));
+
+  await renderScreen(ArtistsScreen);
+
+  const links = await screen.findAllByLabelText(/^Number/);
+  expect(links.map(link => link.props.accessibilityLabel)).toEqual([
+    'Number 1, BTS',
+    'Number 2, TWICE',
+  ]);
+});
+
+test('a song opens its video', async () => {
+  const song = buildSong();
+
+  await pressSong(song);
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'MusicVideo',
+    params: { videoId: song.musicVideoId },
+  });
+});
+
+test('a song without a video opens its album', async () => {
+  const song = buildSong({ musicVideoId: null });
+
+  await pressSong(song);
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Album', params: { albumId: song.albumId } });
+});
+
+test('a fan who follows nobody sees events only under All artists', async () => {
+  await renderScreen(ArtistsScreen);
+  await screen.findByText(/Nothing on this day/);
+
+  fireEvent.press(screen.getByText('All artists'));
+
+  expect(await screen.findByText('TWICE comeback')).toBeOnTheScreen();
+});

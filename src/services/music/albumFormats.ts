@@ -1,0 +1,41 @@
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import type { AlbumKind, AlbumSummary } from '../api/generated';
+import { formatQuantity } from '../../utils/numbers';
+
+export const ALBUM_KIND_LABELS: Record<AlbumKind, string> = {
+  album: 'Album',
+  ep: 'EP',
+  single: 'Single',
+};
+
+/** Formats "EP · 2024 · 6 tracks". */
+export function formatAlbumDetails({ kind, releaseDate, trackCount }: AlbumSummary): string {
+  return [ALBUM_KIND_LABELS[kind], releaseDate.slice(0, 4), formatQuantity(trackCount, 'track')]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Accepts yyyy-MM-dd, yyyy-MM, yyyy, and '' for an unknown date. */
+export function isReleaseDate(text: string): boolean {
+  return text === '' || (/^\d{4}(-\d{2}){0,2}$/.test(text) && isValid(parseISO(text)));
+}
+
+/** Formats only the parts of the date that are known. */
+export function formatReleaseDate(releaseDate: string): string {
+  const partCount = releaseDate.split('-').length;
+  if (partCount === 1) return releaseDate;
+  return format(parseISO(releaseDate), partCount === 2 ? 'MMMM yyyy' : 'MMMM d, yyyy');
+}
+
+export function formatTrackLength(seconds: number | null): string {
+  if (seconds === null) return '';
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** Parses m:ss into seconds, and any other text into null. */
+export function parseTrackLength(text: string): number | null {
+  const match = /^(\d{1,3}):([0-5]\d)$/.exec(text);
+  return match && Number(match[1]) * 60 + Number(match[2]);
+}
