@@ -3,11 +3,9 @@ import { ArtistTabs, parseArtistTab } from '../../components/artists/ArtistTabs'
 import { ArtistTopBar } from '../../components/artists/ArtistTopBar';
 import { CollapsingArtistPage } from '../../components/artists/CollapsingArtistPage';
 import { ContentCardsSkeleton } from '../../components/content/ContentCardsSkeleton';
-import { QueryView } from '../../components/ui/QueryView';
-import { Screen } from '../../components/ui/Screen';
+import { QueryScreen } from '../../components/ui/QueryScreen';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useArtistDetail } from '../../hooks/artists/useArtistDetail';
-import { getErrorCode } from '../../services/api/errors';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import type { ArtistTab } from '../../types/navigation/artistRoutes';
@@ -15,32 +13,26 @@ import type { ArtistTab } from '../../types/navigation/artistRoutes';
 export function ArtistScreen({ navigation, route }: ScreenProps<'Artist'>) {
   const styles = useStyles();
   const query = useArtistDetail(route.params.artistId);
-  const artist = query.data;
   const tab = parseArtistTab(route.params.tab);
   const changeTab = (nextTab: ArtistTab) => navigation.setParams({ tab: nextTab });
 
-  if (!artist || getErrorCode(query.error) === 'not_found') {
-    return (
-      <Screen title="Artist">
-        <QueryView query={query} skeleton={<ContentCardsSkeleton />}>
-          {() => null}
-        </QueryView>
-      </Screen>
-    );
-  }
   return (
-    <View style={styles.screen}>
-      {tab === 'chat' ? (
-        <>
-          <ArtistTopBar artist={artist} isOpaque />
-          <View style={styles.tabs}>
-            <ArtistTabs value={tab} onChange={changeTab} />
-          </View>
-        </>
-      ) : (
-        <CollapsingArtistPage artist={artist} tab={tab} onChangeTab={changeTab} />
+    <QueryScreen title="Artist" query={query} skeleton={<ContentCardsSkeleton />}>
+      {artist => (
+        <View style={styles.screen}>
+          {tab === 'chat' ? (
+            <>
+              <ArtistTopBar artist={artist} isOpaque />
+              <View style={styles.tabs}>
+                <ArtistTabs value={tab} onChange={changeTab} />
+              </View>
+            </>
+          ) : (
+            <CollapsingArtistPage artist={artist} tab={tab} onChangeTab={changeTab} />
+          )}
+        </View>
       )}
-    </View>
+    </QueryScreen>
   );
 }
 

@@ -5,10 +5,8 @@ import { FormImageField } from '../../components/forms/FormImageField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { TrackListField } from '../../components/music/TrackListField';
-import { QueryView } from '../../components/ui/QueryView';
-import { Screen } from '../../components/ui/Screen';
+import { QueryScreen } from '../../components/ui/QueryScreen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { useAlbumForm } from '../../hooks/music/useAlbumForm';
 import type { AlbumDetail } from '../../services/api/generated';
 import { getAlbumOptions } from '../../services/api/generated/@tanstack/react-query.gen';
@@ -26,13 +24,10 @@ export function EditorAlbumFormScreen({ route }: ScreenProps<'EditorAlbumForm'>)
 function StoredAlbumForm({ albumId }: { albumId: string }) {
   const query = useQuery(getAlbumOptions({ path: { id: albumId } }));
 
-  if (query.data) return <AlbumForm artistId={query.data.artistId} album={query.data} />;
   return (
-    <Screen title="Edit album">
-      <QueryView query={query} skeleton={<RowsSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen title="Edit album" query={query}>
+      {album => <AlbumForm artistId={album.artistId} album={album} />}
+    </QueryScreen>
   );
 }
 

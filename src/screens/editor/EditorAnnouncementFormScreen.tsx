@@ -1,14 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
 import { DeleteRecordButton } from '../../components/editor/DeleteRecordButton';
 import { FormArtistField } from '../../components/forms/FormArtistField';
 import { FormKstField } from '../../components/forms/FormKstField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { QueryScreen } from '../../components/ui/QueryScreen';
 import { useAnnouncementForm } from '../../hooks/artists/useAnnouncementForm';
+import type { AnnouncementOutput } from '../../services/api/generated';
+import { getEditorAnnouncementOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { LIMITS } from '../../services/api/limits';
 import type { ScreenProps } from '../../types/navigation';
 
 export function EditorAnnouncementFormScreen({ route }: ScreenProps<'EditorAnnouncementForm'>) {
-  const { announcement } = route.params;
+  const { announcementId } = route.params;
+  return announcementId ? <StoredAnnouncementForm id={announcementId} /> : <AnnouncementForm />;
+}
+
+function StoredAnnouncementForm({ id }: { id: string }) {
+  // The form reads its values once, so it must not start from a cached copy.
+  const query = useQuery({ ...getEditorAnnouncementOptions({ path: { id } }), gcTime: 0 });
+
+  return (
+    <QueryScreen title="Announcement" query={query}>
+      {announcement => <AnnouncementForm announcement={announcement} />}
+    </QueryScreen>
+  );
+}
+
+function AnnouncementForm({ announcement }: { announcement?: AnnouncementOutput }) {
   const { form, saveAnnouncement, deletion } = useAnnouncementForm(announcement);
 
   return (

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useController, useWatch } from 'react-hook-form';
 import { DeleteRecordButton } from '../../components/editor/DeleteRecordButton';
 import { EVENT_KIND_OPTIONS } from '../../components/events/EventMarker';
@@ -10,14 +11,32 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { FormSwitchRow } from '../../components/forms/FormSwitchRow';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { ListGroup } from '../../components/ui/ListGroup';
+import { QueryScreen } from '../../components/ui/QueryScreen';
 import { useEventForm } from '../../hooks/events/useEventForm';
+import type { EventOutput } from '../../services/api/generated';
+import { getEditorEventOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { LIMITS } from '../../services/api/limits';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDateTime } from '../../utils/dates';
 import { convertFromKst } from '../../utils/koreanTime';
 
 export function EditorEventFormScreen({ route }: ScreenProps<'EditorEventForm'>) {
-  const { event } = route.params;
+  const { eventId } = route.params;
+  return eventId ? <StoredEventForm id={eventId} /> : <EventForm />;
+}
+
+function StoredEventForm({ id }: { id: string }) {
+  // The form reads its values once, so it must not start from a cached copy.
+  const query = useQuery({ ...getEditorEventOptions({ path: { id } }), gcTime: 0 });
+
+  return (
+    <QueryScreen title="Edit event" query={query}>
+      {event => <EventForm event={event} />}
+    </QueryScreen>
+  );
+}
+
+function EventForm({ event }: { event?: EventOutput }) {
   const { form, saveEvent, deletion } = useEventForm(event);
   const { control } = form;
   const [date, isAllDay] = useWatch({ control, name: ['date', 'isAllDay'] });
