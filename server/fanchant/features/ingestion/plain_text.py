@@ -3,6 +3,7 @@
 import html
 import re
 import unicodedata
+from html.entities import html5
 
 from selectolax.lexbor import LexborHTMLParser
 
@@ -10,7 +11,7 @@ BLOCK_SELECTOR = "p, br, div, li, td, blockquote, figure, h1, h2, h3, h4, h5, h6
 NON_PROSE_TAGS = ["script", "style", "iframe", "video", "audio", "figcaption"]
 
 # html.unescape alone also converts references without a semicolon, as in "rock&notes".
-CHARACTER_REFERENCE_PATTERN = re.compile(r"&(?:amp;)*(#?\w+;)")
+CHARACTER_REFERENCE_PATTERN = re.compile(r"&(?:amp;)*(#?\w{1,32};)")
 # Only known tags, because Korean headlines put the names of works in angle brackets.
 FORMATTING_TAG_PATTERN = re.compile(
     r"</?(?:a|b|i|u|em|strong|span|font|cite|sup|sub|img)(?:\s+[\w-]+=[^<>]*)?\s*/?>"
@@ -25,9 +26,17 @@ READ_MORE_PATTERN = re.compile(
 )
 
 
+def decode_reference(match: re.Match[str]) -> str:
+    name = match[1]
+    if name.startswith("#") or name in html5:
+        return html.unescape(f"&{name}")
+    # In a malformed feed, feedparser reads "Q&A" as "Q&A;".
+    return f"&{name.removesuffix(';')}"
+
+
 def clean_text(text: str) -> str:
     """Return one line in NFC, without character references or formatting tags."""
-    text = CHARACTER_REFERENCE_PATTERN.sub(lambda match: html.unescape(f"&{match[1]}"), text)
+    text = CHARACTER_REFERENCE_PATTERN.sub(decode_reference, text)
     text = LINE_BREAK_TAG_PATTERN.sub(" ", FORMATTING_TAG_PATTERN.sub("", text))
     return unicodedata.normalize("NFC", " ".join(CONTROL_CHARACTER_PATTERN.sub(" ", text).split()))
 

@@ -50,6 +50,11 @@ async def create_source(
     return source
 
 
+@router.get("/sources/{id}")
+async def get_source(id: UUID, session: DatabaseSession) -> SourceOutput:
+    return await service.get_source(session, id)
+
+
 @router.put("/sources/{id}")
 async def update_source(
     id: UUID, body: SourceInput, session: DatabaseSession, record_audit: AuditRecorder
