@@ -6,7 +6,7 @@ const screenshotProjects = ['light', 'dark', 'black'].flatMap(themeName =>
   ['large', 'small'].map(deviceName => ({
     name: `screenshots-${themeName}-${deviceName}`,
     testMatch: '*.screenshots.ts',
-    use: { themeName, deviceName },
+    use: { themeName, deviceName, contextOptions: { reducedMotion: 'reduce' as const } },
   })),
 );
 
@@ -28,7 +28,7 @@ export default defineConfig<{ themeName: string; deviceName: string }>({
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
       // The catalog links to video sites; the tests stay on this computer.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost'],
+      args: ['--disable-gpu', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost'],
     },
   },
   projects: [{ name: 'e2e', testMatch: '*.spec.ts' }, ...screenshotProjects],

@@ -28,6 +28,7 @@ SAMPLE_MODULE_NAMES = (
     "moderation",
     "scores",
     "rankings",
+    "search",
 )
 
 DEV_URL_PATTERN = "^http://[^/]+/dev/"

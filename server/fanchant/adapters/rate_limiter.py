@@ -5,6 +5,7 @@ from limits import RateLimitItem
 from limits.aio.storage import RedisStorage, Storage
 from limits.aio.strategies import MovingWindowRateLimiter
 from limits.errors import StorageError
+from pydantic import RedisDsn
 
 from fanchant.errors import RateLimitedError
 
@@ -31,8 +32,12 @@ class RateLimiter:
 
 
 def create_redis_rate_limiter(redis_url: str) -> RateLimiter:
+    # RedisDsn adds the default port, which limits requires.
     return RateLimiter(
         RedisStorage(
-            f"async+{redis_url}", implementation="redispy", wrap_exceptions=True, socket_timeout=2
+            f"async+{RedisDsn(redis_url)}",
+            implementation="redispy",
+            wrap_exceptions=True,
+            socket_timeout=2,
         )
     )

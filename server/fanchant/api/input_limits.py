@@ -24,6 +24,8 @@ class InputLimits(ApiOutput):
     rules_length: int = 4_000
     article_length: int = 20_000
     search_query_length: int = 100
+    artist_alias_count: int = 30
+    artist_member_count: int = 50
     item_artist_count: int = 20
     post_image_count: int = 10
     post_artist_count: int = 5
