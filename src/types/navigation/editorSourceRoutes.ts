@@ -1,5 +1,9 @@
+export type SourceFilter = 'all' | 'failing' | 'paused';
+
 export type EditorSourceRoutes = {
-  EditorSources: undefined;
+  EditorSources: { status?: SourceFilter } | undefined;
+  EditorSourceForm: { sourceId?: string };
   EditorAddLink: undefined;
   EditorHiddenItems: undefined;
+  EditorItemArtists: { itemId: string };
 };

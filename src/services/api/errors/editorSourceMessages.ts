@@ -1,1 +1,12 @@
-export const editorSourceMessages = {};
+export const editorSourceMessages = {
+  link_exists: 'This link is already in Fanchant. If you can’t find it, check Hidden items.',
+  source_address_forbidden: 'This address isn’t on the public web, so Fanchant won’t open it.',
+  source_bad_response: 'The site refused the request or answered with an error.',
+  source_exists: 'Another source already has this address.',
+  source_internal_error: 'Fanchant couldn’t process this feed.',
+  source_not_a_feed: 'This address isn’t an RSS or Atom feed.',
+  source_not_found: 'The site says there is nothing at this address.',
+  source_timeout: 'The site took too long to answer.',
+  source_too_large: 'The site sent more than Fanchant can read.',
+  source_unreachable: 'Fanchant couldn’t reach this site.',
+};
