@@ -43,11 +43,11 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        delivery = asyncio.create_task(deliver_events(socket_server, adapters.event_bus))
+        delivery = asyncio.create_task(deliver_events(socket_server, runtime.adapters.event_bus))
         yield
         delivery.cancel()
         await socket_server.shutdown()
-        await adapters.event_bus.close()
+        await runtime.adapters.event_bus.close()
         await engine.dispose()
 
     app = FanchantApi(
