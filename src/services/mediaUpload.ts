@@ -16,7 +16,7 @@ export async function requestUpload(
   purpose: MediaPurpose,
 ): Promise<UploadOutput> {
   const body = { purpose, contentType, byteCount };
-  return (await createUpload({ body, throwOnError: true })).data;
+  return (await createUpload({ body })).data;
 }
 
 /** PUTs file to the upload's URL, then confirms it. */
@@ -34,7 +34,6 @@ export async function transferFile(
     path: { key },
     signal: options.signal,
     timeout: CONFIRM_TIMEOUT_MS,
-    throwOnError: true,
   });
   return data;
 }

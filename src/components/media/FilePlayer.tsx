@@ -25,7 +25,14 @@ export function FilePlayer({ url, isAnimation = false, onError }: FilePlayerProp
   });
 
   return (
-    <VideoView player={player} playsInline nativeControls={!isAnimation} style={styles.video} />
+    <VideoView
+      player={player}
+      playsInline
+      nativeControls={!isAnimation}
+      // Android's default surface ignores its parent's rounded corners.
+      surfaceType="textureView"
+      style={styles.video}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext';
 import { openInAppBrowser } from '../../services/links';
@@ -23,6 +23,8 @@ interface InlinePlayerProps {
     mediaUrl: string | null;
     embedUrl: string | null;
   };
+  /** Replaces the image at thumbUrl. It must fill its parent. */
+  poster?: ReactNode;
   isAnimation?: boolean;
   startsPlaying?: boolean;
 }
@@ -30,6 +32,7 @@ interface InlinePlayerProps {
 /** A poster as wide as the screen that turns into a file's player or a video site's. */
 export function InlinePlayer({
   media,
+  poster,
   isAnimation,
   startsPlaying = isAnimation,
 }: InlinePlayerProps) {
@@ -67,7 +70,7 @@ export function InlinePlayer({
         onPress={() => (mediaUrl || embedUrl ? setState('playing') : openInAppBrowser(url))}
         style={StyleSheet.absoluteFill}
       >
-        {thumbUrl && <RemoteImage url={thumbUrl} style={StyleSheet.absoluteFill} />}
+        {poster ?? (thumbUrl && <RemoteImage url={thumbUrl} style={StyleSheet.absoluteFill} />)}
         <PlayBadge size={64} />
       </Pressable>
     );

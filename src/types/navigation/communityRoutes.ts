@@ -1,4 +1,4 @@
 export type CommunityRoutes = {
   Composer: undefined;
-  PostDetail: { postId: string };
+  PostDetail: { postId: string; mediaIndex?: number; commentId?: string };
 };

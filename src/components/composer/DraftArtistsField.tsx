@@ -1,0 +1,50 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type Control, useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useFollowedArtistIds } from '../../hooks/account/useFollowedArtistIds';
+import { useArtists } from '../../hooks/catalog/useArtistCatalog';
+import { LIMITS } from '../../services/api/limits';
+import type { PostDraft } from '../../stores/postDraftStore';
+import { spacing } from '../../theme';
+import { ArtistField } from '../catalog/ArtistField';
+import { Chip } from '../ui/Chip';
+
+const SUGGESTION_COUNT = 6;
+
+/** The artist tags, with the fan's own artists one tap away. */
+export function DraftArtistsField({ control }: { control: Control<PostDraft> }) {
+  const { field, fieldState } = useController({ control, name: 'artistIds' });
+  const suggestions = useArtists(useFollowedArtistIds().filter(id => !field.value.includes(id)));
+  const hasSuggestions = suggestions.length > 0 && field.value.length < LIMITS.postArtistCount;
+
+  return (
+    <View style={styles.field}>
+      <ArtistField
+        label="Artists"
+        hint={`Tag 1 to ${LIMITS.postArtistCount}, so that their fans find your post.`}
+        error={fieldState.error?.message}
+        artistIds={field.value}
+        maximumCount={LIMITS.postArtistCount}
+        onChange={field.onChange}
+      />
+      {hasSuggestions && (
+        <View style={styles.suggestions}>
+          {suggestions.slice(0, SUGGESTION_COUNT).map(artist => (
+            <Chip
+              key={artist.id}
+              icon={Plus}
+              label={artist.name}
+              aria-label={`Tag ${artist.name}`}
+              onPress={() => field.onChange([...field.value, artist.id])}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

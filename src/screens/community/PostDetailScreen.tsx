@@ -1,0 +1,61 @@
+import Images from 'lucide-react-native/icons/images';
+import { SignInInvitation } from '../../components/account/SignInInvitation';
+import { CommentThreads } from '../../components/comments/CommentThreads';
+import { ImagePager } from '../../components/community/ImagePager';
+import { PostCaption } from '../../components/community/PostCaption';
+import { PostLayout } from '../../components/community/PostLayout';
+import { PostStatusMessage } from '../../components/community/PostStatusMessage';
+import { PostsSkeleton } from '../../components/community/PostsSkeleton';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { usePost } from '../../hooks/community/usePost';
+import type { PostOutput } from '../../services/api/generated';
+import { useCurrentUserId } from '../../stores/sessionStore';
+import type { RootRoutes, ScreenProps } from '../../types/navigation';
+
+function PostWithComments({ postId, mediaIndex, commentId }: RootRoutes['PostDetail']) {
+  const query = usePost(postId);
+
+  function renderPost(post: PostOutput) {
+    if (post.status !== 'live') return <PostStatusMessage status={post.status} />;
+    return (
+      <CommentThreads
+        targetType="post"
+        target={post}
+        linkedCommentId={commentId}
+        renderHeader={startComment => (
+          <PostLayout
+            post={post}
+            caption={<PostCaption post={post} />}
+            images={<ImagePager images={post.media} initialIndex={mediaIndex} />}
+            onPressComments={startComment}
+          />
+        )}
+      />
+    );
+  }
+
+  return (
+    <QueryView query={query} skeleton={<PostsSkeleton postCount={1} />}>
+      {renderPost}
+    </QueryView>
+  );
+}
+
+export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>) {
+  const isGuest = useCurrentUserId() === null;
+
+  return (
+    <Screen title="Post">
+      {isGuest ? (
+        <SignInInvitation
+          icon={Images}
+          title="Sign in to see this post"
+          message="Fans share their posts with other members of Fanchant."
+        />
+      ) : (
+        <PostWithComments key={route.params.postId} {...route.params} />
+      )}
+    </Screen>
+  );
+}
