@@ -5,15 +5,15 @@ from sqlmodel import Field, SQLModel
 from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.content import ContentItem
 
-# The words of content_items.title, without accents and punctuation. The column is not a field of
-# ContentItem, because PostgreSQL maintains it and only search reads it.
+# The words of content_items.title, without accents and punctuation, and with 'BTS가' split in two.
+# It is not a field of ContentItem, because PostgreSQL maintains it and only search reads it.
 TITLE_WORDS = Column(
     "title_words",
     TSVECTOR,
     Computed(
         "to_tsvector('simple', normalize(regexp_replace("
         r"regexp_replace(normalize(title, NFKD), '[\u0300-\u036f]', '', 'g'),"
-        r" '[\W_]+', ' ', 'g'), NFC))",
+        r" '[\W_]+|(?<=[A-Za-z0-9])(?=[\u1100-\u11ff])', ' ', 'g'), NFC))",
         persisted=True,
     ),
 )

@@ -22,6 +22,7 @@ async def search_titles(client, query):
         ("tour world", "A world tour is announced"),
         ("comeb", "Comeback date is out"),
         ("뷔", "뷔가 돌아왔다"),
+        ("bts 컴백", "BTS가 컴백한다"),
         ("i-dle", "(G)I-DLE win again"),
     ],
 )

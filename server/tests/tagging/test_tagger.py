@@ -98,6 +98,7 @@ def test_common_word_matches_with_supporting_context(tagger, title, expected):
     "title",
     [
         "Han Ji Min confirms new drama",
+        "Lee Seo Jin joins variety show",
         "AOA's Jimin releases a single",
         "Jin Se Yeon joins idol drama",
         "Jennie Garth opens up about her divorce",

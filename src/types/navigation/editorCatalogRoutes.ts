@@ -1,3 +1,4 @@
 export type EditorCatalogRoutes = {
   EditorArtists: undefined;
+  EditorArtistForm: { artistId?: string };
 };

@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import func
@@ -78,6 +79,13 @@ async def generate_artist_id(session: AsyncSession, name: str) -> str:
     return f"{slug}-{uuid4().hex[:6]}" if await session.get(Artist, slug) else slug
 
 
+def build_artist_fields(body: ArtistInput) -> dict[str, Any]:
+    music_catalog_id = str(body.music_catalog_id) if body.music_catalog_id else None
+    return body.model_dump(exclude={"image_key", "members"}) | {
+        "music_catalog_id": music_catalog_id
+    }
+
+
 def request_retagging(session: AsyncSession, artist: Artist) -> None:
     artist.retag_request_count += 1
     queue_job(session, retag_content)
@@ -88,8 +96,6 @@ async def save_artist(
 ) -> None:
     if (body.type is ArtistType.ENTERTAINMENT) != (artist.id == ENTERTAINMENT_ARTIST_ID):
         raise EntertainmentProfileError(f"artist_id={artist.id} cannot have type={body.type}")
-    artist.sqlmodel_update(body.model_dump(exclude={"image_key", "members", "music_catalog_id"}))
-    artist.music_catalog_id = str(body.music_catalog_id) if body.music_catalog_id else None
     if "image_key" in body.model_fields_set:
         artist.image_url = await replace_image(
             session,
@@ -110,6 +116,7 @@ async def create_artist(session: AsyncSession, body: ArtistInput, *, editor_id: 
     artist = Artist(
         id=await generate_artist_id(session, body.name),
         catalog_index=(await session.exec(select(func.count()).select_from(Artist))).one(),
+        **build_artist_fields(body),
     )
     await save_artist(session, artist, body, editor_id=editor_id)
     await create_missing_open_chats(session)
@@ -122,6 +129,7 @@ async def update_artist(
     artist = await get_artist_row(session, artist_id, should_lock=True)
     if body.name.lower() != artist.name.lower():
         await require_unused_name(session, body.name)
+    artist.sqlmodel_update(build_artist_fields(body))
     await save_artist(session, artist, body, editor_id=editor_id)
     return artist
 

@@ -30,10 +30,10 @@ async def replace_members(
     )
     remaining_members = {member.id: member for member in await list_members(session, artist_id)}
     for position, member_input in enumerate(inputs):
-        fields = member_input.model_dump(exclude={"id"}) | {"position": position}
+        fields = member_input.model_dump(exclude={"id"})
         if member_input.id in remaining_members:
-            remaining_members.pop(member_input.id).sqlmodel_update(fields)
+            remaining_members.pop(member_input.id).sqlmodel_update(fields | {"position": position})
         else:
-            session.add(ArtistMember(artist_id=artist_id, **fields))
+            session.add(ArtistMember(artist_id=artist_id, position=position, **fields))
     for member in remaining_members.values():
         await session.delete(member)

@@ -10,12 +10,9 @@ from fanchant.features.artists.schemas import ArtistSummary
 from fanchant.features.media.schemas import MediaKey
 from fanchant.models.artists import ArtistType
 
-MAXIMUM_ALIAS_COUNT = 30
-MAXIMUM_MEMBER_COUNT = 50
-
 RequiredName = Annotated[str, limit_text(LIMITS.name_length)]
 OptionalName = Annotated[str, limit_text(LIMITS.name_length, allow_empty=True)]
-Aliases = Annotated[list[RequiredName], Field(max_length=MAXIMUM_ALIAS_COUNT)]
+Aliases = Annotated[list[RequiredName], Field(max_length=LIMITS.artist_alias_count)]
 HexColor = Annotated[str, StringConstraints(pattern=r"^#[0-9A-Fa-f]{6}$")]
 
 
@@ -23,7 +20,7 @@ class ArtistMemberInput(ApiInput):
     id: UUID | None = Field(default=None, description="Null for a new member.")
     name: RequiredName
     korean_name: RequiredName | None = None
-    aliases: Aliases = []
+    aliases: Aliases = Field(default_factory=list)
     birth_date: date | None = None
     solo_artist_id: ArtistId | None = None
 
@@ -32,7 +29,7 @@ class ArtistInput(ApiInput):
     name: RequiredName
     type: ArtistType
     korean_name: OptionalName = ""
-    aliases: Aliases = []
+    aliases: Aliases = Field(default_factory=list)
     fandom_name: RequiredName | None = None
     primary_color: HexColor
     secondary_color: HexColor
@@ -42,7 +39,9 @@ class ArtistInput(ApiInput):
     music_catalog_id: UUID | None = None
     debut_date: date | None = None
     birth_date: date | None = None
-    members: list[ArtistMemberInput] = Field(default=[], max_length=MAXIMUM_MEMBER_COUNT)
+    members: list[ArtistMemberInput] = Field(
+        default_factory=list, max_length=LIMITS.artist_member_count
+    )
 
     @model_validator(mode="after")
     def validate_type_fields(self) -> Self:

@@ -14,7 +14,6 @@ from sqlalchemy import (
     bindparam,
     func,
     literal_column,
-    true,
     tuple_,
 )
 from sqlmodel import col, select
@@ -38,22 +37,21 @@ TEXT_QUERY = select(
     func.to_tsquery(literal_column("'simple'"), bindparam("text_query"))
 ).scalar_subquery()
 
-ITEMS_AFTER_CURSOR = select_columns(ContentItem.id, ContentItem.published_at).where(
-    IS_CONTENT_ITEM_VISIBLE,
-    tuple_(col(ContentItem.published_at), col(ContentItem.id))
-    < tuple_(bindparam("published_at"), bindparam("item_id")),
+CURSOR_KEY = tuple_(bindparam("published_at"), bindparam("item_id"))
+
+VISIBLE_ITEMS = select_columns(ContentItem.id, ContentItem.published_at).where(
+    IS_CONTENT_ITEM_VISIBLE
 )
 SCANNED_ITEMS = (
-    ITEMS_AFTER_CURSOR.add_columns(col(ContentItem.title), TITLE_WORDS)
+    VISIBLE_ITEMS.add_columns(col(ContentItem.title), TITLE_WORDS)
+    .where(tuple_(col(ContentItem.published_at), col(ContentItem.id)) < CURSOR_KEY)
     .order_by(col(ContentItem.published_at).desc(), col(ContentItem.id).desc())
     .limit(SCANNED_ITEM_COUNT)
     .subquery()
 )
-# MATERIALIZED keeps the planner from replacing the index with an unbounded scan by date.
+# MATERIALIZED hides the order and the cursor, for which the planner would scan published_at.
 INDEXED_ITEMS = (
-    ITEMS_AFTER_CURSOR.where(TITLE_WORDS.bool_op("@@")(TEXT_QUERY))
-    .cte()
-    .prefix_with("MATERIALIZED")
+    VISIBLE_ITEMS.where(TITLE_WORDS.bool_op("@@")(TEXT_QUERY)).cte().prefix_with("MATERIALIZED")
 )
 
 
@@ -77,12 +75,20 @@ WORD_SCAN_STATEMENT = select_newest_items(
 SYMBOL_SCAN_STATEMENT = select_newest_items(
     SCANNED_ITEMS, func.strpos(SCANNED_ITEMS.c.title, bindparam("symbols", type_=String)) > 0
 )
-INDEX_STATEMENT = select_newest_items(INDEXED_ITEMS, true())
+INDEX_STATEMENT = select_newest_items(
+    INDEXED_ITEMS, tuple_(INDEXED_ITEMS.c.published_at, INDEXED_ITEMS.c.id) < CURSOR_KEY
+)
 
 
 def build_text_query(words: list[str]) -> str:
-    """Match each word as a prefix, which covers Korean particles. A single letter is a name: V."""
-    return " & ".join(word if len(word) == 1 and word.isascii() else f"{word}:*" for word in words)
+    """Match the word being typed as a prefix, and Korean words too, which take particles.
+
+    A single letter is a whole word, as in 'BTS V'.
+    """
+    return " & ".join(
+        f"{word}:*" if not word.isascii() or (word == words[-1] and len(word) > 1) else word
+        for word in words
+    )
 
 
 async def search_headlines(

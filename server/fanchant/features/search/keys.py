@@ -7,12 +7,12 @@ from sqlalchemy import ColumnElement, String, bindparam
 from sqlalchemy.orm import Mapped
 
 ACCENT_PATTERN = regex.compile(r"[\u0300-\u036f]")
-WORD_PATTERN = regex.compile(r"[\p{L}\p{N}][\p{Alphabetic}\p{N}]*")
+WORD_PATTERN = regex.compile(r"[a-z0-9]+(?=\p{Hangul})|[\p{L}\p{N}][\p{Alphabetic}\p{N}]*")
 LAST_CODE_POINT = "\U0010ffff"
 
 
 def split_search_words(text: str) -> list[str]:
-    """Return the words of text in lower case, without accents and punctuation."""
+    """Split text as PostgreSQL splits a title for TITLE_WORDS."""
     unaccented_text = ACCENT_PATTERN.sub("", unicodedata.normalize("NFKD", text))
     return WORD_PATTERN.findall(unicodedata.normalize("NFC", unaccented_text).lower())
 

@@ -32,11 +32,16 @@ class Mention:
         self.ambiguity = self.get_ambiguity()
 
     def get_ambiguity(self) -> Ambiguity:
+        """A name is more ambiguous when the text breaks it into other words."""
         if self.words == self.name.words or self.name.ambiguity is Ambiguity.GROUP_ONLY:
             return self.name.ambiguity
-        # Other word breaks can turn a name into plain words: 'DAY6' and 'day 6', 'i-dle' and 'idle'.
-        default = Ambiguity.FREQUENT if are_common_words(self.words) else self.name.ambiguity
-        return LISTED_AMBIGUITIES.get(self.words, default)
+        if self.words in LISTED_AMBIGUITIES:
+            return LISTED_AMBIGUITIES[self.words]
+        # Two syllables of someone's full name can spell a stage name: 'Lee Seo Jin' and Leeseo.
+        if self.performer.is_person and len(self.name.words) == 1:
+            return Ambiguity.GROUP_ONLY
+        # As in 'day 6' and DAY6.
+        return Ambiguity.FREQUENT if are_common_words(self.words) else self.name.ambiguity
 
     def is_hangul(self) -> bool:
         return "가" <= self.spelling[-1] <= "힣"
@@ -67,20 +72,24 @@ class Mention:
 
     def is_subject(self) -> bool:
         verb_index = self.end + 1 if self.text.get_word(self.end) == "to" else self.end
+        is_credit = (
+            self.separator_after.startswith(CREDIT_SEPARATORS)
+            or self.text.get_word(self.end) in LIST_CONJUNCTIONS
+        )
         # A Korean headline marks its subject with a comma.
         has_subject_comma = self.is_hangul() and self.separator_after.startswith(",")
         return (
             self.is_possessive()
             or self.text.get_word(verb_index) in VOCABULARY.context.verbs
             or has_subject_comma
-            or (self.starts_clause() and self.separator_after.startswith(CREDIT_SEPARATORS))
+            or (self.starts_clause() and is_credit)
         )
 
     def follows_word(self, words: set[str]) -> bool:
         return self.separator_before == " " and self.text.get_word(self.start - 1) in words
 
     def is_part_of_other_name(self) -> bool:
-        """As in 'Han Jimin', 'Jin-woo' and 'Son Ye Jin'."""
+        """As in 'Han Jimin', 'Jin-woo' and 'Park Hae Jin'."""
         surnames = VOCABULARY.context.surnames
         if self.follows_word(surnames):
             return True

@@ -731,7 +731,7 @@ def upgrade() -> None:
             "title_words",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "to_tsvector('simple', normalize(regexp_replace(regexp_replace(normalize(title, NFKD), '[\\u0300-\\u036f]', '', 'g'), '[\\W_]+', ' ', 'g'), NFC))",
+                "to_tsvector('simple', normalize(regexp_replace(regexp_replace(normalize(title, NFKD), '[\\u0300-\\u036f]', '', 'g'), '[\\W_]+|(?<=[A-Za-z0-9])(?=[\\u1100-\\u11ff])', ' ', 'g'), NFC))",
                 persisted=True,
             ),
             nullable=True,

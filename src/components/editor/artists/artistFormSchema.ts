@@ -1,0 +1,103 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import type {
+  ArtistInput,
+  EditorArtistMember,
+  EditorArtistOutput,
+} from '../../../services/api/generated';
+import { zArtistInput } from '../../../services/api/generated/zod.gen';
+import { LIMITS } from '../../../services/api/limits';
+import { ARTIST_GRADIENT_PRESETS } from '../../../theme/artistGradients';
+import { createTextSchema, getTextLength } from '../../../utils/textLength';
+import { imageFieldSchema } from '../../forms/FormImageField';
+
+export function isHexColor(text: string): boolean {
+  return zArtistInput.shape.primaryColor.safeParse(text).success;
+}
+
+const colorSchema = z.string().trim().refine(isHexColor, 'Use a # and six hex digits');
+const optionalNameSchema = createTextSchema(LIMITS.nameLength).transform(name => name || null);
+const aliasesSchema = z
+  .string()
+  .transform(text => [...new Set(text.split(',').map(alias => alias.trim()))].filter(Boolean))
+  .refine(
+    aliases => aliases.length <= LIMITS.artistAliasCount,
+    `Keep it to ${LIMITS.artistAliasCount} names`,
+  )
+  .refine(
+    aliases => aliases.every(alias => getTextLength(alias) <= LIMITS.nameLength),
+    `Keep each name to ${LIMITS.nameLength} characters`,
+  );
+
+const memberSchema = z.object({
+  id: z.string().nullable(),
+  name: createTextSchema(LIMITS.nameLength, 'Enter the member’s stage name'),
+  koreanName: optionalNameSchema,
+  aliases: aliasesSchema,
+  birthDate: z.string().nullable(),
+  soloArtistId: z.string().transform(id => id || null),
+});
+
+export const artistFormSchema = z.object({
+  name: createTextSchema(LIMITS.nameLength, 'Enter the artist’s name'),
+  type: zArtistInput.shape.type,
+  koreanName: createTextSchema(LIMITS.nameLength),
+  aliases: aliasesSchema,
+  fandomName: optionalNameSchema,
+  primaryColor: colorSchema,
+  secondaryColor: colorSchema,
+  image: imageFieldSchema,
+  musicCatalogId: z
+    .string()
+    .transform(id => id.trim() || null)
+    .pipe(z.guid('Paste the 36-character ID').nullable()),
+  debutDate: z.string().nullable(),
+  birthDate: z.string().nullable(),
+  members: z.array(memberSchema),
+});
+
+type ArtistFormValues = z.input<typeof artistFormSchema>;
+type ArtistFormOutput = z.output<typeof artistFormSchema>;
+
+export interface ArtistFormProps {
+  form: UseFormReturn<ArtistFormValues, unknown, ArtistFormOutput>;
+}
+
+export function buildMemberValues(member?: EditorArtistMember): z.input<typeof memberSchema> {
+  return {
+    id: member?.id ?? null,
+    name: member?.name ?? '',
+    koreanName: member?.koreanName ?? '',
+    aliases: member?.aliases.join(', ') ?? '',
+    birthDate: member?.birthDate ?? null,
+    soloArtistId: member?.soloArtistId ?? '',
+  };
+}
+
+export function buildArtistValues(artist?: EditorArtistOutput): ArtistFormValues {
+  const { primaryColor, secondaryColor } = artist ?? ARTIST_GRADIENT_PRESETS[0];
+  return {
+    name: artist?.name ?? '',
+    type: artist?.type ?? 'group',
+    koreanName: artist?.koreanName ?? '',
+    aliases: artist?.aliases.join(', ') ?? '',
+    fandomName: artist?.fandomName ?? '',
+    primaryColor,
+    secondaryColor,
+    image: artist?.imageUrl ? { key: null, url: artist.imageUrl } : null,
+    musicCatalogId: artist?.musicCatalogId ?? '',
+    debutDate: artist?.debutDate ?? null,
+    birthDate: artist?.birthDate ?? null,
+    members: artist?.members.map(buildMemberValues) ?? [],
+  };
+}
+
+export function buildArtistInput({ image, ...fields }: ArtistFormOutput): ArtistInput {
+  return {
+    ...fields,
+    // An absent imageKey keeps the stored image, and null removes it.
+    imageKey: image ? (image.key ?? undefined) : null,
+    members: fields.type === 'group' ? fields.members : [],
+    birthDate: fields.type === 'solo' ? fields.birthDate : null,
+  };
+}

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { ArtistForm } from '../../components/editor/artists/ArtistForm';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { getEditorArtistOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import type { ScreenProps } from '../../types/navigation';
+
+export function EditorArtistFormScreen({ route }: ScreenProps<'EditorArtistForm'>) {
+  const { artistId } = route.params;
+  return artistId ? <StoredArtistForm artistId={artistId} /> : <ArtistForm />;
+}
+
+function StoredArtistForm({ artistId }: { artistId: string }) {
+  // The form reads its values once, so it must not start from a cached copy.
+  const query = useQuery({ ...getEditorArtistOptions({ path: { id: artistId } }), gcTime: 0 });
+
+  if (query.data) return <ArtistForm artist={query.data} />;
+  return (
+    <Screen title="Edit artist">
+      <QueryView query={query} skeleton={<RowsSkeleton />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { ArtistAvatar } from '../../components/catalog/ArtistAvatar';
+import { EditorListScreen } from '../../components/editor/EditorListScreen';
+import { EditorRecordCard } from '../../components/editor/EditorRecordCard';
+import { SearchField } from '../../components/ui/SearchField';
+import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import type { EditorArtistSummary } from '../../services/api/generated';
+import { listEditorArtistsInfiniteOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { LIMITS } from '../../services/api/limits';
+import { spacing } from '../../theme';
+import { formatQuantity } from '../../utils/numbers';
+
+const DEBOUNCE_DELAY_MS = 200;
+const TYPE_LABELS = { group: 'Group', solo: 'Soloist', entertainment: 'Everything else' };
+const TABS = [
+  { value: 'listed', label: 'In the catalog' },
+  { value: 'archived', label: 'Archived' },
+] as const;
+const EMPTY_STATES = {
+  listed: {
+    icon: SearchX,
+    title: 'Not in the catalog',
+    message: 'Check the Archived tab, or add the artist.',
+  },
+  archived: {
+    icon: Archive,
+    title: 'No archived artists',
+    message: 'Archive a retired or inactive artist at the end of their form.',
+    action: undefined,
+  },
+};
+
+function describeArtist(artist: EditorArtistSummary): string {
+  return [TYPE_LABELS[artist.type], artist.koreanName, formatQuantity(artist.followerCount, 'fan')]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function EditorArtistsScreen() {
+  const navigation = useNavigation();
+  const [tab, setTab] = useState<keyof typeof EMPTY_STATES>('listed');
+  const [searchText, setSearchText] = useState('');
+  const [query] = useDebounce(searchText.trim(), DEBOUNCE_DELAY_MS);
+  const artists = usePagedQuery(
+    listEditorArtistsInfiniteOptions({ query: { query, archived: tab === 'archived' } }),
+  );
+  const openForm = (artistId?: string) => navigation.navigate('EditorArtistForm', { artistId });
+
+  return (
+    <EditorListScreen
+      title="Artists"
+      query={artists}
+      creation={{ label: 'New artist', onPress: () => openForm() }}
+      emptyState={EMPTY_STATES[tab]}
+      toolbar={
+        <View style={styles.toolbar}>
+          <SearchField
+            label="Search artists and members"
+            maxLength={LIMITS.searchQueryLength}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <SegmentedTabs options={TABS} value={tab} onChange={setTab} />
+        </View>
+      }
+      renderItem={({ item }) => (
+        <EditorRecordCard
+          title={item.name}
+          detail={describeArtist(item)}
+          leading={<ArtistAvatar artist={item} size={56} />}
+          onPress={() => openForm(item.id)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});
