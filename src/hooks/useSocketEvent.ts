@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import type { ZodType } from 'zod';
 import { useSocket } from '../context/SocketContext';
 
@@ -28,4 +28,16 @@ export function useSocketResync(listener: () => void): void {
     socket.on('connect', handleResync).on('stream:reset', handleResync);
     return () => void socket.off('connect', handleResync).off('stream:reset', handleResync);
   }, [socket]);
+}
+
+export function useIsSocketConnected(): boolean {
+  const socket = useSocket();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      socket.on('connect', onChange).on('disconnect', onChange);
+      return () => void socket.off('connect', onChange).off('disconnect', onChange);
+    },
+    [socket],
+  );
+  return useSyncExternalStore(subscribe, () => socket.connected);
 }

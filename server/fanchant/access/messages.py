@@ -4,11 +4,13 @@ from sqlalchemy import (
     ColumnElement,
     ScalarSelect,
     SQLColumnExpression,
+    Uuid,
     and_,
     case,
     exists,
     or_,
     select,
+    type_coerce,
 )
 from sqlalchemy.orm import aliased
 from sqlmodel import col
@@ -61,12 +63,15 @@ def is_message_visible(
     )
 
 
+# Null in a group, where it matches no block or follow.
+PEER_ID = type_coerce(ConversationMember.peer_id, Uuid())
+
 PeerAccount = aliased(User, name="peer_account")
 PeerMember = aliased(ConversationMember, name="peer_member")
 
 # Matches a ConversationMember whose DM accepts no further message.
 IS_DM_FROZEN = or_(
-    has_block_between(col(ConversationMember.user_id), col(ConversationMember.peer_id)),
+    has_block_between(col(ConversationMember.user_id), PEER_ID),
     exists()
     .where(
         col(PeerAccount.id) == ConversationMember.peer_id, col(PeerAccount.deleted_at).is_not(None)

@@ -5,7 +5,7 @@ from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 
 from fanchant.access.blocks import has_blocked
-from fanchant.access.messages import IS_DM_FROZEN, IS_DM_PENDING, is_message_visible
+from fanchant.access.messages import IS_DM_FROZEN, IS_DM_PENDING, PEER_ID, is_message_visible
 from fanchant.access.users import IS_USER_VISIBLE
 from fanchant.api.pagination import PAGE_SIZE
 from fanchant.database import ColumnSelect, select_columns
@@ -25,9 +25,7 @@ Sender = aliased(User, name="sender")
 OtherMember = aliased(ConversationMember, name="other_member")
 
 IS_OWN_ROW = col(ConversationMember.user_id) == VIEWER_ID
-IS_LISTED = col(ConversationMember.last_message_at).is_not(None) & ~has_blocked(
-    VIEWER_ID, col(ConversationMember.peer_id)
-)
+IS_LISTED = col(ConversationMember.last_message_at).is_not(None) & ~has_blocked(VIEWER_ID, PEER_ID)
 IS_IN_HISTORY = (col(Message.conversation_id) == ConversationMember.conversation_id) & (
     is_message_visible(VIEWER_ID, history_start=col(ConversationMember.history_start))
 )
@@ -78,36 +76,37 @@ AVATAR_URLS = (
 )
 
 
-def select_conversations(*extra_columns: object) -> ColumnSelect:
-    return (
-        select_columns(
-            Conversation.id,
-            Conversation.kind,
-            Conversation.name,
-            Conversation.admin_id,
-            func.array(MEMBER_IDS).label("member_ids"),
-            bundle_user_summary("peer", Peer),
-            func.array(AVATAR_URLS).label("avatar_urls"),
-            ConversationMember.is_request,
-            bundle_excerpt("last_message", LastMessage, Sender),
-            ConversationMember.last_message_at,
-            UNREAD_COUNT.label("unread_count"),
-            *extra_columns,
-        )
-        .select_from(ConversationMember)
-        .join(Conversation)
-        .outerjoin(Peer, col(Peer.id) == ConversationMember.peer_id)
-        .outerjoin(LastMessage, true())
-        .outerjoin(Sender, col(Sender.id) == LastMessage.sender_id)
-        .where(IS_OWN_ROW)
+OWN_CONVERSATIONS = (
+    select_columns(
+        Conversation.id,
+        Conversation.kind,
+        Conversation.name,
+        Conversation.admin_id,
+        func.array(MEMBER_IDS).label("member_ids"),
+        bundle_user_summary("peer", Peer),
+        func.array(AVATAR_URLS).label("avatar_urls"),
+        ConversationMember.is_request,
+        bundle_excerpt("last_message", LastMessage, Sender),
+        ConversationMember.last_message_at,
+        UNREAD_COUNT.label("unread_count"),
+        IS_DM_FROZEN.label("is_frozen"),
+        IS_DM_PENDING.label("is_pending"),
     )
+    .select_from(ConversationMember)
+    .join(Conversation)
+    .outerjoin(Peer, col(Peer.id) == ConversationMember.peer_id)
+    .outerjoin(LastMessage, true())
+    .outerjoin(Sender, col(Sender.id) == LastMessage.sender_id)
+    .where(IS_OWN_ROW)
+)
 
 
 INBOX_KEY = (col(ConversationMember.last_message_at), col(ConversationMember.conversation_id))
 
 FIRST_PAGE_STATEMENT = (
-    select_conversations()
-    .where(IS_LISTED, col(ConversationMember.is_request) == bindparam("is_request"))
+    OWN_CONVERSATIONS.where(
+        IS_LISTED, col(ConversationMember.is_request) == bindparam("is_request")
+    )
     .order_by(*(column.desc() for column in INBOX_KEY))
     .limit(PAGE_SIZE + 1)
 )
@@ -116,9 +115,9 @@ NEXT_PAGE_STATEMENT = FIRST_PAGE_STATEMENT.where(
     tuple_(*INBOX_KEY) < tuple_(bindparam("cursor_time"), bindparam("cursor_id"))
 )
 
-DETAIL_STATEMENT = select_conversations(
-    IS_DM_FROZEN.label("is_frozen"), IS_DM_PENDING.label("is_pending")
-).where(col(ConversationMember.conversation_id) == bindparam("conversation_id"))
+DETAIL_STATEMENT = OWN_CONVERSATIONS.where(
+    col(ConversationMember.conversation_id) == bindparam("conversation_id")
+)
 
 MEMBERS_STATEMENT = (
     select_columns(

@@ -45,6 +45,8 @@ class ConversationOutput(ApiOutput):
     peer: UserSummary | None = Field(description="The other user of a DM.")
     avatar_urls: list[str] = Field(description="The avatars of up to two other members.")
     is_request: bool
+    is_frozen: bool = Field(description="True for a DM after a block or the peer's deletion.")
+    is_pending: bool = Field(description="True for a DM that the peer has not accepted.")
     last_message: MessageExcerpt | None
     last_message_at: datetime | None
     unread_count: int = Field(description="At most 100.")
@@ -58,8 +60,6 @@ class ConversationMemberOutput(ApiOutput):
 
 class ConversationDetail(ConversationOutput):
     members: list[ConversationMemberOutput]
-    is_frozen: bool = Field(description="True for a DM after a block or the peer's deletion.")
-    is_pending: bool = Field(description="True for a DM that the peer has not accepted.")
 
 
 class InboxCounts(ApiOutput):

@@ -11,7 +11,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from fanchant.access.blocks import has_blocked
 from fanchant.access.follows import is_following
-from fanchant.access.messages import is_message_visible
+from fanchant.access.messages import PEER_ID, is_message_visible
 from fanchant.access.posts import is_post_visible
 from fanchant.access.viewer import UserIdExpression
 from fanchant.features.messages.rooms import get_open_chat_room
@@ -46,7 +46,7 @@ RECIPIENTS = (
         # Replying accepts a request, and so does following the peer of a DM.
         is_request=col(ConversationMember.is_request)
         & (MEMBER_ID != SENDER_ID)
-        & ~is_following(MEMBER_ID, col(ConversationMember.peer_id)),
+        & ~is_following(MEMBER_ID, PEER_ID),
     )
     .returning(MEMBER_ID, col(ConversationMember.is_request), col(ConversationMember.history_start))
     .cte("recipients")

@@ -111,7 +111,7 @@ async def get_reader(
 ) -> Reader:
     """Raise NotFoundError unless viewer_id may read the conversation."""
     params = {"conversation_id": conversation_id, "viewer_id": viewer_id}
-    row = (await session.exec(READER_STATEMENT, params=params)).first()
+    row: Any = (await session.exec(READER_STATEMENT, params=params)).first()
     if row is None or row.history_start is None:
         raise NotFoundError(f"user_id={viewer_id} is not in conversation_id={conversation_id}")
     return Reader(conversation_id, row.kind, viewer_id, row.history_start, row.is_request)

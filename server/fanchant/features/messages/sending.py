@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from limits import RateLimitItemPerSecond
@@ -113,7 +114,8 @@ def build_params(body: SendMessageInput, sender_id: UUID) -> dict[str, object]:
 async def authorize_send(
     session: AsyncSession, body: SendMessageInput, *, sender_id: UUID
 ) -> SendContext:
-    row = (await session.exec(CONTEXT_STATEMENT, params=build_params(body, sender_id))).first()
+    params = build_params(body, sender_id)
+    row: Any = (await session.exec(CONTEXT_STATEMENT, params=params)).first()
     if row is None:
         raise NotFoundError(f"user_id={sender_id} is not in conversation_id={body.conversation_id}")
     if row.is_frozen and not row.is_repeated:
@@ -144,7 +146,7 @@ async def find_quote(session: AsyncSession, context: SendContext) -> MessageExce
     if context.body.reply_to_message_id is None:
         return None
     params = build_params(context.body, context.sender.id)
-    row = (await session.exec(QUOTE_STATEMENT, params=params)).first()
+    row: Any = (await session.exec(QUOTE_STATEMENT, params=params)).first()
     return build_excerpt(row.quote) if row else None
 
 
@@ -171,6 +173,8 @@ async def create_message(
 
     fields = Message(
         conversation_id=body.conversation_id,
+        # INSERT_STATEMENT assigns the number.
+        sequence_number=0,
         sender_id=sender_id,
         client_message_id=body.client_message_id,
         text=body.text,
@@ -179,7 +183,7 @@ async def create_message(
         content_item_id=target.content_item_id if target else None,
         post_id=target.post_id if target else None,
         sent_at=now,
-    ).model_dump()
+    ).model_dump(exclude={"sequence_number"})
     sequence_number = await session.scalar(
         INSERT_STATEMENT, {f"new_{name}": value for name, value in fields.items()}
     )

@@ -1,0 +1,78 @@
+import type {
+  ConversationDetail,
+  ConversationOutput,
+  MessageExcerpt,
+  MessageOutput,
+} from '../../services/api/generated';
+import { matchOperation } from '../../services/api/queryCache';
+import { queryClient } from '../../services/api/queryClient';
+import { type ChatMessage, removeOutboxEntries, updateOutbox } from '../../stores/outboxStore';
+import { updateSavedChats } from '../../stores/savedChatStore';
+import {
+  applyLiveUpdate,
+  getConversationKey,
+  getHistoryKey,
+  type Pages,
+  reloadInbox,
+} from './chatCache';
+
+function mapPages<Item>(update: (items: Item[]) => Item[]) {
+  return (data: Pages<Item>): Pages<Item> => ({
+    ...data,
+    pages: data.pages.map(page => ({ ...page, items: update(page.items) })),
+  });
+}
+
+/** Erases the matching messages, with their previews and quotes, from memory and storage. */
+function eraseMessages(isErased: (message: Pick<MessageExcerpt, 'id' | 'sender'>) => boolean) {
+  const clearQuote = <T extends ChatMessage>(message: T): T =>
+    message.replyTo && isErased(message.replyTo) ? { ...message, replyTo: null } : message;
+  const clearPreview = <T extends ConversationOutput>(conversation: T): T =>
+    conversation.lastMessage && isErased(conversation.lastMessage)
+      ? { ...conversation, lastMessage: null }
+      : conversation;
+  const clearHistory = (messages: MessageOutput[]) =>
+    messages.filter(message => !isErased(message)).map(clearQuote);
+  const clearInbox = (conversations: ConversationOutput[]) => conversations.map(clearPreview);
+
+  applyLiveUpdate(matchOperation('listMessages'), mapPages(clearHistory));
+  applyLiveUpdate(matchOperation('listConversations'), mapPages(clearInbox));
+  applyLiveUpdate<ConversationDetail>(matchOperation('getConversation'), clearPreview);
+  updateOutbox(entries => entries.map(clearQuote));
+  updateSavedChats(({ inbox, chats }) => ({
+    inbox: inbox && clearInbox(inbox),
+    chats: chats.map(chat => ({
+      ...chat,
+      conversation: chat.conversation && clearPreview(chat.conversation),
+      messages: clearHistory(chat.messages),
+    })),
+  }));
+}
+
+export function eraseCachedMessage(messageId: string): void {
+  eraseMessages(message => message.id === messageId);
+}
+
+/** Erases what a blocked user wrote, and removes their DM from the inbox. */
+export function eraseCachedMessages(senderId: string): void {
+  eraseMessages(message => message.sender.id === senderId);
+  const removeDm = (conversations: ConversationOutput[]) =>
+    conversations.filter(conversation => conversation.peer?.id !== senderId);
+  applyLiveUpdate(matchOperation('listConversations'), mapPages(removeDm));
+  updateSavedChats(({ inbox }) => ({ inbox: inbox && removeDm(inbox) }));
+}
+
+/** Erases a conversation that the user has left, deleted or been removed from. */
+export function eraseCachedConversation(conversationId: string): void {
+  updateSavedChats(({ inbox, chats }) => ({
+    inbox: inbox?.filter(conversation => conversation.id !== conversationId),
+    chats: chats.filter(chat => chat.conversationId !== conversationId),
+  }));
+  removeOutboxEntries(entry => entry.conversationId === conversationId);
+  queryClient.removeQueries({ queryKey: getHistoryKey(conversationId) });
+  const queryKey = getConversationKey(conversationId);
+  queryClient.removeQueries({ queryKey, type: 'inactive' });
+  // An open screen learns from the 404 that the conversation is gone.
+  void queryClient.invalidateQueries({ queryKey });
+  reloadInbox();
+}

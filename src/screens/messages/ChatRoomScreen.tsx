@@ -1,0 +1,68 @@
+import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import { StyleSheet, View } from 'react-native';
+import { ChatHeader } from '../../components/messages/ChatHeader';
+import { ChatSkeleton } from '../../components/messages/ChatSkeleton';
+import { ChatView } from '../../components/messages/ChatView';
+import { MessagesInvitation } from '../../components/messages/MessagesInvitation';
+import { OfflineBanner } from '../../components/ui/OfflineBanner';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { StatusMessage } from '../../components/ui/StatusMessage';
+import { useConversation } from '../../hooks/messages/useConversations';
+import { getErrorCode } from '../../services/api/errors';
+import { useCurrentUserId } from '../../stores/sessionStore';
+import type { ScreenProps } from '../../types/navigation';
+
+export function ChatRoomScreen({ route, navigation }: ScreenProps<'ChatRoom'>) {
+  const isGuest = useCurrentUserId() === null;
+  const query = useConversation(route.params.conversationId);
+  const conversation = query.data;
+
+  if (isGuest) return <MessagesInvitation />;
+  if (getErrorCode(query.error) === 'not_found') {
+    return (
+      <Screen title="Chat">
+        <StatusMessage
+          icon={MessageCircleOff}
+          title="You’re not in this chat"
+          message="You left it, or its admin removed you."
+          action={{ label: 'Back to Messages', onPress: () => navigation.popTo('Messages') }}
+        />
+      </Screen>
+    );
+  }
+  if (!conversation) {
+    return (
+      <Screen title="Chat">
+        <QueryView query={query} skeleton={<ChatSkeleton />} failureTitle="Couldn’t load the chat">
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <View style={styles.screen}>
+      <ChatHeader conversation={conversation} />
+      <OfflineBanner />
+      <ChatView
+        key={conversation.id}
+        conversationId={conversation.id}
+        conversation={conversation}
+        emptyState={
+          !conversation.isFrozen && (
+            <StatusMessage
+              icon={MessageCircleHeart}
+              title="Say hello"
+              message="Ask who their bias is, or what they have on repeat."
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});
