@@ -26,10 +26,10 @@ class Article(SQLModel, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     title: str
-    summary: str
+    summary: str = ""
     # Markdown.
-    body: str
-    reading_minutes: int
+    body: str = ""
+    reading_minutes: int = 0
     cover_url: str | None = None
     artist_ids: list[str] = Field(default_factory=list, sa_type=STRING_ARRAY)
     status: ArticleStatus = Field(

@@ -7,10 +7,12 @@ export type DiscoverRoutes = {
   PastWinners: undefined;
   PrizeClaim: { giveawayId: string };
   EditorArticles: undefined;
-  EditorArticleForm: { articleId?: string };
+  EditorNewArticle: undefined;
+  EditorEditArticle: { articleId: string };
   EditorGiveaways: undefined;
   EditorGiveaway: { giveawayId: string };
-  EditorGiveawayForm: { giveawayId?: string };
+  EditorNewGiveaway: undefined;
+  EditorEditGiveaway: { giveawayId: string };
   EditorTrendingNotes: undefined;
-  EditorTrendingNoteForm: { itemId: string };
+  EditorTrendingNote: { itemId: string };
 };

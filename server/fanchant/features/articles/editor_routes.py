@@ -36,14 +36,15 @@ async def create_article(
     viewer: ActiveViewer,
     record_audit: AuditRecorder,
 ) -> EditorArticleOutput:
-    article = Article()
+    now = runtime.adapters.get_now()
+    article = Article(title=body.title, updated_at=now)
     await editing.save_article(
         session,
         article,
         body,
         editor_id=viewer.user_id,
         public_url=runtime.settings.public_url,
-        now=runtime.adapters.get_now(),
+        now=now,
     )
     record_audit(article.id, article.title)
     return EditorArticleOutput.model_validate(article)

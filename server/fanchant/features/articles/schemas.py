@@ -7,6 +7,7 @@ from pydantic import AwareDatetime, Field, model_validator
 from fanchant.api.input_limits import LIMITS
 from fanchant.api.schemas import ApiInput, ApiOutput, ArtistId, limit_text
 from fanchant.features.content.schemas import ContentItemOutput
+from fanchant.features.media.schemas import MediaKey
 from fanchant.models.articles import ArticleStatus
 
 
@@ -45,7 +46,7 @@ class ArticleInput(ApiInput):
     summary: Annotated[str, limit_text(LIMITS.note_length, allow_empty=True)] = ""
     body: Annotated[str, limit_text(LIMITS.article_length, allow_empty=True)]
     # Omitted keeps the cover, and null removes it.
-    cover_key: str | None = None
+    cover_key: MediaKey | None = None
     artist_ids: list[ArtistId] = Field(default=[], max_length=LIMITS.post_artist_count)
     status: ArticleStatus
     # Read only when status is scheduled.

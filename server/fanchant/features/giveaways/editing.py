@@ -19,7 +19,7 @@ WEEK = timedelta(weeks=1)
 
 # What entrants agree to, which freezes at opening.
 TERM_FIELDS = {"prize", "rules", "ends_at", "winner_count"}
-INPUT_FIELDS = TERM_FIELDS | {"title", "artist_id"}
+COPIED_FIELDS = TERM_FIELDS | {"title"}
 
 
 async def get_editor_giveaway(
@@ -40,12 +40,12 @@ async def get_unshared_image_url(session: AsyncSession, giveaway: Giveaway) -> s
     return None if other_giveaway_id else giveaway.image_url
 
 
-async def apply_input(
+async def set_artist_and_image(
     session: AsyncSession, giveaway: Giveaway, body: GiveawayInput, editor_id: UUID
 ) -> None:
     if body.artist_id is not None:
         await require_artists(session, [body.artist_id])
-    giveaway.sqlmodel_update(body.model_dump(include=INPUT_FIELDS))
+    giveaway.artist_id = body.artist_id
     if "image_key" in body.model_fields_set:
         giveaway.image_url = await replace_image(
             session,
@@ -59,8 +59,8 @@ async def apply_input(
 async def create_giveaway(
     session: AsyncSession, body: GiveawayInput, *, editor_id: UUID
 ) -> Giveaway:
-    giveaway = Giveaway()
-    await apply_input(session, giveaway, body, editor_id)
+    giveaway = Giveaway(**body.model_dump(include=COPIED_FIELDS))
+    await set_artist_and_image(session, giveaway, body, editor_id)
     session.add(giveaway)
     return giveaway
 
@@ -74,7 +74,8 @@ async def update_giveaway(
         raise GiveawayTermsFrozenError(
             f"giveaway_id={giveaway_id} has opened, which froze {sorted(TERM_FIELDS)}"
         )
-    await apply_input(session, giveaway, body, editor_id)
+    await set_artist_and_image(session, giveaway, body, editor_id)
+    giveaway.sqlmodel_update(body.model_dump(include=COPIED_FIELDS))
 
 
 async def delete_giveaway(session: AsyncSession, giveaway_id: UUID) -> Giveaway:
@@ -92,7 +93,7 @@ async def repeat_giveaway(session: AsyncSession, giveaway_id: UUID, *, now: date
     """Copy a giveaway to a draft that ends on the same weekday and time of the next future week."""
     original = await lifecycle.lock_giveaway(session, giveaway_id)
     week_count = max((now - original.ends_at) // WEEK, 0) + 1
-    repeat = Giveaway(**original.model_dump(include=INPUT_FIELDS | {"image_url"}))
+    repeat = Giveaway(**original.model_dump(include=COPIED_FIELDS | {"artist_id", "image_url"}))
     repeat.ends_at += week_count * WEEK
     session.add(repeat)
     return repeat

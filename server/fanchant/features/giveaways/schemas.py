@@ -8,6 +8,7 @@ from pydantic import AwareDatetime, Field, StringConstraints
 from fanchant.api.input_limits import LIMITS
 from fanchant.api.schemas import ApiInput, ApiOutput, ArtistId, limit_text
 from fanchant.features.giveaways.default_rules import DEFAULT_RULES
+from fanchant.features.media.schemas import MediaKey
 from fanchant.features.user_summaries.schemas import UserSummary
 from fanchant.models.giveaways import AwardStatus, GiveawayStatus
 
@@ -89,7 +90,7 @@ class GiveawayInput(ApiInput):
     prize: Annotated[str, limit_text(LIMITS.note_length)]
     rules: Annotated[str, limit_text(LIMITS.rules_length)] = DEFAULT_RULES
     # Omitted keeps the image, and null removes it.
-    image_key: str | None = None
+    image_key: MediaKey | None = None
     artist_id: ArtistId | None = None
     ends_at: AwareDatetime
     winner_count: int = Field(ge=1, le=50)

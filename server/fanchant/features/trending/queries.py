@@ -2,6 +2,7 @@
 
 from sqlalchemy import (
     ColumnElement,
+    DateTime,
     Float,
     Integer,
     Uuid,
@@ -16,6 +17,7 @@ from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
 from fanchant.api.pagination import PAGE_SIZE
 from fanchant.database import ColumnSelect
 from fanchant.features.content.queries import LATEST_GENERATION, select_content_items
+from fanchant.features.feed_controls.conditions import is_story_repeat, is_unmuted
 from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.content import ContentItem
 from fanchant.models.scores import ScoreSnapshot
@@ -23,6 +25,7 @@ from fanchant.models.scores import ScoreSnapshot
 TRENDING_ITEM_COUNT = 50
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+NOW = bindparam("now", type_=DateTime(timezone=True))
 LAST_ITEM_ID = bindparam("last_item_id", type_=Uuid())
 IS_CURSOR_GENERATION = col(ScoreSnapshot.generation) == bindparam("generation", type_=Integer())
 HAS_HASHTAGS = col(ContentItem.hashtags).contains(bindparam("hashtags", type_=STRING_ARRAY))
@@ -49,6 +52,8 @@ def select_top_scored_items(*conditions: ColumnElement[bool], row_count: int) ->
 TRENDING_STATEMENT = select_top_scored_items(
     col(ScoreSnapshot.generation) == LATEST_GENERATION,
     col(ContentItem.published_at) >= bindparam("window_start"),
+    is_unmuted(VIEWER_ID, NOW),
+    ~is_story_repeat(VIEWER_ID, NOW),
     row_count=TRENDING_ITEM_COUNT,
 )
 

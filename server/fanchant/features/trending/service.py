@@ -23,20 +23,22 @@ TRENDING_WINDOW = timedelta(hours=72)
 MAXIMUM_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
 
 # The generation, then the trend_score, published_at and id of a page's last item.
-HashtagKey = tuple[int | None, float, AwareDatetime, UUID]
-HASHTAG_CURSOR = CursorCodec(HashtagKey)
+HASHTAG_CURSOR = CursorCodec(tuple[int | None, float, AwareDatetime, UUID])
 
 
 async def list_trending_items(
     session: AsyncSession, *, viewer_id: UUID | None, now: datetime
 ) -> Page[ContentItemOutput]:
     rows = await session.exec(
-        TRENDING_STATEMENT, params={"viewer_id": viewer_id, "window_start": now - TRENDING_WINDOW}
+        TRENDING_STATEMENT,
+        params={"viewer_id": viewer_id, "now": now, "window_start": now - TRENDING_WINDOW},
     )
     return Page(items=[ContentItemOutput.model_validate(row) for row in rows], next_cursor=None)
 
 
-async def get_start_key(session: AsyncSession, cursor: str | None) -> HashtagKey:
+async def get_start_key(
+    session: AsyncSession, cursor: str | None
+) -> tuple[int | None, float, datetime, UUID]:
     """Decode cursor, or return a key above every item of the latest generation."""
     if not cursor:
         latest_generation = await session.scalar(select(LATEST_GENERATION))

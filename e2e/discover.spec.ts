@@ -1,0 +1,74 @@
+import { callApi, createFan, createUniqueHandle, openAsFan } from './support/accounts';
+import { openEditorSection, pressButton } from './support/discover';
+import { pickSampleMedia } from './support/media';
+import { openAsGuest } from './support/storage';
+import { expect, test } from './support/test';
+
+async function openTrending(page) {
+  await openAsGuest(page, '/discover');
+  await page.getByRole('tab', { name: 'Trending' }).click();
+}
+
+test('a hashtag on Trending lists the items that have it', async ({ page }) => {
+  await openTrending(page);
+  const topCard = page.getByTestId(/^trending-item-/).first();
+  const itemId = (await topCard.getAttribute('data-testid')).replace('trending-item-', '');
+
+  await topCard.getByRole('link', { name: /^#/ }).first().click();
+
+  await expect(page.getByTestId(`content-item-${itemId}`)).toBeVisible();
+});
+
+test('Hashtag Results shows matching posts to a signed-in fan', async ({ page }) => {
+  const fan = await createFan();
+  const { items } = await callApi(fan, 'GET', '/posts?hashtag=concertdiary');
+  await openAsFan(page, fan, '/hashtags/ConcertDiary');
+
+  await page.getByRole('tab', { name: 'Fan posts' }).click();
+
+  await expect(page.getByRole('article').first()).toContainText(items[0].author.handle);
+});
+
+test('an article reaches fans when it is published, and leaves when it is deleted', async ({
+  page,
+  otherPage,
+}) => {
+  const title = `Notes on ${createUniqueHandle('encores')}`;
+  await openEditorSection(page, 'Articles');
+  await pressButton(page, 'New article');
+  await page.getByLabel('Title').fill(title);
+  await page.getByLabel('Story').fill('## The last song\n\nEveryone <b>sings</b> along.');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, new RegExp(title));
+  await page.getByRole('radio', { name: 'Published' }).click();
+  await pickSampleMedia(page.getByRole('button', { name: 'Add cover' }), 'stage_1.jpg');
+  await expect(page.getByRole('button', { name: 'Change cover' })).toBeVisible();
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Article published')).toBeVisible();
+
+  await openAsGuest(otherPage, '/discover');
+  await otherPage.getByRole('link', { name: title }).click();
+  await expect(otherPage.getByRole('heading', { name: 'The last song' })).toBeVisible();
+  await expect(otherPage.getByText('Everyone <b>sings</b> along.')).toBeVisible();
+
+  await pressButton(page, new RegExp(title));
+  await pressButton(page, 'Delete article');
+  await pressButton(page, 'Delete');
+  await expect(page.getByText('Article deleted')).toBeVisible();
+  await otherPage.reload();
+  await expect(otherPage.getByText('No longer available')).toBeVisible();
+});
+
+test('an editor’s note appears on Trending', async ({ page, otherPage }) => {
+  const note = `Stay for ${createUniqueHandle('the_bridge')}`;
+  await openEditorSection(page, 'Trending notes');
+  await pressButton(page, /No\. 3\b/);
+
+  await page.getByLabel('Editor’s note').fill(note);
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Note saved')).toBeVisible();
+  await openTrending(otherPage);
+  await expect(otherPage.getByText(note)).toBeVisible();
+});

@@ -1,0 +1,111 @@
+import { callApi, createFan, createUniqueHandle, openAsFan } from './support/accounts';
+import {
+  createClosedGiveaway,
+  createDrawnGiveaway,
+  createOpenGiveaway,
+  openEditorSection,
+  pressButton,
+} from './support/discover';
+import { replyToRequests } from './support/network';
+import { openAsGuest } from './support/storage';
+import { expect, test } from './support/test';
+
+test('acceptance 9: a second entry shows "Already entered" and adds nothing', async ({
+  page,
+  otherPage,
+}) => {
+  const [fan, giveaway] = await Promise.all([createFan(), createOpenGiveaway()]);
+  const path = `/giveaways/${giveaway.id}`;
+  await openAsFan(page, fan, path);
+  await openAsFan(otherPage, fan, path);
+  await expect(otherPage.getByRole('button', { name: 'Enter', exact: true })).toBeVisible();
+
+  await pressButton(page, 'Enter');
+  await pressButton(page, 'Already entered');
+  await pressButton(otherPage, 'Enter');
+
+  await expect(otherPage.getByRole('button', { name: 'Already entered' })).toBeVisible();
+  expect((await callApi(null, 'GET', path)).entryCount).toBe(1);
+});
+
+test('a giveaway that an editor opens appears in Featured', async ({ page, otherPage }) => {
+  const title = `Signed ${createUniqueHandle('poster')}`;
+  await openEditorSection(page, 'Giveaways');
+  await pressButton(page, 'New giveaway');
+  await page.getByLabel('Title').fill(title);
+  await page.getByLabel('Prize', { exact: true }).fill('A signed tour poster.');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, new RegExp(title));
+  await pressButton(page, 'Open for entries');
+  await pressButton(page, 'Open');
+
+  await expect(page.getByText('Fans can now enter')).toBeVisible();
+  await openAsGuest(otherPage, '/discover');
+  await otherPage.getByRole('link', { name: title }).click();
+  await expect(otherPage.getByText('Apple and Google are not sponsors')).toBeVisible();
+});
+
+test('a prize is drawn, claimed and sent', async ({ page, otherPage }) => {
+  const fan = await createFan();
+  const giveaway = await createClosedGiveaway([fan]);
+  await openEditorSection(page, 'Giveaways');
+  await pressButton(page, new RegExp(giveaway.title));
+  await pressButton(page, 'Draw winners');
+  await pressButton(page, 'Draw');
+  await expect(page.getByText(`@${fan.handle}`)).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await openAsFan(otherPage, fan, `/giveaways/${giveaway.id}`);
+  await pressButton(otherPage, 'Claim your prize');
+  await otherPage.getByLabel('Full name').fill('Alex Sample');
+  await otherPage.getByLabel('Address').fill('12 Example Street');
+  await otherPage.getByLabel('Country').fill('Canada');
+  await otherPage.getByLabel('Phone number').fill('+1 555 0142');
+  await pressButton(otherPage, 'Send');
+  await expect(otherPage.getByText('Prize claimed')).toBeVisible();
+
+  await pressButton(page, new RegExp(giveaway.title));
+  await expect(page.getByText('12 Example Street')).toBeVisible();
+  await pressButton(page, 'Mark as sent');
+  await pressButton(page, 'Yes, it’s sent');
+
+  await expect(page.getByText('12 Example Street')).toBeHidden();
+  await otherPage.reload();
+  await expect(otherPage.getByText('Your prize is on its way')).toBeVisible();
+});
+
+test('a repeat is a draft that can be deleted', async ({ page }) => {
+  const giveaway = await createOpenGiveaway();
+  await openEditorSection(page, 'Giveaways');
+  await pressButton(page, new RegExp(giveaway.title));
+
+  await pressButton(page, 'Repeat next week');
+  await expect(page.getByRole('button', { name: 'Open for entries' })).toBeVisible();
+  await pressButton(page, 'Delete giveaway');
+  await pressButton(page, 'Delete');
+
+  await expect(page.getByRole('button', { name: giveaway.title })).toHaveCount(1);
+});
+
+test('the phone verifies a draw and ranks the fan’s ticket', async ({ page }) => {
+  const fans = await Promise.all([createFan(), createFan()]);
+  const giveaway = await createDrawnGiveaway(fans);
+  const runnerUp = fans.find(fan => !giveaway.winnerIds.includes(fan.id));
+  await openAsFan(page, runnerUp, `/giveaways/${giveaway.id}`);
+
+  await pressButton(page, /^Verify this draw/);
+
+  await expect(page.getByText('This draw checks out')).toBeVisible();
+  await expect(page.getByText('Your ticket came out number 2 of 2')).toBeVisible();
+});
+
+test('the phone rejects a ticket list that has changed', async ({ page }) => {
+  const { items } = await callApi(null, 'GET', '/giveaways?status=drawn');
+  await replyToRequests(page, /\/tickets$/, { tickets: ['ZZZZZ-ZZZZZ'] });
+  await openAsGuest(page, `/giveaways/${items[0].id}`);
+
+  await pressButton(page, /^Verify this draw/);
+
+  await expect(page.getByText('This draw doesn’t check out')).toBeVisible();
+});

@@ -1,0 +1,47 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { callApi, createUniqueHandle, openAsFan, signInThroughApi } from './accounts';
+
+const DAY_MS = 86_400_000;
+// Long enough to enter through the API on a busy computer.
+const SHORT_ENTRY_PERIOD_MS = 8_000;
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Opens a row of the editor's overview, such as "Articles". */
+export async function openEditorSection(page, label) {
+  await openAsFan(page, await signInThroughApi('editor'), '/editor');
+  await pressButton(page, new RegExp(`^${label}`));
+}
+
+export async function createOpenGiveaway(entryPeriodMs = 9 * DAY_MS) {
+  const editor = await signInThroughApi('editor');
+  const giveaway = await callApi(editor, 'POST', '/editor/giveaways', {
+    title: `Signed ${createUniqueHandle('album')}`,
+    prize: 'One signed album.',
+    artistId: 'twice',
+    winnerCount: 1,
+    endsAt: new Date(Date.now() + entryPeriodMs).toISOString(),
+  });
+  await callApi(editor, 'POST', `/editor/giveaways/${giveaway.id}/open`);
+  return giveaway;
+}
+
+export async function createClosedGiveaway(entrants) {
+  const giveaway = await createOpenGiveaway(SHORT_ENTRY_PERIOD_MS);
+  await Promise.all(entrants.map(fan => callApi(fan, 'POST', `/giveaways/${giveaway.id}/entries`)));
+  await sleep(Date.parse(giveaway.endsAt) - Date.now());
+  return giveaway;
+}
+
+export async function createDrawnGiveaway(entrants) {
+  const { id } = await createClosedGiveaway(entrants);
+  await callApi(await signInThroughApi('editor'), 'POST', `/editor/giveaways/${id}/draw`);
+  return callApi(null, 'GET', `/giveaways/${id}`);
+}
+
+export function scrollToText(page, text) {
+  const element = page.getByText(text, { exact: true }).filter({ visible: true });
+  return element.evaluate(node => node.scrollIntoView());
+}

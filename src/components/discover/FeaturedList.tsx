@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import Gift from 'lucide-react-native/icons/gift';
+import { StyleSheet, View } from 'react-native';
+import { useFeatured } from '../../hooks/discover/useFeatured';
+import { radii, spacing } from '../../theme';
+import { ArticleCarousel, COVER_ASPECT_RATIO } from '../articles/ArticleCarousel';
+import { ArticleListItem } from '../articles/ArticleListItem';
+import { GiveawayCard } from '../giveaways/GiveawayCard';
+import type { TabScrollProps } from '../shell/TabScreen';
+import { Card } from '../ui/Card';
+import { PagedList } from '../ui/PagedList';
+import { QueryView } from '../ui/QueryView';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { StatusMessage } from '../ui/StatusMessage';
+import { ThumbnailCardsSkeleton } from './ThumbnailCardsSkeleton';
+
+interface FeaturedListProps extends TabScrollProps {
+  onShowTrending: () => void;
+}
+
+function FeaturedSkeleton() {
+  return (
+    <Skeleton style={styles.cards}>
+      <SkeletonBlock width="87%" aspectRatio={COVER_ASPECT_RATIO} radius={radii.xl} />
+      <SkeletonBlock width="35%" height={24} />
+      <SkeletonBlock height={180} radius={radii.xl} />
+    </Skeleton>
+  );
+}
+
+export function FeaturedList({ onShowTrending, ...scrollProps }: FeaturedListProps) {
+  const navigation = useNavigation();
+  const { carouselArticles, olderArticles, giveaways } = useFeatured();
+
+  const noGiveaways = (
+    <Card isPadded={false}>
+      <StatusMessage
+        icon={Gift}
+        title="The next one is on its way"
+        message="We give away signed albums every week. Check back soon."
+        action={{ label: 'See what’s trending', variant: 'outline', onPress: onShowTrending }}
+      />
+    </Card>
+  );
+
+  const header = (
+    <>
+      {carouselArticles.length > 0 && <ArticleCarousel articles={carouselArticles} />}
+      <SectionTitle
+        title="Giveaways"
+        action={{ label: 'Past winners', onPress: () => navigation.navigate('PastWinners') }}
+        style={styles.sectionTitle}
+      />
+      <View style={styles.cards}>
+        <QueryView
+          query={giveaways}
+          skeleton={<ThumbnailCardsSkeleton cardCount={1} />}
+          failureTitle="Couldn’t load giveaways"
+          statusStyle={null}
+        >
+          {items =>
+            items.length > 0
+              ? items.map(giveaway => <GiveawayCard key={giveaway.id} giveaway={giveaway} />)
+              : noGiveaways
+          }
+        </QueryView>
+      </View>
+      {olderArticles.items.length > 0 && (
+        <SectionTitle title="More stories" style={styles.sectionTitle} />
+      )}
+    </>
+  );
+
+  return (
+    <PagedList
+      {...scrollProps}
+      query={olderArticles}
+      header={olderArticles.status === 'loaded' && header}
+      renderItem={({ item }) => <ArticleListItem article={item} />}
+      rowGap={spacing.md}
+      skeleton={<FeaturedSkeleton />}
+      emptyState={null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionTitle: { marginTop: spacing.md },
+  cards: { gap: spacing.md },
+});

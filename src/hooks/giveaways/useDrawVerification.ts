@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+import { getGiveaway, getGiveawayTickets } from '../../services/api/generated';
+import { getEntryReceipt } from '../../stores/entryReceiptStore';
+import { verifyDraw } from '../../services/giveaways/drawVerification';
+
+/** Downloads a draw's public record and recomputes it, anew on each visit. */
+export function useDrawVerification(giveawayId: string) {
+  return useQuery({
+    queryKey: ['drawVerification', giveawayId],
+    async queryFn({ signal }) {
+      const request = { path: { id: giveawayId }, signal, throwOnError: true } as const;
+      const [{ data: giveaway }, { data: ticketList }] = await Promise.all([
+        getGiveaway(request),
+        getGiveawayTickets(request),
+      ]);
+      const receipt = giveaway.ownTicket === null ? undefined : getEntryReceipt(giveawayId);
+      return { giveaway, verification: await verifyDraw(giveaway, ticketList.tickets, receipt) };
+    },
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,32 @@
+import Feather from 'lucide-react-native/icons/feather';
+import { ArticleListItem } from '../../components/articles/ArticleListItem';
+import { ThumbnailCardsSkeleton } from '../../components/discover/ThumbnailCardsSkeleton';
+import { PagedList } from '../../components/ui/PagedList';
+import { Screen } from '../../components/ui/Screen';
+import { StatusMessage } from '../../components/ui/StatusMessage';
+import { useArticles } from '../../hooks/discover/useFeatured';
+import { spacing } from '../../theme';
+import type { ScreenProps } from '../../types/navigation';
+
+export function ArticlesScreen({ navigation }: ScreenProps<'Articles'>) {
+  const articles = useArticles();
+
+  return (
+    <Screen title="All stories">
+      <PagedList
+        query={articles}
+        renderItem={({ item }) => <ArticleListItem article={item} />}
+        rowGap={spacing.md}
+        skeleton={<ThumbnailCardsSkeleton />}
+        emptyState={
+          <StatusMessage
+            icon={Feather}
+            title="No stories yet"
+            message="Our editors are writing the next one."
+            action={{ label: 'Back to Discover', onPress: () => navigation.goBack() }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function formatUserName(user: { handle: string | null } | null): string {
+  return user?.handle ? `@${user.handle}` : 'Deleted user';
+}
