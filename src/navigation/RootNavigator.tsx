@@ -6,15 +6,18 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { AccountSync } from '../components/account/AccountSync';
+import { PostOptionsSheet } from '../components/community/PostOptionsSheet';
 import { PostUploadSync } from '../components/community/PostUploadSync';
 import { EngagementSheets } from '../components/engagement/EngagementSheets';
 import { ReminderSync } from '../components/events/ReminderSync';
 import { MuteSourceSheet } from '../components/feedControls/MuteSourceSheet';
 import { MessageSync } from '../components/messages/MessageSync';
 import { NotificationSync } from '../components/notifications/NotificationSync';
+import { BrandedImageSheet } from '../components/shareCards/BrandedImageSheet';
 import { ConfirmationDialog } from '../components/ui/ConfirmationDialog';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useTheme } from '../context/ThemeContext';
+import { useActivityTracking } from '../hooks/home/useActivityTracking';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import type { Theme } from '../theme';
@@ -42,6 +45,7 @@ function buildNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 export function RootNavigator() {
   const theme = useTheme();
   const [linking] = useState(createLinkingOptions);
+  useActivityTracking();
 
   return (
     <NavigationContainer linking={linking} theme={buildNavigationTheme(theme)}>
@@ -62,6 +66,8 @@ export function RootNavigator() {
         </RootStack.Navigator>
         <EngagementSheets />
         <MuteSourceSheet />
+        <PostOptionsSheet />
+        <BrandedImageSheet />
         <AccountSync />
         <MessageSync />
         <NotificationSync />

@@ -8,7 +8,7 @@ MAXIMUM_HASHTAG_LENGTH = 100
 
 # \w of the regex package includes the combining marks that Thai needs.
 # The lookbehind skips URL fragments and character references.
-HASHTAG_PATTERN = regex.compile(r"(?<![\w&/])(?:[#＃](\w+))+")
+HASHTAG_PATTERN = regex.compile(r"(?<![\w&/])(?:[#＃](?!\p{M})(\w+))+")
 NON_WORD_PATTERN = regex.compile(r"[\W\p{Variation_Selector}\p{Join_Control}]+")
 VARIATION_SELECTOR_PATTERN = regex.compile(r"\p{Variation_Selector}")
 

@@ -19,7 +19,7 @@ def test_hashtags_without_spaces_are_separated():
     assert extract_hashtags("❤️#BTS#ARMY") == ["bts", "army"]
 
 
-@pytest.mark.parametrize("text", ["debuts at #1", "https://a.example/page#top", "C# and F#"])
+@pytest.mark.parametrize("text", ["debuts at #1", "https://a.example/page#top", "C# and F#", "#️⃣"])
 def test_other_uses_of_the_number_sign_are_not_hashtags(text):
     assert extract_hashtags(text) == []
 

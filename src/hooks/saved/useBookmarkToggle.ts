@@ -1,18 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { createBookmark, deleteBookmark, type TargetType } from '../../services/api/generated';
-import { matchEntity, matchOperation, updateCachedEntity } from '../../services/api/queryCache';
+import { matchOperation } from '../../services/api/queryCache';
 import { queryClient } from '../../services/api/queryClient';
+import { updateCachedTarget } from '../../services/api/targetCache';
 
 export interface SavableTarget {
   id: string;
   isSaved: boolean;
-}
-
-function setCachedIsSaved(targetId: string, isSaved: boolean): void {
-  updateCachedEntity(matchEntity<SavableTarget>(targetId, 'isSaved'), target => ({
-    ...target,
-    isSaved,
-  }));
 }
 
 export function useBookmarkToggle(): (targetType: TargetType, target: SavableTarget) => void {
@@ -24,8 +18,8 @@ export function useBookmarkToggle(): (targetType: TargetType, target: SavableTar
       if (target.isSaved) await deleteBookmark({ query: reference });
       else await createBookmark({ body: reference });
     },
-    onMutate: ({ target }) => setCachedIsSaved(target.id, !target.isSaved),
-    onError: (_error, { target }) => setCachedIsSaved(target.id, target.isSaved),
+    onMutate: ({ target }) => updateCachedTarget(target.id, { isSaved: !target.isSaved }),
+    onError: (_error, { target }) => updateCachedTarget(target.id, { isSaved: target.isSaved }),
     // An open Saved list keeps the row, so that a mistaken tap can be undone.
     onSuccess: () =>
       queryClient.invalidateQueries({ ...matchOperation('listBookmarks'), refetchType: 'none' }),

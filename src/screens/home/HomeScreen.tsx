@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { ContentItemList } from '../../components/content/ContentItemList';
+import { HomeHighlights } from '../../components/home/HomeHighlights';
 import { TabScreen } from '../../components/shell/TabScreen';
+import { Chip } from '../../components/ui/Chip';
 import { ChipTabs } from '../../components/ui/ChipTabs';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { useFeedFilter } from '../../hooks/account/useFeedFilter';
@@ -30,13 +33,24 @@ export function HomeScreen() {
   };
 
   return (
-    <TabScreen toolbar={<ChipTabs options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}>
+    <TabScreen
+      toolbar={
+        <ChipTabs options={FILTER_OPTIONS} value={filter} onChange={setFilter}>
+          <Chip
+            icon={SlidersHorizontal}
+            label="Feed controls"
+            onPress={() => navigation.navigate('FeedControls')}
+          />
+        </ChipTabs>
+      }
+    >
       {scrollProps => (
         <ContentItemList
           // Each filter starts at the top.
           key={filter}
           {...scrollProps}
           query={feed}
+          header={filter === 'all' && <HomeHighlights />}
           emptyState={
             <StatusMessage
               icon={Sparkles}
