@@ -3,54 +3,59 @@
 import re
 from uuid import uuid4
 
+import pytest
+
 from tests.factories import create_user
 
-OWN_ACCOUNT_WRITES = {"PATCH /me", "DELETE /me"}
-AVATAR_WRITES = {"POST /media/uploads", "POST /media/{key}/confirm", "POST /media/{key}/upload-url"}
+# These decide by themselves what an account that is not active may do.
+RESTRICTED_ACCOUNT_WRITES = {
+    ("patch", "/me"),
+    ("delete", "/me"),
+    # For the avatar.
+    ("post", "/media/uploads"),
+    ("post", "/media/{key}/confirm"),
+    ("post", "/media/{key}/upload-url"),
+    # Leaving and unsending only remove the account's own rows.
+    ("delete", "/conversations/{id}"),
+    ("delete", "/conversations/{id}/messages/{messageId}"),
+}
 
 
-async def find_unrejected_writes(api, client, *, expected_code, skipped_writes=()):
-    """Return the writes outside /auth that do not fail with expected_code."""
-    writes = [
-        (method.upper(), path)
+@pytest.fixture
+def writes(api):
+    return {
+        (method, path)
         for path, operations in api.openapi()["paths"].items()
         for method in operations
-        if method != "get"
-        and not path.startswith("/auth/")
-        and f"{method.upper()} {path}" not in skipped_writes
-    ]
+        if method != "get" and not path.startswith("/auth/")
+    }
+
+
+async def get_error_codes(client, writes):
     assert writes
-    unrejected_writes = set()
+    code_by_write = {}
     for method, path in writes:
         response = await client.request(method, re.sub(r"\{\w+\}", uuid4().hex, path), json={})
-        if response.is_success or response.json()["code"] != expected_code:
-            unrejected_writes.add(f"{method} {path}")
-    return unrejected_writes
+        code_by_write[method, path] = None if response.is_success else response.json()["code"]
+    return code_by_write
 
 
-async def test_every_write_rejects_guests(api, guest_client):
-    unrejected_writes = await find_unrejected_writes(
-        api, guest_client, expected_code="unauthenticated"
-    )
+async def test_every_write_rejects_guests(guest_client, writes):
+    code_by_write = await get_error_codes(guest_client, writes)
 
-    assert unrejected_writes == set()
+    assert code_by_write == dict.fromkeys(writes, "unauthenticated")
 
 
-async def test_account_without_a_handle_writes_only_its_profile(api, create_client, session):
-    client = await create_client(await create_user(session, handle=None))
+@pytest.mark.parametrize(
+    ("account_fields", "expected_code"),
+    [({"handle": None}, "handle_required"), ({"suspension_reason": "Spam"}, "account_suspended")],
+)
+async def test_other_writes_need_an_active_account(
+    create_client, session, writes, account_fields, expected_code
+):
+    client = await create_client(await create_user(session, **account_fields))
+    other_writes = writes - RESTRICTED_ACCOUNT_WRITES
 
-    unrejected_writes = await find_unrejected_writes(
-        api, client, expected_code="handle_required", skipped_writes=OWN_ACCOUNT_WRITES
-    )
+    code_by_write = await get_error_codes(client, other_writes)
 
-    assert unrejected_writes <= AVATAR_WRITES
-
-
-async def test_suspended_account_writes_only_its_own_account(api, create_client, session):
-    client = await create_client(await create_user(session, suspension_reason="Spam"))
-
-    unrejected_writes = await find_unrejected_writes(
-        api, client, expected_code="account_suspended", skipped_writes=OWN_ACCOUNT_WRITES
-    )
-
-    assert unrejected_writes == set()
+    assert code_by_write == dict.fromkeys(other_writes, expected_code)

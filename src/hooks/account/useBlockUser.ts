@@ -3,6 +3,7 @@ import { blockUser, unblockUser, type UserSummary } from '../../services/api/gen
 import { queryClient } from '../../services/api/queryClient';
 import { showToast } from '../../services/toasts';
 import { requestConfirmation } from '../../stores/confirmationStore';
+import { eraseCachedMessages } from '../messages/eraseCachedMessages';
 
 type BlockTarget = Pick<UserSummary, 'id' | 'handle'>;
 
@@ -20,6 +21,7 @@ export function useBlockUser(): (user: BlockTarget) => Promise<boolean> {
   const { mutateAsync } = useMutation({
     mutationFn: (user: BlockTarget) => blockUser({ body: { userId: user.id } }),
     onSuccess(_response, user) {
+      eraseCachedMessages(user.id);
       reloadAfterBlockChange(user.id);
       showToast(`Blocked @${user.handle}`);
     },

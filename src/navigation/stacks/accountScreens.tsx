@@ -4,6 +4,7 @@ import { SuspensionScreen } from '../../screens/auth/SuspensionScreen';
 import { FollowedArtistsScreen } from '../../screens/profile/FollowedArtistsScreen';
 import { ProfileFollowsScreen } from '../../screens/profile/ProfileFollowsScreen';
 import { ProfileFormScreen } from '../../screens/profile/ProfileFormScreen';
+import { ProfileScreen } from '../../screens/profile/ProfileScreen';
 import { BlockListScreen } from '../../screens/settings/BlockListScreen';
 import { CommunityRulesScreen } from '../../screens/settings/CommunityRulesScreen';
 import { FeedbackScreen } from '../../screens/settings/FeedbackScreen';
@@ -15,6 +16,7 @@ export const accountScreens = (
     <RootStack.Screen name="SignIn" component={SignInScreen} options={SLIDE_UP_OPTIONS} />
     <RootStack.Screen name="ChooseHandle" component={ChooseHandleScreen} />
     <RootStack.Screen name="Suspension" component={SuspensionScreen} options={SLIDE_UP_OPTIONS} />
+    <RootStack.Screen name="Profile" component={ProfileScreen} />
     <RootStack.Screen name="EditProfile" component={ProfileFormScreen} />
     <RootStack.Screen name="ProfileFollows" component={ProfileFollowsScreen} />
     <RootStack.Screen name="FollowedArtists" component={FollowedArtistsScreen} />

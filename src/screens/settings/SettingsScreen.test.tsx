@@ -14,7 +14,7 @@ async function renderSettings() {
 
 /** Presses the last button of that name, which is the dialog's while one is open. */
 function pressButton(name: string) {
-  return act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
+  return act(async () => void fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 }
 
 test('a guest has no account rows', async () => {

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { PushSettingsGroup } from '../../components/notifications/PushSettingsGroup';
 import { AccountActionsGroup } from '../../components/settings/AccountActionsGroup';
 import { PrivacyGroup } from '../../components/settings/PrivacyGroup';
@@ -46,6 +47,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             label="Your artists"
             description={artistIds && `Following ${formatQuantity(artistIds.length, 'artist')}`}
             onPress={() => navigation.navigate('FollowedArtists')}
+          />
+          <ListRow
+            icon={SlidersHorizontal}
+            label="Feed controls"
+            description="Muted words and sources"
+            onPress={() => navigation.navigate('FeedControls')}
           />
         </ListGroup>
         <ListGroup title="Theme">

@@ -46,20 +46,20 @@ async def add_artist_follows(
         .order_by(col(Artist.id))
         .limit(await count_remaining_follows(session, user_id))
     )
-    added_ids = await session.scalars(
+    result = await session.exec(
         insert(ArtistFollow)
         .from_select(["user_id", "artist_id", "created_at"], rows)
         .on_conflict_do_nothing()
         .returning(col(ArtistFollow.artist_id))
     )
-    await adjust_follower_counts(session, added_ids.all(), delta=1)
+    await adjust_follower_counts(session, result.scalars().all(), delta=1)
 
 
 async def remove_artist_follows(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
-    removed_ids = await session.scalars(
+    result = await session.exec(
         delete(ArtistFollow).where(*conditions).returning(col(ArtistFollow.artist_id))
     )
-    await adjust_follower_counts(session, removed_ids.all(), delta=-1)
+    await adjust_follower_counts(session, result.scalars().all(), delta=-1)
 
 
 async def follow_artist(

@@ -23,7 +23,7 @@ async function requestAuthorizationCode(client: OAuthClient) {
   if (result.type === 'error' && result.error?.code !== 'access_denied') {
     throw new CodedError('sign_in_rejected');
   }
-  if (result.type !== 'success' || !request.codeVerifier) return null;
+  if (result.type !== 'success' || !result.params.code || !request.codeVerifier) return null;
   return { code: result.params.code, codeVerifier: request.codeVerifier };
 }
 
