@@ -2,7 +2,8 @@
 
 const MAXIMUM_HASHTAG_LENGTH = 100;
 
-const HASHTAG_RUN_PATTERN = /((?:[#＃][\p{Alphabetic}\p{M}\p{Nd}\p{Pc}\p{Join_Control}]+)+)/u;
+const HASHTAG_RUN_PATTERN =
+  /((?:[#＃](?!\p{M})[\p{Alphabetic}\p{M}\p{Nd}\p{Pc}\p{Join_Control}]+)+)/u;
 // A number sign after one of these belongs to a word, a URL or a character reference.
 const ATTACHING_END_PATTERN = /[\p{Alphabetic}\p{M}\p{Nd}\p{Pc}\p{Join_Control}&/]$/u;
 const NON_WORD_PATTERN = /[^\p{Alphabetic}\p{M}\p{Nd}\p{Pc}]/gu;

@@ -51,7 +51,9 @@ async def test_index_precedes_the_samples(fan_client):
 async def test_hevc_gets_the_tag_that_ios_plays(fan_client):
     media = await upload_video(fan_client, codec="libx265", container_format="mov")
 
-    assert (await download_video(fan_client, media["url"])).streams.video[0].codec_tag == "hvc1"
+    video = await download_video(fan_client, media["url"])
+
+    assert video.streams.video[0].cctx.codec_tag == "hvc1"
 
 
 async def test_video_of_60_seconds_is_accepted(fan_client):

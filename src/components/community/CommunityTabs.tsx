@@ -15,8 +15,9 @@ import { ChipTabs } from '../ui/ChipTabs';
 export function CommunityTabs() {
   const tab = useCommunityTabStore(state => state.tab);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const followedIds = useFollowedArtistIds() ?? [];
   // An artist from the picker has a tab while it is selected.
-  const artists = useArtists([...new Set([...useFollowedArtistIds(), tab])]);
+  const artists = useArtists([...new Set([...followedIds, tab])]);
   const options = [
     { value: FOLLOWING_TAB, label: 'Following' },
     ...artists.map(artist => ({ value: artist.id, label: artist.name })),

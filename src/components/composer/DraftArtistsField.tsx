@@ -14,7 +14,8 @@ const SUGGESTION_COUNT = 6;
 /** The artist tags, with the fan's own artists one tap away. */
 export function DraftArtistsField({ control }: { control: Control<PostDraft> }) {
   const { field, fieldState } = useController({ control, name: 'artistIds' });
-  const suggestions = useArtists(useFollowedArtistIds().filter(id => !field.value.includes(id)));
+  const followedIds = useFollowedArtistIds() ?? [];
+  const suggestions = useArtists(followedIds.filter(id => !field.value.includes(id)));
   const hasSuggestions = suggestions.length > 0 && field.value.length < LIMITS.postArtistCount;
 
   return (

@@ -54,13 +54,13 @@ async def attach_media(
 
 async def release_matching_media(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
     """Delete the media's objects after the commit. purge_media repeats a deletion that fails."""
-    released_media = await session.scalars(
+    result = await session.exec(
         update(Media)
         .where(*conditions, col(Media.status) != MediaStatus.RELEASED)
         .values(status=MediaStatus.RELEASED)
         .returning(Media)
     )
-    object_names = [name for media in released_media for name in get_object_names(media)]
+    object_names = [name for media in result.scalars() for name in get_object_names(media)]
     run_after_commit(session, lambda adapters: adapters.storage.delete_objects(object_names))
 
 

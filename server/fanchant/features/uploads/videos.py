@@ -29,7 +29,7 @@ def open_video(path: Path) -> InputContainer:
 
 def require_supported_stream(source_path: Path) -> None:
     with open_video(source_path) as source:
-        decoder = source.streams.video[0].codec_context if source.streams.video else None
+        decoder = source.streams.video[0].cctx if source.streams.video else None
         if decoder is None or decoder.codec.canonical_name not in ACCEPTED_CODECS:
             raise UnsupportedMediaError(f"the file has no video in one of codecs={ACCEPTED_CODECS}")
         require_pixel_count(decoder.width * decoder.height, MAXIMUM_FRAME_PIXEL_COUNT)
@@ -45,13 +45,13 @@ def remux_video(source_path: Path, output_path: Path) -> None:
         output_streams = {
             stream.index: output.add_stream_from_template(stream, opaque=True) for stream in streams
         }
-        if source.streams.video[0].codec_context.codec.canonical_name == "hevc":
+        if source.streams.video[0].cctx.codec.canonical_name == "hevc":
             # iOS does not play FFmpeg's default tag, hev1.
-            output.streams.video[0].codec_tag = "hvc1"
-        for packet in source.demux(streams):
+            output.streams.video[0].cctx.codec_tag = "hvc1"
+        for packet in source.demux(*streams):
             # demux ends each stream with an empty packet.
             if packet.size:
-                packet.stream = output_streams[packet.stream.index]
+                packet.stream = output_streams[packet.stream_index]
                 output.mux(packet)
 
 
@@ -64,7 +64,7 @@ def decode_first_frame(path: Path) -> av.VideoFrame:
     with open_video(path) as video:
         stream = video.streams.video[0]
         # Each decoder thread allocates its own frames.
-        stream.thread_count = 1
+        stream.cctx.thread_count = 1
         for frame in video.decode(stream):
             return frame
     raise UnsupportedMediaError("the video has no decodable frame")
