@@ -1,40 +1,30 @@
-import Flag from 'lucide-react-native/icons/flag';
+import { StyleSheet, View } from 'react-native';
 import { CommentThreads } from '../../components/comments/CommentThreads';
 import { ContentCardsSkeleton } from '../../components/content/ContentCardsSkeleton';
 import { ContentDetailCard } from '../../components/content/ContentDetailCard';
-import { IconButton } from '../../components/ui/IconButton';
+import { ContentItemMenu } from '../../components/content/ContentItemMenu';
+import { StoryCoverage } from '../../components/content/StoryCoverage';
+import { EditorItemMenu } from '../../components/sources/EditorItemMenu';
+import { MEDIA_KIND_LABELS } from '../../components/sources/sourceDisplay';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { useContentItem } from '../../hooks/content/useContentItem';
-import { useWriteGuard } from '../../hooks/useWriteGuard';
-import type { MediaKind } from '../../services/api/generated';
-import { openReportSheet } from '../../stores/engagementSheetStore';
+import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
-
-const TITLES: Record<MediaKind, string> = {
-  news: 'News',
-  photo: 'Photo',
-  gif: 'GIF',
-  video: 'Video',
-  music: 'Music',
-};
 
 export function ContentDetailScreen({ route }: ScreenProps<'ContentDetail'>) {
   const { itemId, commentId } = route.params;
   const query = useContentItem(itemId);
-  const guardWrite = useWriteGuard();
 
   return (
     <Screen
-      title={query.data ? TITLES[query.data.mediaKind] : 'Story'}
+      title={query.data ? MEDIA_KIND_LABELS[query.data.mediaKind] : 'Story'}
       actions={
         query.data && (
-          <IconButton
-            icon={Flag}
-            label="Report"
-            iconSize={20}
-            {...guardWrite(() => openReportSheet({ targetType: 'content', targetId: itemId }))}
-          />
+          <>
+            <EditorItemMenu item={query.data} />
+            <ContentItemMenu item={query.data} />
+          </>
         )
       }
     >
@@ -46,7 +36,10 @@ export function ContentDetailScreen({ route }: ScreenProps<'ContentDetail'>) {
             target={item}
             linkedCommentId={commentId}
             renderHeader={startComment => (
-              <ContentDetailCard item={item} onPressComments={startComment} />
+              <View style={styles.header}>
+                <ContentDetailCard item={item} onPressComments={startComment} />
+                <StoryCoverage item={item} />
+              </View>
             )}
           />
         )}
@@ -54,3 +47,7 @@ export function ContentDetailScreen({ route }: ScreenProps<'ContentDetail'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg },
+});

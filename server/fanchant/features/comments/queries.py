@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Uuid, bindparam, exists, func, or_
+from sqlalchemy import Uuid, bindparam, func, or_
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 
@@ -19,9 +19,11 @@ Reply = aliased(Comment, name="reply")
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 IS_VISIBLE = is_comment_visible(VIEWER_ID)
-VISIBLE_REPLY_CONDITIONS = (
-    col(Reply.parent_id) == Comment.id,
-    is_comment_visible(VIEWER_ID, Reply),
+REPLY_COUNT = (
+    select(func.count())
+    .select_from(Reply)
+    .where(Reply.parent_id == Comment.id, is_comment_visible(VIEWER_ID, Reply))
+    .scalar_subquery()
 )
 
 COMMENTS_STATEMENT = select_columns(
@@ -33,13 +35,13 @@ COMMENTS_STATEMENT = select_columns(
     Comment.status,
     Comment.created_at,
     IS_VISIBLE.label("is_visible"),
-    select(func.count()).select_from(Reply).where(*VISIBLE_REPLY_CONDITIONS).label("reply_count"),
+    REPLY_COUNT.label("reply_count"),
     bundle_user_summary("author"),
 ).outerjoin_from(Comment, User)
 
 # A root comment that the viewer may not read stays, as a placeholder, while it has replies.
 ROOT_COMMENTS_STATEMENT = COMMENTS_STATEMENT.where(
-    col(Comment.parent_id).is_(None), or_(IS_VISIBLE, exists().where(*VISIBLE_REPLY_CONDITIONS))
+    col(Comment.parent_id).is_(None), or_(IS_VISIBLE, REPLY_COUNT > 0)
 )
 
 REPLIES_STATEMENT = COMMENTS_STATEMENT.where(
