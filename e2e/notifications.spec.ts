@@ -54,6 +54,7 @@ test('the next account on a phone gets none of the earlier one’s notifications
   await expect(page.getByText(reader.handle)).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Open menu' }).click();
+  await page.getByText('Settings').click();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   // Without a response, the list can show only what is cached.

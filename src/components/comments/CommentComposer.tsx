@@ -1,21 +1,13 @@
-import Send from 'lucide-react-native/icons/send';
-import X from 'lucide-react-native/icons/x';
 import { type Ref, useImperativeHandle, useRef } from 'react';
-import { type TextInput as NativeTextInput, View } from 'react-native';
-import { createThemedStyles } from '../../context/ThemeContext';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { useCommentDraft } from '../../hooks/comments/useCommentDraft';
 import type { CommentDraft } from '../../hooks/comments/useCommentWrites';
 import type { CommentOutput } from '../../services/api/generated';
 import { LIMITS } from '../../services/api/limits';
-import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
-import { getTextLength } from '../../utils/textLength';
+import { spacing } from '../../theme';
 import { FormError } from '../forms/FormError';
-import { LengthCounter } from '../forms/LengthCounter';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
-import { TextInput } from '../ui/TextInput';
-
-const COUNTER_THRESHOLD = LIMITS.commentLength * 0.9;
+import { SendField } from '../forms/SendField';
+import { ComposerAttachment } from '../messages/ComposerAttachment';
 
 export interface CommentComposerHandle {
   /** Focuses the input, for a reply to parent or for a root comment. */
@@ -27,9 +19,9 @@ interface CommentComposerProps {
   onSend: (draft: CommentDraft) => Promise<void>;
 }
 
+/** Holds the draft itself, so a keystroke renders no comment row. */
 export function CommentComposer({ ref, onSend }: CommentComposerProps) {
-  const styles = useStyles();
-  const input = useRef<NativeTextInput>(null);
+  const input = useRef<TextInput>(null);
   const draft = useCommentDraft(onSend);
 
   useImperativeHandle(ref, () => ({
@@ -43,64 +35,25 @@ export function CommentComposer({ ref, onSend }: CommentComposerProps) {
     <View style={styles.composer}>
       {draft.errorMessage && <FormError message={draft.errorMessage} />}
       {draft.parent && (
-        <View style={styles.replyStrip}>
-          <View style={styles.quotation}>
-            <Text variant="labelStrong" color="link" numberOfLines={1}>
-              {`Replying to @${draft.parent.author?.handle}`}
-            </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
-              {draft.parent.text}
-            </Text>
-          </View>
-          <IconButton
-            icon={X}
-            label="Cancel reply"
-            iconSize={18}
-            color="textMuted"
-            onPress={() => draft.changeParent(null)}
-          />
-        </View>
-      )}
-      {getTextLength(draft.text) > COUNTER_THRESHOLD && (
-        <LengthCounter text={draft.text} maximumLength={LIMITS.commentLength} />
-      )}
-      <View style={styles.inputRow}>
-        <TextInput
-          ref={input}
-          aria-label="Comment"
-          placeholder={draft.parent ? 'Add a reply' : 'Add a comment'}
-          multiline
-          value={draft.text}
-          onChangeText={draft.changeText}
-          style={styles.input}
+        <ComposerAttachment
+          title={`Replying to @${draft.parent.author?.handle}`}
+          description={draft.parent.text}
+          removal={{ label: 'Cancel reply', onPress: () => draft.changeParent(null) }}
         />
-        <IconButton
-          icon={Send}
-          label="Send comment"
-          variant="primary"
-          iconSize={19}
-          disabled={!draft.canSend}
-          onPress={draft.sendDraft}
-        />
-      </View>
+      )}
+      <SendField
+        ref={input}
+        aria-label="Comment"
+        placeholder={draft.parent ? 'Add a reply' : 'Add a comment'}
+        value={draft.text}
+        maximumLength={LIMITS.commentLength}
+        onChangeText={draft.changeText}
+        sendButton={{ label: 'Send comment', disabled: !draft.canSend, onPress: draft.sendDraft }}
+      />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   composer: { gap: spacing.sm },
-  replyStrip: { flexDirection: 'row', alignItems: 'center' },
-  quotation: { flex: 1, paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.link },
-  inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  input: {
-    flex: 1,
-    minHeight: TOUCH_TARGET_SIZE,
-    maxHeight: 120,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 11,
-    borderRadius: radii.xl,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-}));
+});

@@ -14,13 +14,13 @@ const REPORT_TITLES: Record<ReportTargetType, string> = {
 
 /** The app's one share sheet and one report sheet, which engagementSheetStore opens. */
 export function EngagementSheets() {
-  const { openSheet, shareRequest, reportTarget } = useEngagementSheetStore();
+  const { openSheet, shareTarget, reportTarget } = useEngagementSheetStore();
 
   return (
     <>
-      {shareRequest && (
+      {shareTarget && (
         <Sheet title="Share" isOpen={openSheet === 'share'} onClose={closeEngagementSheet}>
-          <ShareOptions key={shareRequest.reference.targetId} {...shareRequest} />
+          <ShareOptions key={shareTarget.id} target={shareTarget} />
         </Sheet>
       )}
       {reportTarget && (

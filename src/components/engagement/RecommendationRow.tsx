@@ -1,78 +1,51 @@
-import { StyleSheet, View } from 'react-native';
-import { FlatList } from 'react-native-gesture-handler';
-import { useRecommendationRecipients } from '../../hooks/engagement/useRecommendations';
-import type { TargetInput } from '../../services/api/generated';
-import { radii, spacing } from '../../theme';
-import { Button } from '../ui/Button';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
-import { RECIPIENT_AVATAR_SIZE, RecipientButton } from './RecipientButton';
+import {
+  useCreateRecommendation,
+  useRecommendationRecipients,
+} from '../../hooks/engagement/useRecommendations';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { RecommendationRecipient, TargetInput } from '../../services/api/generated';
+import { Avatar } from '../ui/Avatar';
+import { RecipientRow } from './RecipientRow';
+import { RECIPIENT_AVATAR_SIZE, RecipientTile } from './RecipientTile';
 
-const EMPTY_MESSAGES = {
+const EMPTY_TEXTS = {
   loaded: 'Fans you follow appear here once they follow you back.',
   offline: 'Reconnect to recommend this to your mutuals.',
   failed: 'Couldn’t load your mutuals.',
 };
 
-function RecipientsSkeleton() {
+interface RecommendationTileProps {
+  recipient: RecommendationRecipient;
+  reference: TargetInput;
+}
+
+function RecommendationTile({ recipient, reference }: RecommendationTileProps) {
+  const isOnline = useIsOnline();
+  const createRecommendation = useCreateRecommendation();
+  const { user } = recipient;
+  const isSent = recipient.isRecommended || createRecommendation.isPending;
+
   return (
-    <Skeleton style={[styles.status, styles.skeleton]}>
-      {Array.from({ length: 3 }, (_, index) => (
-        <SkeletonBlock
-          key={index}
-          width={RECIPIENT_AVATAR_SIZE}
-          height={RECIPIENT_AVATAR_SIZE}
-          radius={radii.pill}
-        />
-      ))}
-    </Skeleton>
+    <RecipientTile
+      aria-label={`${isSent ? 'Recommended' : 'Recommend'} to @${user.handle}`}
+      name={`@${user.handle}`}
+      avatar={<Avatar user={user} size={RECIPIENT_AVATAR_SIZE} />}
+      isSent={isSent}
+      disabled={!isOnline}
+      onSend={() => createRecommendation.mutate({ body: { ...reference, recipientId: user.id } })}
+    />
   );
 }
 
 /** The share sheet's row of mutual follows. A tap sends that fan a recommendation. */
 export function RecommendationRow({ reference }: { reference: TargetInput }) {
-  const { items, status, loadNextPage, refresh } = useRecommendationRecipients(reference);
+  const recipients = useRecommendationRecipients(reference);
 
   return (
-    <View style={styles.section}>
-      <Text role="heading" variant="overline" color="textMuted" style={styles.title}>
-        Recommend to
-      </Text>
-      {status === 'loading' && <RecipientsSkeleton />}
-      {status !== 'loading' && items.length === 0 && (
-        <View style={styles.status}>
-          <Text variant="caption" color="textMuted" style={styles.message}>
-            {EMPTY_MESSAGES[status]}
-          </Text>
-          {status === 'failed' && (
-            <Button variant="outline" size="small" label="Retry" onPress={refresh} />
-          )}
-        </View>
-      )}
-      {items.length > 0 && (
-        <FlatList
-          horizontal
-          data={items}
-          renderItem={({ item }) => <RecipientButton recipient={item} reference={reference} />}
-          onEndReached={loadNextPage}
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.recipients}
-        />
-      )}
-    </View>
+    <RecipientRow
+      query={recipients}
+      emptyTexts={EMPTY_TEXTS}
+      renderTile={recipient => <RecommendationTile recipient={recipient} reference={reference} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginTop: spacing.xs },
-  title: { paddingHorizontal: spacing.lg },
-  status: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xl,
-    paddingHorizontal: spacing.lg,
-  },
-  skeleton: { paddingBottom: spacing.xl },
-  message: { flex: 1 },
-  recipients: { paddingHorizontal: spacing.xs },
-});

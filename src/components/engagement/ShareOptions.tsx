@@ -1,28 +1,90 @@
 import { setStringAsync } from 'expo-clipboard';
+import type { LucideIcon } from 'lucide-react-native';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Link from 'lucide-react-native/icons/link';
 import Share from 'lucide-react-native/icons/share';
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext';
+import { createThemedStyles } from '../../context/ThemeContext';
+import type { TargetInput } from '../../services/api/generated';
+import type { EngagementTarget } from '../../services/api/targetCache';
+import { buildAppLink } from '../../services/links';
 import { showErrorToast, showToast } from '../../services/toasts';
-import { closeEngagementSheet, type ShareRequest } from '../../stores/engagementSheetStore';
+import { closeEngagementSheet } from '../../stores/engagementSheetStore';
 import { useCurrentUserId } from '../../stores/sessionStore';
-import { spacing } from '../../theme';
-import { Button } from '../ui/Button';
+import { openShareCard } from '../../stores/shareCardStore';
+import { radii, spacing } from '../../theme';
+import { SendToConversationList } from '../messages/SendToConversationList';
+import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { RecommendationRow } from './RecommendationRow';
 
-export function ShareOptions({ reference, link }: ShareRequest) {
+/** An item links to its source, which opens without the app. */
+function buildShareLink(target: EngagementTarget): { title: string; url: string } {
+  if ('author' in target) {
+    const title = `@${target.author.handle}’s post on Fanchant`;
+    return { title, url: buildAppLink(`posts/${target.id}`) };
+  }
+  const isArticle = target.sourceType === 'editorial';
+  return {
+    title: target.title,
+    url: isArticle ? buildAppLink(`articles/${target.id}`) : target.url,
+  };
+}
+
+interface ShareActionProps {
+  icon: LucideIcon;
+  label: string;
+  onSelect: () => void;
+}
+
+function ShareAction({ icon, label, onSelect }: ShareActionProps) {
+  const styles = useStyles();
+
+  function handlePress() {
+    closeEngagementSheet();
+    onSelect();
+  }
+
+  return (
+    <Pressable onPress={handlePress} style={styles.action}>
+      <Icon icon={icon} size={22} />
+      <Text variant="label" align="center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+function ShareSection({ title, children }: PropsWithChildren<{ title: string }>) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="overline" color="textMuted" style={styles.inset}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function ShareOptions({ target }: { target: EngagementTarget }) {
+  const styles = useStyles();
   const { sharing } = useAdapters();
   const isSignedIn = useCurrentUserId() !== null;
+  const isPost = 'author' in target;
+  const reference: TargetInput = { targetType: isPost ? 'post' : 'content', targetId: target.id };
+  const link = buildShareLink(target);
 
   async function copyLink() {
-    closeEngagementSheet();
     await setStringAsync(link.url);
     showToast('Link copied');
   }
 
   function shareLink() {
-    closeEngagementSheet();
     sharing.shareLink(link).catch(() => showErrorToast('Couldn’t share that link'));
   }
 
@@ -31,24 +93,43 @@ export function ShareOptions({ reference, link }: ShareRequest) {
       <Text color="textMuted" numberOfLines={2} style={styles.inset}>
         {link.title}
       </Text>
-      <View style={[styles.buttons, styles.inset]}>
-        <Button
-          variant="outline"
-          icon={Link}
-          label="Copy link"
-          onPress={copyLink}
-          style={styles.button}
-        />
-        <Button icon={Share} label="Share via…" onPress={shareLink} style={styles.button} />
+      <View style={[styles.actions, styles.inset]}>
+        <ShareAction icon={Share} label="Share via…" onSelect={shareLink} />
+        <ShareAction icon={Link} label="Copy link" onSelect={copyLink} />
+        {isPost && (
+          <ShareAction
+            icon={ImageIcon}
+            label="Share as image"
+            onSelect={() => openShareCard({ post: target })}
+          />
+        )}
       </View>
-      {isSignedIn && <RecommendationRow reference={reference} />}
+      {isSignedIn && (
+        <>
+          <ShareSection title="Recommend to">
+            <RecommendationRow reference={reference} />
+          </ShareSection>
+          <ShareSection title="Send in a message">
+            <SendToConversationList sharedTarget={reference} />
+          </ShareSection>
+        </>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   options: { gap: spacing.lg },
   inset: { paddingHorizontal: spacing.lg },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
-});
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surfaceMuted,
+  },
+  section: { gap: spacing.sm, marginTop: spacing.xs },
+}));

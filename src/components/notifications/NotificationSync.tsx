@@ -16,6 +16,7 @@ import { useSocketEvent, useSocketResync } from '../../hooks/useSocketEvent';
 import type { PushMessage } from '../../services/adapters/pushService';
 import type { NotificationOutput } from '../../services/api/generated';
 import { zNotificationOutput, zNotificationsChanged } from '../../services/api/generated/zod.gen';
+import { invalidateOperations } from '../../services/api/queryCache';
 
 /** A popular post causes many events a second. */
 const REFETCH_INTERVAL_MS = 1_000;
@@ -32,20 +33,26 @@ function buildPushMessage(notification: NotificationOutput): PushMessage {
   };
 }
 
+function invalidateActivity(): void {
+  void invalidateNotifications();
+  // An author who has their post open sees its counts and comments change.
+  void invalidateOperations('getPost', 'listComments');
+}
+
 /** Keeps the badge and the list live, shows local notifications, and opens the tapped ones. */
 export function NotificationSync() {
   const { pushService } = useAdapters();
   const linkTo = useLinkTo();
   const displayNotification = useDisplayNotification();
   const markNotificationRead = useMarkNotificationRead();
-  const refetchNotifications = useThrottledCallback(invalidateNotifications, REFETCH_INTERVAL_MS);
+  const refetchActivity = useThrottledCallback(invalidateActivity, REFETCH_INTERVAL_MS);
 
   usePushRegistration();
 
-  useSocketResync(refetchNotifications);
-  useSocketEvent('notification:changed', zNotificationsChanged, refetchNotifications);
+  useSocketResync(refetchActivity);
+  useSocketEvent('notification:changed', zNotificationsChanged, refetchActivity);
   useSocketEvent('notification:new', zNotificationOutput, notification => {
-    refetchNotifications();
+    refetchActivity();
     displayNotification(notification.type, buildPushMessage(notification));
   });
 
@@ -54,7 +61,7 @@ export function NotificationSync() {
     linkTo(path);
   });
   useEffect(() => pushService.onOpen(message => openMessage(message)), [pushService]);
-  useEffect(() => pushService.onReceive(refetchNotifications), [pushService, refetchNotifications]);
+  useEffect(() => pushService.onReceive(refetchActivity), [pushService, refetchActivity]);
 
   return null;
 }
