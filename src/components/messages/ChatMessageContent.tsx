@@ -10,13 +10,8 @@ import { brandColors, fonts, radii, spacing } from '../../theme';
 import { TargetThumbnail } from '../engagement/TargetThumbnail';
 import { Text } from '../ui/Text';
 
-function useAttachmentWidth(): number {
-  return Math.min(useWindowDimensions().width * 0.58, 320);
-}
-
 function ChatImage({ message, image }: { message: ChatMessage; image: MediaOutput }) {
   const styles = useStyles();
-  const width = useAttachmentWidth();
   const [renewedImage, setRenewedImage] = useState<MediaOutput | null>(null);
   const { key, isAnimated, url, thumbUrl } = renewedImage ?? image;
   const aspectRatio = Math.min(Math.max(image.width / image.height, 0.75), 2);
@@ -28,7 +23,7 @@ function ChatImage({ message, image }: { message: ChatMessage; image: MediaOutpu
       accessibilityLabel="Photo"
       transition={150}
       onError={renewedImage ? undefined : () => renewMessageImage(message).then(setRenewedImage)}
-      style={[styles.image, { width, aspectRatio }]}
+      style={[styles.image, { aspectRatio }]}
     />
   );
 }
@@ -48,7 +43,7 @@ interface ChatMessageContentProps {
 /** The quote, attachment and text inside a bubble. */
 export function ChatMessageContent({ message, isOwn }: ChatMessageContentProps) {
   const styles = useStyles();
-  const attachmentWidth = useAttachmentWidth();
+  const attachmentWidth = Math.min(useWindowDimensions().width * 0.58, 320);
   const { replyTo, image, text } = message;
   const sharedTarget = isAcknowledged(message) ? message.sharedTarget : null;
   const placeholder = getAttachmentPlaceholder(message);
@@ -56,7 +51,7 @@ export function ChatMessageContent({ message, isOwn }: ChatMessageContentProps) 
   const tint = <View style={[StyleSheet.absoluteFill, isOwn ? styles.ownTint : styles.tint]} />;
 
   return (
-    <>
+    <View style={[styles.content, (image || sharedTarget) && { width: attachmentWidth }]}>
       {replyTo && (
         <View style={[styles.quote, isOwn && styles.ownQuote]}>
           {tint}
@@ -70,7 +65,7 @@ export function ChatMessageContent({ message, isOwn }: ChatMessageContentProps) 
       )}
       {image && <ChatImage key={image.key} message={message} image={image} />}
       {sharedTarget && (
-        <View style={[styles.sharedTarget, { width: attachmentWidth }]}>
+        <View style={styles.sharedTarget}>
           {tint}
           <TargetThumbnail target={sharedTarget} size={64} />
           <View style={styles.sharedText}>
@@ -89,12 +84,13 @@ export function ChatMessageContent({ message, isOwn }: ChatMessageContentProps) 
         </Text>
       )}
       {text && <Text color={color}>{text}</Text>}
-    </>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, isDark }) => ({
-  image: { borderRadius: radii.md, backgroundColor: colors.surfaceMuted },
+  content: { gap: spacing.xs },
+  image: { width: '100%', borderRadius: radii.md, backgroundColor: colors.surfaceMuted },
   tint: { backgroundColor: colors.surfaceMuted },
   ownTint: { backgroundColor: colors.onPrimary, opacity: 0.13 },
   quote: {

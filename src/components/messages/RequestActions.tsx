@@ -36,7 +36,7 @@ export function RequestActions({ conversation }: { conversation: ConversationDet
           ? `${getConversationTitle(conversation)} wants to chat`
           : 'You’re invited to this group'
       }
-      message="Until you accept, you see text only and nobody knows that you’ve read it."
+      message="Photos stay hidden and no one sees that you’ve read this until you accept."
     >
       <View style={styles.buttons}>
         {canBlock && (

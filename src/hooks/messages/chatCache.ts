@@ -45,10 +45,14 @@ export function getCachedConversation(conversationId: string): ConversationDetai
  */
 export function applyLiveUpdate<Data>(filters: QueryFilters, update: (data: Data) => Data): void {
   for (const query of queryClient.getQueryCache().findAll(filters)) {
-    const applyUpdate = () =>
-      queryClient.setQueryData<Data>(query.queryKey, data => data && update(data), {
-        updatedAt: query.state.isInvalidated ? 0 : query.state.dataUpdatedAt,
-      });
+    const applyUpdate = () => {
+      const data = queryClient.getQueryData<Data>(query.queryKey);
+      const updatedData = data && update(data);
+      const updatedAt = query.state.isInvalidated ? 0 : query.state.dataUpdatedAt;
+      // Setting unchanged data would clear the query's error.
+      if (updatedData !== data)
+        queryClient.setQueryData(query.queryKey, updatedData, { updatedAt });
+    };
     applyUpdate();
     // A failed or cancelled request replaces no data.
     if (query.state.fetchStatus !== 'idle') query.promise?.then(applyUpdate, () => {});

@@ -62,14 +62,18 @@ export function eraseCachedMessages(senderId: string): void {
   updateSavedChats(({ inbox }) => ({ inbox: inbox && removeDm(inbox) }));
 }
 
-/** Erases a conversation that the user has left, deleted or been removed from. */
-export function eraseCachedConversation(conversationId: string): void {
+export function eraseCachedHistory(conversationId: string): void {
   updateSavedChats(({ inbox, chats }) => ({
     inbox: inbox?.filter(conversation => conversation.id !== conversationId),
     chats: chats.filter(chat => chat.conversationId !== conversationId),
   }));
   removeOutboxEntries(entry => entry.conversationId === conversationId);
   queryClient.removeQueries({ queryKey: getHistoryKey(conversationId) });
+}
+
+/** Erases a conversation that the user has left, deleted or been removed from. */
+export function eraseCachedConversation(conversationId: string): void {
+  eraseCachedHistory(conversationId);
   const queryKey = getConversationKey(conversationId);
   queryClient.removeQueries({ queryKey, type: 'inactive' });
   // An open screen learns from the 404 that the conversation is gone.

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { getErrorCode } from '../../services/api/errors';
 import type { ConversationOutput, InboxCounts, InboxSection } from '../../services/api/generated';
 import {
   getConversationOptions,
@@ -12,6 +13,7 @@ import { findSavedChat, getSavedChats, updateSavedChats } from '../../stores/sav
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 import { buildSinglePage } from './chatCache';
+import { eraseCachedHistory } from './eraseCachedMessages';
 
 const SAVED_INBOX_LENGTH = 20;
 
@@ -42,12 +44,20 @@ export function useInboxCounts(): InboxCounts {
 }
 
 export function useConversation(conversationId: string) {
-  return useQuery({
+  const query = useQuery({
     ...getConversationOptions({ path: { id: conversationId } }),
     enabled: useCurrentUserId() !== null,
     initialData: () => findSavedChat(conversationId)?.conversation,
     initialDataUpdatedAt: 0,
   });
+  const isGone = getErrorCode(query.error) === 'not_found';
+
+  // A member who was removed while offline has missed conversation:removed.
+  useEffect(() => {
+    if (isGone) eraseCachedHistory(conversationId);
+  }, [isGone, conversationId]);
+
+  return query;
 }
 
 export function useOpenChat(artistId: string) {

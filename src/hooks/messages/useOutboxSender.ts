@@ -15,6 +15,7 @@ import {
 import { expireSession, useCurrentUserId } from '../../stores/sessionStore';
 import { isChatVisible } from '../../stores/visibleChatStore';
 import { useIsSocketConnected } from '../useSocketEvent';
+import { reloadConversation } from './chatCache';
 import { receiveMessages } from './receiveMessages';
 
 const SEND_INTERVAL_MS = 1_000;
@@ -41,6 +42,8 @@ function handleRefusal(entry: OutboxEntry, { code }: SocketError): void {
   if (code === 'unauthenticated') return expireSession();
   if (code === 'message_already_sent') return discardOutboxEntry(entry);
   failOutboxEntry(entry, code);
+  // The refusal may reveal a change, such as a block.
+  reloadConversation(entry.conversationId);
   if (!isChatVisible(entry.conversationId)) {
     showErrorToast(`Message not sent. ${getErrorMessage(new CodedError(code))}`);
   }

@@ -54,7 +54,7 @@ export function ChatRoomScreen({ route, navigation }: ScreenProps<'ChatRoom'>) {
             <StatusMessage
               icon={MessageCircleHeart}
               title="Say hello"
-              message="Ask who their bias is, or what they have on repeat."
+              message="Ask what they have on repeat."
             />
           )
         }

@@ -1,0 +1,32 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { apiMock, buildPage } from '../../../test/apiMock';
+import { buildConversation, CONVERSATION_ID } from '../../../test/factories/messages';
+import { renderScreen } from '../../../test/renderScreen';
+import { signInAsFan } from '../../../test/session';
+import { useOutboxStore } from '../../stores/outboxStore';
+import { SendToConversationList } from './SendToConversationList';
+
+const sharedTarget = { targetType: 'content', targetId: '00000000-0000-4000-8000-0000000000aa' };
+
+async function renderList(conversation) {
+  signInAsFan();
+  apiMock.onGet('/conversations').reply(200, buildPage([conversation]));
+  await renderScreen(() => <SendToConversationList sharedTarget={sharedTarget} />);
+}
+
+test('two taps queue the target once', async () => {
+  await renderList(buildConversation());
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Send to @nova_jay' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Sent to @nova_jay' }));
+
+  expect(useOutboxStore.getState().entries).toMatchObject([
+    { conversationId: CONVERSATION_ID, sharedTarget },
+  ]);
+});
+
+test('a DM that takes only text is not offered', async () => {
+  await renderList(buildConversation({ isPending: true }));
+
+  expect(await screen.findByText(/Your chats will appear here/)).toBeOnTheScreen();
+});
