@@ -28,7 +28,8 @@ def build_item(elements="", *, title="A headline", link="https://news.example/a"
 
 
 def build_rss(*items):
-    return f'<rss version="2.0" {NAMESPACES}><channel><title>Sample Wire</title>{"".join(items)}</channel></rss>'
+    channel = f"<channel><title>Sample Wire</title>{''.join(items)}</channel>"
+    return f'<rss version="2.0" {NAMESPACES}>{channel}</rss>'
 
 
 def build_atom(elements):

@@ -54,6 +54,14 @@ def test_missing_title_comes_from_the_text():
     assert (entry.title, entry.summary) == ("Encore night.", "")
 
 
+def test_long_untitled_text_is_split_at_a_sentence():
+    remainder = "And then " * 20 + "home."
+
+    entry = parse_item(build_item(title="", body=f"The encore ran for an hour. {remainder}"))
+
+    assert (entry.title, entry.summary) == ("The encore ran for an hour.", remainder)
+
+
 def test_entry_without_text_is_titled_by_its_source():
     assert parse_item(build_item(title=""), name="Front Row").title == "Front Row"
 

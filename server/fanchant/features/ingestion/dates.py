@@ -1,12 +1,12 @@
 import re
-from datetime import UTC, datetime, timedelta, timezone, tzinfo
+from datetime import UTC, date, datetime, time, timedelta, timezone, tzinfo
 
 from dateutil import parser
 
 # Feeds write the Unix epoch or the year 1 when they have no date.
 EARLIEST_DATE = datetime(1990, 1, 1, tzinfo=UTC)
 # Supplies the fields that a text lacks, so that a text without a year counts as no date.
-DEFAULT_FIELDS = datetime.min.replace(year=1904)
+DEFAULT_FIELDS = datetime.combine(date(1904, 1, 1), time())
 
 # The zones of RFC 822, and those of the regions that K-pop outlets publish from.
 UTC_OFFSET_HOURS = {
@@ -35,23 +35,29 @@ UTC_OFFSET_HOURS = {
 
 # A weekday in any language, and the prefix of GMT+0900, whose sign dateutil would invert.
 IGNORED_TEXT_PATTERN = re.compile(r"^[^\d,]+,|(?:GMT|UTC)(?=[+-]\d)")
+DOTTED_DATE_PATTERN = re.compile(r"^(\d{4})\.(\d\d)\.(\d\d)")
+
+
+def get_named_zone(name: str | None, offset_seconds: int | None) -> tzinfo | None:
+    if offset_seconds is not None:
+        return timezone(timedelta(seconds=offset_seconds))
+    return timezone(timedelta(hours=UTC_OFFSET_HOURS[name])) if name in UTC_OFFSET_HOURS else None
+
+
+def parse_local_date(text: str) -> datetime:
+    try:
+        # About a hundred times faster than dateutil.
+        return datetime.fromisoformat(DOTTED_DATE_PATTERN.sub(r"\1-\2-\3", text))
+    except ValueError:
+        date_text = IGNORED_TEXT_PATTERN.sub("", text)
+        return parser.parse(date_text, default=DEFAULT_FIELDS, tzinfos=get_named_zone)
 
 
 def parse_date(text: str, default_zone: tzinfo) -> datetime | None:
     """Parse text to UTC. feedparser's own result reads KST and zoneless dates as UTC."""
-
-    def get_zone(name: str | None, offset_seconds: int | None) -> tzinfo:
-        if offset_seconds is not None:
-            return timezone(timedelta(seconds=offset_seconds))
-        if name in UTC_OFFSET_HOURS:
-            return timezone(timedelta(hours=UTC_OFFSET_HOURS[name]))
-        return default_zone
-
     try:
-        local_date = parser.parse(
-            IGNORED_TEXT_PATTERN.sub("", text), default=DEFAULT_FIELDS, tzinfos=get_zone
-        )
-        date = local_date.astimezone(UTC)
+        local_date = parse_local_date(text)
+        utc_date = local_date.replace(tzinfo=local_date.tzinfo or default_zone).astimezone(UTC)
     except (ValueError, ArithmeticError):
         return None
-    return date if date >= EARLIEST_DATE else None
+    return utc_date if utc_date >= EARLIEST_DATE else None

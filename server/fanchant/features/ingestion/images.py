@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from pathlib import PurePosixPath
 from urllib.parse import urlsplit
 
-from selectolax.lexbor import LexborHTMLParser, LexborNode
+from selectolax.lexbor import LexborNode
 
 from fanchant.features.ingestion.urls import resolve_media_url
 
@@ -14,7 +14,7 @@ MINIMUM_SIDE_PIXELS = 100
 PREFERRED_WIDTH_PIXELS = 300
 
 # A lazy-loaded image has a placeholder in src, so src comes after the data attributes.
-URL_ATTRIBUTES = ("poster", "data-src", "data-lazy-src", "data-original", "src")
+URL_ATTRIBUTES = ("data-src", "data-lazy-src", "data-original", "src")
 SOURCE_SET_ATTRIBUTES = ("data-srcset", "srcset")
 
 PIXEL_COUNT_PATTERN = re.compile(r"(\d{1,5})(?:px)?")
@@ -94,11 +94,13 @@ def rewrite_to_full_size(url: str) -> str:
     return url
 
 
-def iterate_body_images(body: LexborHTMLParser) -> Iterator[ImageCandidate]:
-    for element in body.css("img, video[poster]"):
-        if is_decorative_element(element):
-            continue
+def iterate_body_images(elements: list[LexborNode]) -> Iterator[ImageCandidate]:
+    for element in elements:
         attributes = element.attributes
+        if element.tag == "video":
+            yield ImageCandidate(attributes.get("poster"))
+        if element.tag != "img" or is_decorative_element(element):
+            continue
         for name in URL_ATTRIBUTES:
             yield build_candidate(attributes.get(name), attributes)
         for name in SOURCE_SET_ATTRIBUTES:

@@ -6,7 +6,7 @@ from itertools import chain
 from urllib.parse import urlsplit
 
 from feedparser import FeedParserDict
-from selectolax.lexbor import LexborHTMLParser
+from selectolax.lexbor import LexborHTMLParser, LexborNode
 
 from fanchant.features.ingestion.images import (
     ImageCandidate,
@@ -19,6 +19,8 @@ from fanchant.features.ingestion.urls import resolve_media_url
 from fanchant.features.ingestion.video_sites import find_hosted_video
 
 PREFERRED_VIDEO_HEIGHT_PIXELS = 1080
+MEDIA_SELECTOR = "img, iframe, video, audio, source"
+PLAYER_TAGS = ("video", "audio", "source")
 
 # The formats that both iOS and Android play.
 PLAYABLE_VIDEO_TYPES = {
@@ -54,9 +56,9 @@ def guess_mime_type(url: str) -> str:
 
 
 def list_attachments(
-    entry: FeedParserDict, body: LexborHTMLParser, page_url: str
+    entry: FeedParserDict, elements: list[LexborNode], page_url: str
 ) -> list[Attachment]:
-    players = [element.attributes for element in body.css("video, audio, source[src]")]
+    players = [element.attributes for element in elements if element.tag in PLAYER_TAGS]
     attachments = []
     for fields in chain(entry.get("enclosures", []), entry.get("media_content", []), players):
         reference = fields.get("href") or fields.get("url") or fields.get("src")
@@ -98,9 +100,11 @@ def choose_video(attachments: list[Attachment]) -> Attachment | None:
     )
 
 
-def find_embed_url(entry: FeedParserDict, body: LexborHTMLParser, page_url: str) -> str | None:
+def find_embed_url(entry: FeedParserDict, elements: list[LexborNode], page_url: str) -> str | None:
     frame_urls = [
-        resolve_media_url(frame.attributes.get("src"), page_url) for frame in body.css("iframe")
+        resolve_media_url(element.attributes.get("src"), page_url)
+        for element in elements
+        if element.tag == "iframe"
     ]
     for url in (page_url, *frame_urls):
         if url and (video := find_hosted_video(url)):
@@ -110,18 +114,20 @@ def find_embed_url(entry: FeedParserDict, body: LexborHTMLParser, page_url: str)
     return resolve_media_url(embed.get("url"), page_url) if isinstance(embed, dict) else None
 
 
-def find_media(entry: FeedParserDict, body: LexborHTMLParser, page_url: str) -> EntryMedia:
-    attachments = list_attachments(entry, body, page_url)
-    images = chain(list_declared_images(entry, attachments), iterate_body_images(body))
+def find_media(entry: FeedParserDict, markup: str, page_url: str) -> EntryMedia:
+    elements = LexborHTMLParser(markup).css(MEDIA_SELECTOR) if "<" in markup else []
+    attachments = list_attachments(entry, elements, page_url)
+    images = chain(list_declared_images(entry, attachments), iterate_body_images(elements))
     thumb_url = choose_thumbnail(images, page_url)
     if video := choose_video(attachments):
         # Social sites convert a GIF to a video file and keep calling it an image.
         return EntryMedia(thumb_url, video_url=video.url, is_animation=video.medium == "image")
     if audio := next((file for file in attachments if file.medium == "audio"), None):
         return EntryMedia(thumb_url, audio_url=audio.url)
-    if embed_url := find_embed_url(entry, body, page_url):
+    if embed_url := find_embed_url(entry, elements, page_url):
         return EntryMedia(thumb_url, embed_url=embed_url)
-    return EntryMedia(thumb_url, is_animation=guess_mime_type(thumb_url or "") == "image/gif")
+    is_gif = thumb_url is not None and guess_mime_type(thumb_url) == "image/gif"
+    return EntryMedia(thumb_url, is_animation=is_gif)
 
 
 def find_link_media(url: str) -> EntryMedia:

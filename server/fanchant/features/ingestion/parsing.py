@@ -1,6 +1,7 @@
 """Reads an RSS or Atom document into entries. It touches neither the network nor the database."""
 
 import html
+import re
 from dataclasses import dataclass
 from datetime import datetime, tzinfo
 from io import BytesIO
@@ -9,7 +10,6 @@ from zoneinfo import ZoneInfo
 
 import feedparser
 from feedparser import FeedParserDict
-from selectolax.lexbor import LexborHTMLParser
 
 from fanchant.adapters.source_fetcher import SourceDocument
 from fanchant.api.input_limits import LIMITS
@@ -30,6 +30,8 @@ DERIVED_TITLE_LENGTH = 120
 SCANNED_TEXT_LENGTH = 5_000
 # Longer counts overflow a bigint column.
 MAXIMUM_COUNT_DIGITS = 18
+
+LEADING_SENTENCES_PATTERN = re.compile(rf"(.{{20,{DERIVED_TITLE_LENGTH}}}[.!?]) (.+)")
 
 
 @dataclass(frozen=True)
@@ -101,6 +103,13 @@ def remove_trailing_hashtags(text: str) -> str:
     return " ".join(words)
 
 
+def split_caption(caption: str) -> tuple[str, str]:
+    """Return a title and a summary for an entry that has only text."""
+    if len(caption) > DERIVED_TITLE_LENGTH and (match := LEADING_SENTENCES_PATTERN.match(caption)):
+        return match[1], match[2]
+    return truncate_graphemes(caption, DERIVED_TITLE_LENGTH), caption
+
+
 def parse_entry(
     entry: FeedParserDict, url: str, *, source: Source, fallback_title: str, now: datetime
 ) -> FeedEntry:
@@ -110,12 +119,13 @@ def parse_entry(
     full_text = max(texts, key=len, default="")
     caption = remove_trailing_hashtags(text)
     own_title = clean_text(entry.get("title", ""))
-    title = own_title or truncate_graphemes(caption or text, DERIVED_TITLE_LENGTH) or fallback_title
-    media = find_media(entry, LexborHTMLParser("".join(bodies)), url)
+    title, summary = (own_title, caption) if own_title else split_caption(caption or text)
+    title = title or fallback_title
+    media = find_media(entry, "".join(bodies), url)
     return FeedEntry(
         url=url,
         title=truncate_graphemes(title, LIMITS.title_length),
-        summary="" if title in (text, caption) else truncate_graphemes(caption, SUMMARY_LENGTH),
+        summary="" if title in (text, caption) else truncate_graphemes(summary, SUMMARY_LENGTH),
         categories=[
             clean_text(tag.get("label") or tag.get("term") or "") for tag in entry.get("tags", [])
         ],

@@ -41,13 +41,17 @@ def clean_text(text: str) -> str:
     return unicodedata.normalize("NFC", " ".join(CONTROL_CHARACTER_PATTERN.sub(" ", text).split()))
 
 
-def extract_prose(markup: str, maximum_length: int) -> str:
-    """Return the start of the text, without URLs and the footers that blog software adds."""
-    prose = LexborHTMLParser(markup)
-    prose.strip_tags(NON_PROSE_TAGS)
-    for block in prose.css(BLOCK_SELECTOR):
+def extract_markup_text(markup: str) -> str:
+    document = LexborHTMLParser(markup)
+    document.strip_tags(NON_PROSE_TAGS)
+    for block in document.css(BLOCK_SELECTOR):
         block.insert_before(" ")
         block.insert_after(" ")
-    text = " ".join(prose.text().split())[:maximum_length]
-    text = clean_text(URL_PATTERN.sub("", text))
+    return document.text()
+
+
+def extract_prose(markup: str, maximum_length: int) -> str:
+    """Return the start of the text, without URLs and the footers that blog software adds."""
+    text = extract_markup_text(markup) if "<" in markup else markup
+    text = clean_text(URL_PATTERN.sub("", text.lstrip()[:maximum_length]))
     return READ_MORE_PATTERN.sub("…", FEED_FOOTER_PATTERN.sub("", text)).strip()

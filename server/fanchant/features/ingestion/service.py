@@ -1,13 +1,15 @@
 """Polls sources. Each has its own transaction, so one failure never affects the others."""
 
 import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from typing import Any
 
 import structlog
 from sqlalchemy import func
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -49,16 +51,25 @@ async def update_polling_state(session: AsyncSession, source: Source, **values: 
 
 class IngestionRun:
     def __init__(
-        self, engine: AsyncEngine, fetcher: SourceFetcher, labeler: EntryLabeler, now: datetime
+        self,
+        connection: AsyncConnection,
+        fetcher: SourceFetcher,
+        labeler: EntryLabeler,
+        now: datetime,
     ) -> None:
-        self.engine = engine
+        self.connection = connection
         self.fetcher = fetcher
         self.labeler = labeler
         self.now = now
         self.result = IngestionResult()
         self.fetch_semaphore = asyncio.Semaphore(CONCURRENT_FETCH_COUNT)
-        # De-duplication and story grouping must see the items of the sources stored before.
-        self.store_lock = asyncio.Lock()
+        self.transaction_lock = asyncio.Lock()
+
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Transactions run in turn, so de-duplication and story grouping see the earlier ones."""
+        async with self.transaction_lock, AsyncSession(self.connection) as session, session.begin():
+            yield session
 
     async def ingest_source(self, source: Source) -> None:
         self.result.source_count += 1
@@ -76,30 +87,30 @@ class IngestionRun:
                 await self.record_failure(source, "source_internal_error", type(error).__name__)
 
     async def store_document(self, source: Source, document: SourceDocument) -> int:
-        new_item_count = 0
-        async with self.store_lock, AsyncSession(self.engine) as session, session.begin():
-            if document.is_modified:
-                feed = await asyncio.to_thread(parse_feed, document, source, self.now)
-                await update_polling_state(
-                    session, source, etag=document.etag, last_modified=document.last_modified
-                )
-                entries = self.labeler.label_entries(feed.entries, source)
-                new_item_count = await store_entries(session, entries, source)
+        entries = []
+        etag, last_modified = source.etag, source.last_modified
+        if document.is_modified:
+            feed = parse_feed(document, source, self.now)
+            entries = self.labeler.label_entries(feed.entries, source)
+            etag, last_modified = document.etag, document.last_modified
+        async with self.begin_transaction() as session:
             await update_polling_state(
                 session,
                 source,
+                etag=etag,
+                last_modified=last_modified,
                 next_fetch_at=self.now + POLL_INTERVAL,
                 last_success_at=self.now,
                 last_error=None,
                 last_error_code=None,
                 failure_count=0,
             )
-        return new_item_count
+            return await store_entries(session, entries, source) if entries else 0
 
     async def record_failure(self, source: Source, code: str, message: str) -> None:
         self.result.error_by_source_url[source.url] = message
         failure_count = source.failure_count + 1
-        async with AsyncSession(self.engine) as session, session.begin():
+        async with self.begin_transaction() as session:
             await update_polling_state(
                 session,
                 source,
@@ -118,8 +129,9 @@ async def ingest_sources(
     if only_due:
         due_at = func.coalesce(Source.next_fetch_at, now)
         statement = statement.where(due_at <= now + SCHEDULE_TOLERANCE)
-    async with AsyncSession(engine) as session:
-        sources = (await session.exec(statement)).all()
-        run = IngestionRun(engine, fetcher, await load_entry_labeler(session), now)
-    await asyncio.gather(*map(run.ingest_source, sources))
+    async with engine.connect() as connection:
+        async with AsyncSession(connection) as session:
+            sources = (await session.exec(statement)).all()
+            run = IngestionRun(connection, fetcher, await load_entry_labeler(session), now)
+        await asyncio.gather(*map(run.ingest_source, sources))
     return run.result

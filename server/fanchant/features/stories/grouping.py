@@ -7,13 +7,11 @@ from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, any_, bindparam, case, func, true
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import aliased
-from sqlalchemy.types import Uuid
+from sqlalchemy import any_, bindparam, case, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fanchant.database import ColumnSelect, select_columns
 from fanchant.features.stories.headlines import have_conflicting_details
 from fanchant.models.artists import ENTERTAINMENT_ARTIST_ID, ArtistMember
 from fanchant.models.content import ContentArtistLink, ContentItem, ContentStatus, MediaKind
@@ -23,51 +21,64 @@ STORY_WINDOW = timedelta(hours=48)
 MINIMUM_SIMILARITY = 0.6
 # Entertainment is many people, so the tag says nothing and the headlines must agree more.
 MINIMUM_ENTERTAINMENT_SIMILARITY = 0.75
-CANDIDATE_COUNT = 5
 
-NewItem = aliased(ContentItem, name="new_item")
-SIMILARITY = func.similarity(ContentItem.title, NewItem.title)
-REQUIRED_SIMILARITY = case(
-    (col(NewItem.artist_ids) == [ENTERTAINMENT_ARTIST_ID], MINIMUM_ENTERTAINMENT_SIMILARITY),
-    else_=MINIMUM_SIMILARITY,
+# Outside news, and official items of any kind, because a notice is often a picture.
+IS_REPORT = (col(ContentItem.source_type) == SourceType.OFFICIAL) | (
+    (col(ContentItem.media_kind) == MediaKind.NEWS)
+    & (col(ContentItem.source_type) != SourceType.EDITORIAL)
 )
 
 
-def is_report(item: type[ContentItem]) -> ColumnElement[bool]:
-    """Match outside news, and official items of any kind: a notice is often a picture."""
-    return (col(item.source_type) == SourceType.OFFICIAL) | (
-        (col(item.media_kind) == MediaKind.NEWS) & (col(item.source_type) != SourceType.EDITORIAL)
+def select_similar_pairs() -> ColumnSelect:
+    """Select (new item id, stored item id), most similar first, for the parameter item_ids."""
+    reports = select_columns(
+        ContentItem.id,
+        ContentItem.title,
+        ContentItem.source_name,
+        ContentItem.published_at,
+        ContentItem.artist_ids,
+        col(ContentItem.artist_ids)[1].label("first_artist_id"),
+    ).where(IS_REPORT)
+    new = reports.where(col(ContentItem.id) == any_(bindparam("item_ids"))).cte("new_reports")
+    periods = (
+        select_columns(
+            new.c.first_artist_id,
+            (func.min(new.c.published_at) - STORY_WINDOW).label("start_time"),
+            (func.max(new.c.published_at) + STORY_WINDOW).label("end_time"),
+        )
+        .group_by(new.c.first_artist_id)
+        .subquery("periods")
+    )
+    # The feed's index yields each artist's candidates once, whatever the table's size.
+    candidate_ids = select(ContentArtistLink.item_id).where(
+        ContentArtistLink.artist_id == periods.c.first_artist_id,
+        col(ContentArtistLink.published_at).between(periods.c.start_time, periods.c.end_time),
+        col(ContentArtistLink.item_id).not_in(select(new.c.id)),
+    )
+    stored = (
+        reports.where(col(ContentItem.id).in_(candidate_ids))
+        .cte("stored_reports")
+        .prefix_with("MATERIALIZED")
+    )
+    similarity = func.similarity(new.c.title, stored.c.title)
+    minimum_similarity = case(
+        (new.c.first_artist_id == ENTERTAINMENT_ARTIST_ID, MINIMUM_ENTERTAINMENT_SIMILARITY),
+        else_=MINIMUM_SIMILARITY,
+    )
+    return (
+        select_columns(new.c.id, stored.c.id)
+        .where(
+            new.c.source_name != stored.c.source_name,
+            new.c.artist_ids.contains(stored.c.artist_ids),
+            stored.c.artist_ids.contains(new.c.artist_ids),
+            (new.c.published_at - stored.c.published_at).between(-STORY_WINDOW, STORY_WINDOW),
+            similarity >= minimum_similarity,
+        )
+        .order_by(similarity.desc())
     )
 
 
-# The feed's index narrows the comparison to one artist's items, whatever the table's size.
-CANDIDATES = (
-    select(ContentItem.id, SIMILARITY.label("similarity"))
-    .join(ContentArtistLink)
-    .where(
-        ContentArtistLink.artist_id == col(NewItem.artist_ids)[1],
-        col(ContentArtistLink.published_at).between(
-            NewItem.published_at - STORY_WINDOW, NewItem.published_at + STORY_WINDOW
-        ),
-        ContentItem.source_name != NewItem.source_name,
-        is_report(ContentItem),
-        col(ContentItem.artist_ids).contains(NewItem.artist_ids),
-        col(NewItem.artist_ids).contains(ContentItem.artist_ids),
-        SIMILARITY >= REQUIRED_SIMILARITY,
-    )
-    .order_by(SIMILARITY.desc())
-    .limit(CANDIDATE_COUNT)
-    .lateral("candidate")
-)
-SIMILAR_PAIRS_STATEMENT = (
-    select(NewItem.id, CANDIDATES.c.id)
-    .join(CANDIDATES, true())
-    .where(
-        NewItem.id == any_(bindparam("item_ids", type_=ARRAY(Uuid()))),
-        is_report(NewItem),
-    )
-    .order_by(CANDIDATES.c.similarity.desc())
-)
+SIMILAR_PAIRS_STATEMENT = select_similar_pairs()
 
 
 async def list_story_items(session: AsyncSession, item: ContentItem) -> Sequence[ContentItem]:
