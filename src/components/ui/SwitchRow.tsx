@@ -3,6 +3,9 @@ import { useTheme } from '../../context/ThemeContext';
 import { mediaColors } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
+// The preview's Switch takes its thumb's colour from activeThumbColor while it is on.
+const THUMB_COLORS = { thumbColor: mediaColors.text, activeThumbColor: mediaColors.text };
+
 interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'description' | 'icon' | 'leading'> {
   isOn: boolean;
   disabled?: boolean;
@@ -21,8 +24,8 @@ export function SwitchRow({ isOn, disabled, onPress, ...rowProps }: SwitchRowPro
           value={isOn}
           disabled={disabled}
           onValueChange={() => onPress()}
-          thumbColor={mediaColors.text}
           trackColor={{ true: colors.link, false: colors.textMuted }}
+          {...THUMB_COLORS}
         />
       }
     />
