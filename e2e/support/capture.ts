@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { seedStore } from './storage';
 import { test as base, expect } from './test';
 
@@ -7,14 +6,25 @@ const DEVICES = {
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 };
 const ANIMATION_DURATION_MS = 500;
+const AXE_OPTIONS = {
+  resultTypes: ['violations'],
+  preload: false,
+  selectors: false,
+  // These rules are about the Tab key in browsers, which a phone does not have.
+  rules: {
+    'aria-hidden-focus': { enabled: false },
+    'scrollable-region-focusable': { enabled: false },
+  },
+};
 
 async function findSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    // These rules are about the Tab key in browsers, which a phone does not have.
-    .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
-    .setLegacyMode()
-    .analyze();
+  if (await page.evaluate(() => !globalThis.axe)) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+  const violations = await page.evaluate(
+    async options => (await globalThis.axe.run(options)).violations,
+    AXE_OPTIONS,
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));

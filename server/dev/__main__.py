@@ -21,6 +21,7 @@ from dev.settings import DevSettings
 from fanchant.adapters import Adapters
 from fanchant.application import create_app
 from fanchant.database import create_unpooled_engine, migrate_database
+from fanchant.features.ingestion.tasks import ingest_due_sources
 from fanchant.logs import configure_logging
 from fanchant.runtime import Runtime
 from fanchant.scheduler import create_celery
@@ -33,6 +34,8 @@ def start_celery_threads(settings: DevSettings, adapters: Adapters) -> None:
     threading.Thread(target=worker.start, daemon=True).start()
     beat = Service(celery, scheduler_cls=Scheduler)
     threading.Thread(target=beat.start, daemon=True).start()
+    # A database from an earlier day gets current items without waiting for beat.
+    celery.send_task(ingest_due_sources.__name__)
 
 
 def run_server(settings: DevSettings, media_directory: Path) -> None:
