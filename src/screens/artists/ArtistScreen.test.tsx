@@ -37,9 +37,9 @@ test('a guest’s follow is stored on the phone', async () => {
 });
 
 test('an archived artist is no longer available', async () => {
-  apiMock.onGet('/artists/twice').reply(404, { code: 'not_found', message: '' });
+  apiMock.onGet('/artists/archived').reply(404, { code: 'not_found', message: '' });
 
-  await renderScreen(ArtistScreen, { params });
+  await renderScreen(ArtistScreen, { params: { artistId: 'archived' } });
 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { ArtistTabs, parseArtistTab } from '../../components/artists/ArtistTabs'
 import { ArtistTopBar } from '../../components/artists/ArtistTopBar';
 import { CollapsingArtistPage } from '../../components/artists/CollapsingArtistPage';
 import { ContentCardsSkeleton } from '../../components/content/ContentCardsSkeleton';
+import { OpenChat } from '../../components/messages/OpenChat';
 import { QueryScreen } from '../../components/ui/QueryScreen';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useArtistDetail } from '../../hooks/artists/useArtistDetail';
@@ -26,6 +27,7 @@ export function ArtistScreen({ navigation, route }: ScreenProps<'Artist'>) {
               <View style={styles.tabs}>
                 <ArtistTabs value={tab} onChange={changeTab} />
               </View>
+              <OpenChat artistId={artist.id} />
             </>
           ) : (
             <CollapsingArtistPage artist={artist} tab={tab} onChangeTab={changeTab} />

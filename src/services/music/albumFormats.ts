@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import type { AlbumKind, AlbumSummary } from '../api/generated';
+import { formatDuration } from '../../utils/durations';
 import { formatQuantity } from '../../utils/numbers';
 
 export const ALBUM_KIND_LABELS: Record<AlbumKind, string> = {
@@ -30,8 +31,7 @@ export function formatReleaseDate(releaseDate: string): string {
 }
 
 export function formatTrackLength(seconds: number | null): string {
-  if (seconds === null) return '';
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return seconds === null ? '' : formatDuration(seconds);
 }
 
 /** Parses m:ss into seconds, and any other text into null. */
