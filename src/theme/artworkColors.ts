@@ -1,6 +1,6 @@
 import { colord } from 'colord';
 
-const HUE_SHIFTS = [0, -38, 24, -64, -18, 44];
+const HUE_SHIFTS = [0, -45, 24, -75, -110, 44];
 
 export interface ArtworkColors {
   /** The two ends of a pastel background. */

@@ -42,11 +42,11 @@ def test_headline_names_a_song(headline, name):
         ("Karina Confirmed For New Drama", "drama"),
         ("Karina joins the cast of a weekend drama", "drama"),
         ("Dramatic finale closes the tour", "drama"),
-        ("TREASURE announce their next tour", "treasure"),
+        ("MONSTA X announce their next tour", "x"),
     ],
 )
 def test_common_word_does_not_name_a_song(headline, name):
-    assert name not in find_candidate_names(headline, artist_name="TREASURE")
+    assert name not in find_candidate_names(headline, artist_name="MONSTA X")
 
 
 async def test_songs_rank_by_the_sum_of_their_items(session, compute_chart):

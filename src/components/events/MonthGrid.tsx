@@ -112,7 +112,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   week: { flexDirection: 'row' },
   weekdays: { paddingBottom: spacing.sm },
   column: { flex: 1 },
-  cell: { minHeight: TOUCH_TARGET_SIZE, alignItems: 'center' },
+  cell: { minHeight: TOUCH_TARGET_SIZE + spacing.xs, alignItems: 'center' },
   number: {
     minWidth: 34,
     minHeight: 28,

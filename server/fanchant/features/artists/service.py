@@ -7,7 +7,7 @@ from fanchant.database import select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.artists.schemas import ArtistDetail, ArtistMemberSummary, ArtistSummary
 from fanchant.models.artists import Artist, ArtistMember
-from fanchant.models.content import ContentArtistLink, ContentItem
+from fanchant.models.content import ContentArtistLink, ContentItem, MediaKind
 from fanchant.models.sources import SourceType
 
 BANNER_CANDIDATE_COUNT = 50
@@ -43,7 +43,9 @@ async def find_banner_url(session: AsyncSession, artist_id: str) -> str | None:
         select(ContentItem.thumb_url)
         .join(recent_links, recent_links.c.item_id == ContentItem.id)
         .where(
-            ContentItem.source_type == SourceType.OFFICIAL, col(ContentItem.thumb_url).is_not(None)
+            ContentItem.source_type == SourceType.OFFICIAL,
+            col(ContentItem.media_kind).in_([MediaKind.PHOTO, MediaKind.VIDEO]),
+            col(ContentItem.thumb_url).is_not(None),
         )
         .order_by(recent_links.c.published_at.desc())
         .limit(1)

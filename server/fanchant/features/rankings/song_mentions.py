@@ -14,8 +14,8 @@ def is_title_case(words: list[str]) -> bool:
 def find_candidate_names(headline: str, *, artist_name: str) -> set[str]:
     """Return the normalized quoted phrases, and the phrases that start with a capital.
 
-    Without quotes, the artist's own name does not count, and neither does a single word of a
-    headline that capitalizes every word.
+    Without quotes, the artist's name and its words do not count, and neither does a single word
+    of a headline that capitalizes every word.
     """
     words = split_words(headline)
     minimum_word_count = 2 if is_title_case(words) else 1
@@ -27,4 +27,5 @@ def find_candidate_names(headline: str, *, artist_name: str) -> set[str]:
         if start + word_count <= len(words)
     }
     quoted_names = {normalize_name(phrase) for phrase in find_quoted_phrases(headline)}
-    return quoted_names | (unquoted_names - {normalize_name(artist_name)})
+    own_name = normalize_name(artist_name)
+    return quoted_names | (unquoted_names - {own_name, *own_name.split()})
