@@ -37,6 +37,19 @@ test('acceptance 5: a like notifies the author, and an unlike drops the count', 
   await expect(page.getByRole('button', { name: 'Like, 0 likes' })).toBeVisible();
 });
 
+test('the comment count scrolls a guest to the comments', async ({ page }) => {
+  const { items } = await callApi(null, 'GET', '/feed?artists=twice&kind=photo');
+  await openAsGuest(page, `/content/${items.find(item => item.commentCount > 1).id}`);
+  await page
+    .getByTestId(/^comment-/)
+    .first()
+    .waitFor();
+
+  await page.getByRole('button', { name: /^\d+ comments$/ }).click();
+
+  await expect(page.getByTestId(/^comment-/).first()).toBeInViewport({ ratio: 1 });
+});
+
 test('a deleted comment leaves a placeholder above its reply', async ({ page }) => {
   const { reader, post } = await createPostWithReader();
   await openAsFan(page, reader, `/posts/${post.id}`);

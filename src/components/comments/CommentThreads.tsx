@@ -10,7 +10,7 @@ import { useCommentWrites } from '../../hooks/comments/useCommentWrites';
 import { useScrollToComment } from '../../hooks/comments/useScrollToComment';
 import type { CommentOutput, TargetType } from '../../services/api/generated';
 import { useCurrentUserId } from '../../stores/sessionStore';
-import { spacing } from '../../theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { formatQuantity } from '../../utils/numbers';
 import { Button } from '../ui/Button';
 import { PagedList } from '../ui/PagedList';
@@ -74,6 +74,13 @@ export function CommentThreads({
     [],
   );
 
+  function startComment() {
+    // The section title above the first comment is one touch target high.
+    const offset = (list.current?.getFirstItemOffset() ?? 0) - TOUCH_TARGET_SIZE;
+    list.current?.scrollToOffset({ offset, animated: true });
+    composer.current?.startComment(null);
+  }
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -91,7 +98,7 @@ export function CommentThreads({
           <ThreadsHeader
             target={target}
             renderHeader={renderHeader}
-            onStartComment={() => composer.current?.startComment(null)}
+            onStartComment={startComment}
           />
         }
         skeleton={<RowsSkeleton rowCount={3} />}

@@ -26,11 +26,13 @@ export function useCommentThreads(
     ...listCommentsInfiniteOptions({ query: reference }),
     refetchOnMount: 'always',
   });
-  const { data: linked } = useQuery({
+  const linkedQuery = useQuery({
     ...getCommentContextOptions({ path: { id: linkedCommentId } }),
     enabled: linkedCommentId !== '',
     gcTime: 0,
   });
+  // A query keeps its data after a failed refetch, such as the one that follows a block.
+  const linked = linkedQuery.isError ? undefined : linkedQuery.data;
   const threads = useMemo(() => {
     const linkedComments = linked ? [linked.root, linked.comment] : [];
     return buildThreads([...sentComments, ...linkedComments, ...roots.items]);
