@@ -1,6 +1,7 @@
-import { callApi, openAsFan, signInThroughApi } from './support/accounts';
+import { callApi, openAsFan, signInThroughApi, pressButton } from './support/accounts';
+import { openEditorSection } from './support/artists';
 import { expect, test } from './support/capture';
-import { openEditorSection, pressButton, scrollToText } from './support/discover';
+import { scrollToText } from './support/discover';
 import { failRequests, replyToRequests, stallRequests } from './support/network';
 import { openAsGuest } from './support/storage';
 

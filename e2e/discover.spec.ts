@@ -1,5 +1,5 @@
-import { callApi, createFan, createUniqueHandle, openAsFan } from './support/accounts';
-import { openEditorSection, pressButton } from './support/discover';
+import { callApi, createFan, createUniqueHandle, openAsFan, pressButton } from './support/accounts';
+import { openEditorSection } from './support/artists';
 import { pickSampleMedia } from './support/media';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';

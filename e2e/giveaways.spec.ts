@@ -1,11 +1,6 @@
-import { callApi, createFan, createUniqueHandle, openAsFan } from './support/accounts';
-import {
-  createClosedGiveaway,
-  createDrawnGiveaway,
-  createOpenGiveaway,
-  openEditorSection,
-  pressButton,
-} from './support/discover';
+import { callApi, createFan, createUniqueHandle, openAsFan, pressButton } from './support/accounts';
+import { openEditorSection } from './support/artists';
+import { createClosedGiveaway, createDrawnGiveaway, createOpenGiveaway } from './support/discover';
 import { replyToRequests } from './support/network';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';

@@ -1,19 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { callApi, createUniqueHandle, openAsFan, signInThroughApi } from './accounts';
+import { callApi, createUniqueHandle, signInThroughApi } from './accounts';
 
 const DAY_MS = 86_400_000;
 // Long enough to enter through the API on a busy computer.
 const SHORT_ENTRY_PERIOD_MS = 8_000;
-
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Opens a row of the editor's overview, such as "Articles". */
-export async function openEditorSection(page, label) {
-  await openAsFan(page, await signInThroughApi('editor'), '/editor');
-  await pressButton(page, new RegExp(`^${label}`));
-}
 
 export async function createOpenGiveaway(entryPeriodMs = 9 * DAY_MS) {
   const editor = await signInThroughApi('editor');

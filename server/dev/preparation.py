@@ -27,6 +27,7 @@ SAMPLE_MODULE_NAMES = (
     "messages",
     "moderation",
     "scores",
+    "trending_notes",
     "rankings",
     "search",
 )

@@ -26,6 +26,13 @@ test.each(['javascript:void(0)', 'fanchant://settings', 'mailto:desk@news.exampl
   },
 );
 
+test('a hashtag is a span of its own', () => {
+  expect(parseSpans('See #ConcertDiary')).toContainEqual({
+    text: '#ConcertDiary',
+    hashtag: 'concertdiary',
+  });
+});
+
 test('an image on its own line is a figure', () => {
   expect(parseMarkdown('![Encore](https://media.example/a.jpg)')).toEqual([
     { type: 'image', url: 'https://media.example/a.jpg', caption: 'Encore' },

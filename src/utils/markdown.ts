@@ -1,7 +1,7 @@
 import { lexer, type MarkedToken, type Token } from 'marked';
+import { splitHashtags, type TextSegment } from './hashtags';
 
-export interface MarkdownSpan {
-  text: string;
+export interface MarkdownSpan extends TextSegment {
   isBold?: boolean;
   isItalic?: boolean;
   isStruck?: boolean;
@@ -43,6 +43,7 @@ function convertSpans(tokens?: Token[], format: Omit<MarkdownSpan, 'text'> = {})
       case 'br':
         return { text: '\n' };
       case 'text':
+        return splitHashtags(token.text).map(segment => ({ ...format, ...segment }));
       case 'escape':
       case 'codespan':
         return { ...format, text: token.text };

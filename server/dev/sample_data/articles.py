@@ -2,16 +2,11 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from pathlib import Path
 
-from sqlmodel.ext.asyncio.session import AsyncSession
-
 from dev.sample_data.media import get_sample_media_url
 from dev.test_logins import get_sample_user_id
 from fanchant.features.articles.editing import save_article
 from fanchant.features.articles.schemas import ArticleInput
-from fanchant.features.trending.notes import set_editor_note
-from fanchant.features.trending.service import list_trending_items
 from fanchant.models.articles import Article, ArticleStatus
-from fanchant.models.content import MediaKind
 from fanchant.runtime import Runtime
 
 BODY_DIRECTORY = Path(__file__).parents[1] / "sample_articles"
@@ -86,31 +81,6 @@ SAMPLE_ARTICLES = (
     SampleArticle("encore_notes.md", "The art of the encore", "", "stage_2.jpg", age_hours=None),
 )
 
-NOTED_RANKS = (1, 2, 4, 7, 11)
-
-NOTES_BY_MEDIA_KIND = {
-    MediaKind.VIDEO: (
-        "Stay for the last chorus. We have replayed it more often than we’d like to admit.",
-        "Watch it once for the center, then again for everyone at the edges.",
-        "Headphones on, full screen, no multitasking.",
-    ),
-    MediaKind.NEWS: (
-        "The story in every group chat today. We’ll update this note as details arrive.",
-        "Worth reading past the headline, and worth a reminder in your calendar.",
-    ),
-    MediaKind.PHOTO: ("Zoom in on the background. The theories have already started.",),
-    MediaKind.GIF: ("Two seconds long, and somehow we lost ten minutes to it.",),
-    MediaKind.MUSIC: ("A grower. By the third listen it will be your whole personality.",),
-}
-
-
-async def add_editor_notes(session: AsyncSession, now: datetime) -> None:
-    unused_notes = {kind: iter(notes) for kind, notes in NOTES_BY_MEDIA_KIND.items()}
-    trending = await list_trending_items(session, viewer_id=None, now=now)
-    for rank, item in enumerate(trending.items, start=1):
-        if rank in NOTED_RANKS:
-            await set_editor_note(session, item.id, next(unused_notes[item.media_kind], None))
-
 
 def build_article_input(sample: SampleArticle, now: datetime) -> ArticleInput:
     # A scheduled time that has passed publishes the article at once, with that time.
@@ -140,4 +110,3 @@ async def load_samples(runtime: Runtime, now: datetime) -> None:
                 now=now,
             )
             article.updated_at = min(article.published_at or now, now)
-        await add_editor_notes(session, now)

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { Text as NativeText } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { openInAppBrowser } from '../../services/links';
@@ -5,24 +6,34 @@ import { fonts } from '../../theme';
 import type { MarkdownSpan } from '../../utils/markdown';
 
 /** Unlike ui/Text, the native component inherits the size and font of the enclosing block. */
-export function MarkdownSpans({ spans }: { spans: MarkdownSpan[] }) {
+function Span({ text, isBold, isItalic, isStruck, url, hashtag }: MarkdownSpan) {
   const styles = useStyles();
+  const navigation = useNavigation();
+  const isLink = url !== undefined || hashtag !== undefined;
 
-  return spans.map(({ text, isBold, isItalic, isStruck, url }, index) => (
+  function openLink() {
+    if (url) openInAppBrowser(url);
+    else navigation.dispatch(StackActions.push('HashtagResults', { hashtag }));
+  }
+
+  return (
     <NativeText
-      key={index}
-      role={url ? 'link' : undefined}
-      onPress={url ? () => openInAppBrowser(url) : undefined}
+      role={isLink ? 'link' : undefined}
+      onPress={isLink ? openLink : undefined}
       style={[
         isItalic && styles.italic,
         isBold && styles.bold,
         isStruck && styles.struck,
-        url !== undefined && styles.link,
+        isLink && styles.link,
       ]}
     >
       {text}
     </NativeText>
-  ));
+  );
+}
+
+export function MarkdownSpans({ spans }: { spans: MarkdownSpan[] }) {
+  return spans.map((span, index) => <Span key={index} {...span} />);
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

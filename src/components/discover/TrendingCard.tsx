@@ -26,7 +26,12 @@ export const TrendingCard = memo(function TrendingCard({ item, rank }: TrendingC
 
   // Screen readers skip the image, because the headline opens the same item.
   const image = url && (
-    <Pressable aria-hidden tabIndex={-1} onPress={() => openContentItem(item)}>
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={() => openContentItem(item)}
+      style={!isHero && styles.thumbnailLink}
+    >
       <RemoteImage
         url={url}
         autoplay={false}
@@ -64,7 +69,8 @@ export const TrendingCard = memo(function TrendingCard({ item, rank }: TrendingC
 const styles = StyleSheet.create({
   heroImage: { aspectRatio: 2.1 },
   heroRank: { position: 'absolute', top: 14, left: 14, width: 40, height: 40 },
-  thumbnail: { width: 72, height: 72, borderRadius: radii.lg },
+  thumbnailLink: { width: '22%', maxWidth: 92 },
+  thumbnail: { aspectRatio: 1, borderRadius: radii.lg },
   body: { gap: spacing.md, padding: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   text: { flex: 1, gap: spacing.sm },

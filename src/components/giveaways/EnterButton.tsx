@@ -25,7 +25,7 @@ export function EnterButton({ giveaway, size }: EnterButtonProps) {
         variant="outline"
         icon={TicketCheck}
         label="Already entered"
-        onPress={() => showToast(`One entry each. Your ticket is ${giveaway.ownTicket}.`)}
+        onPress={() => showToast(`Already entered. Your ticket is ${giveaway.ownTicket}.`)}
       />
     );
   }

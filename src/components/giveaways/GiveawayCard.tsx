@@ -5,7 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useNow } from '../../hooks/useNow';
 import type { GiveawayOutput } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
 import {
@@ -33,7 +33,7 @@ function describeStage(giveaway: GiveawayOutput, now: Date) {
 
 export function GiveawayCard({ giveaway }: { giveaway: GiveawayOutput }) {
   const navigation = useNavigation();
-  const now = useCurrentTime();
+  const now = useNow();
   const stage = describeStage(giveaway, now);
   const params = { giveawayId: giveaway.id };
   const openDetail = () => navigation.navigate('GiveawayDetail', params);

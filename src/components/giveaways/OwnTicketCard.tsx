@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { GiveawayOutput } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
-import { formatDateTime } from '../../utils/dates';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -21,7 +21,9 @@ interface TicketDescription {
 }
 
 function describeTicket({ status, ownAward }: GiveawayOutput): TicketDescription {
-  const deadline = ownAward?.claimDeadline ? formatDateTime(ownAward.claimDeadline) : '';
+  const deadline = ownAward?.claimDeadline
+    ? format(ownAward.claimDeadline, "MMM d 'at' h:mm a")
+    : '';
   switch (ownAward?.status) {
     case 'pending':
       return {

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
 import { ArticleLayout } from '../../components/articles/ArticleLayout';
 import { ArticleSkeleton } from '../../components/articles/ArticleSkeleton';
@@ -7,9 +8,11 @@ import { CommentThreads } from '../../components/comments/CommentThreads';
 import { EditorNote } from '../../components/content/EditorNote';
 import { HashtagChips } from '../../components/content/HashtagChips';
 import { EngagementBar } from '../../components/engagement/EngagementBar';
+import { IconButton } from '../../components/ui/IconButton';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { getArticleOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { openShareSheet } from '../../stores/engagementSheetStore';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -17,7 +20,18 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
   const query = useQuery(getArticleOptions({ path: { id: route.params.articleId } }));
 
   return (
-    <Screen title="Featured">
+    <Screen
+      title="Featured"
+      actions={
+        query.data && (
+          <IconButton
+            icon={Share2}
+            label="Share article"
+            onPress={() => openShareSheet(query.data.item)}
+          />
+        )
+      }
+    >
       <QueryView query={query} skeleton={<ArticleSkeleton />}>
         {({ item, ...article }) => (
           <CommentThreads

@@ -18,7 +18,7 @@ import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
 import { useAdapters } from '../../context/AdaptersContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useGiveaway } from '../../hooks/giveaways/useGiveaway';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useNow } from '../../hooks/useNow';
 import type { GiveawayOutput } from '../../services/api/generated';
 import { buildAppLink } from '../../services/links';
 import { spacing } from '../../theme';
@@ -28,7 +28,7 @@ import { getGiveawayStatus } from '../../services/giveaways/presentation';
 function GiveawayContent({ giveaway }: { giveaway: GiveawayOutput }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const now = useCurrentTime();
+  const now = useNow();
   const status = getGiveawayStatus(giveaway, now);
   const ticket = giveaway.ownTicket !== null && <OwnTicketCard giveaway={giveaway} />;
 

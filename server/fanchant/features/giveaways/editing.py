@@ -43,7 +43,7 @@ async def get_unshared_image_url(session: AsyncSession, giveaway: Giveaway) -> s
 async def set_artist_and_image(
     session: AsyncSession, giveaway: Giveaway, body: GiveawayInput, editor_id: UUID
 ) -> None:
-    if body.artist_id is not None:
+    if body.artist_id and body.artist_id != giveaway.artist_id:
         await require_artists(session, [body.artist_id])
     giveaway.artist_id = body.artist_id
     if "image_key" in body.model_fields_set:

@@ -27,7 +27,10 @@ TRENDING_ITEM_COUNT = 50
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 NOW = bindparam("now", type_=DateTime(timezone=True))
 LAST_ITEM_ID = bindparam("last_item_id", type_=Uuid())
-IS_CURSOR_GENERATION = col(ScoreSnapshot.generation) == bindparam("generation", type_=Integer())
+# The subquery hides the value from the planner, which takes a generation that is newer than its
+# statistics for empty, and then scans all of it for a rare hashtag.
+CURSOR_GENERATION = select(bindparam("generation", type_=Integer())).scalar_subquery()
+IS_CURSOR_GENERATION = col(ScoreSnapshot.generation) == CURSOR_GENERATION
 HAS_HASHTAGS = col(ContentItem.hashtags).contains(bindparam("hashtags", type_=STRING_ARRAY))
 
 

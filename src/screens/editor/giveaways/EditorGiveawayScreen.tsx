@@ -12,8 +12,9 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { QueryView } from '../../../components/ui/QueryView';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenScrollView } from '../../../components/ui/ScreenScrollView';
+import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { useEditorGiveaway, useGiveawayActions } from '../../../hooks/giveaways/useGiveawayEditing';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useNow } from '../../../hooks/useNow';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import type { EditorGiveawayOutput } from '../../../services/api/generated';
 import type { ScreenProps } from '../../../types/navigation';
@@ -22,11 +23,12 @@ import { getGiveawayStatus } from '../../../services/giveaways/presentation';
 function GiveawayManagement({ giveaway }: { giveaway: EditorGiveawayOutput }) {
   const guardWrite = useWriteGuard();
   const actions = useGiveawayActions(giveaway.id);
-  const now = useCurrentTime();
+  const now = useNow();
   const status = getGiveawayStatus(giveaway, now);
 
   return (
     <ScreenScrollView>
+      {giveaway.awards.length > 0 && <SectionTitle title="Winners and claims" />}
       {giveaway.awards.map(award => (
         <AwardCard key={award.id} award={award} />
       ))}
