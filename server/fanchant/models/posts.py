@@ -27,7 +27,6 @@ class Post(SQLModel, table=True):
         Index(None, "author_id", "created_at", "id"),
         Index(None, "created_at", "id"),
         Index(None, "hashtags", postgresql_using="gin"),
-        Index(None, "caption", postgresql_using="gin", postgresql_ops={"caption": "gin_trgm_ops"}),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)

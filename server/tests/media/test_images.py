@@ -14,10 +14,10 @@ def encode_camera_photo(image_format="JPEG"):
     return encode_image(image_format, exif=exif.tobytes(), xmp=b"<city>Seoul</city>")
 
 
-def encode_animation(durations):
+def encode_animation(image_format, **options):
     first, *others = (Image.new("RGB", (40, 30), color) for color in ("red", "green", "blue"))
     output = BytesIO()
-    first.save(output, "GIF", save_all=True, append_images=others, duration=durations)
+    first.save(output, image_format, save_all=True, append_images=others, **options)
     return output.getvalue()
 
 
@@ -47,12 +47,18 @@ async def test_heic_declared_as_jpg_becomes_a_jpeg(fan_client):
 
 
 async def test_gif_keeps_its_three_frames_and_their_durations(fan_client):
-    gif = encode_animation([50, 200, 400])
+    gif = encode_animation("GIF", duration=[50, 200, 400])
     media = await upload_media(fan_client, gif, content_type="image/gif")
 
     frames = ImageSequence.all_frames(await download_image(fan_client, media["url"]))
 
     assert [frame.info["duration"] for frame in frames] == [50, 200, 400]
+
+
+async def test_location_is_removed_from_an_animation(fan_client):
+    media = await upload_media(fan_client, encode_animation("WEBP", xmp=b"<city>Seoul</city>"))
+
+    assert b"Seoul" not in (await fan_client.get(media["url"])).content
 
 
 async def test_transparency_is_kept(fan_client):
@@ -62,13 +68,17 @@ async def test_transparency_is_kept(fan_client):
     assert (await download_image(fan_client, media["url"])).getpixel((0, 0))[3] == 0
 
 
-@pytest.mark.parametrize(
-    ("image_format", "mode"), [("JPEG", "CMYK"), ("JPEG", "L"), ("PNG", "P"), ("PNG", "I;16")]
-)
+@pytest.mark.parametrize(("image_format", "mode"), [("JPEG", "CMYK"), ("JPEG", "L"), ("PNG", "P")])
 async def test_other_colour_modes_become_rgb(fan_client, image_format, mode):
     media = await upload_media(fan_client, encode_image(image_format, mode=mode, color=0))
 
     assert (await download_image(fan_client, media["url"])).mode == "RGB"
+
+
+async def test_16_bit_grey_keeps_its_brightness(fan_client):
+    media = await upload_media(fan_client, encode_image("PNG", mode="I;16", color=32_768))
+
+    assert (await download_image(fan_client, media["url"])).getpixel((0, 0)) == (128, 128, 128)
 
 
 async def test_large_photo_gets_a_full_size_and_a_list_size(fan_client):

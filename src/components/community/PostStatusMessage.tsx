@@ -7,7 +7,7 @@ const MESSAGES = {
   removed: {
     icon: ImageOff,
     title: 'Post removed',
-    message: 'Its author deleted it, or our editors took it down.',
+    message: 'Its author or an editor took it down.',
   },
   uploading: {
     icon: CloudUpload,

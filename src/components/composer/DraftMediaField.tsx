@@ -72,7 +72,7 @@ export function DraftMediaField({ control }: { control: Control<PostDraft> }) {
   }
 
   const counter = firstFile?.kind === 'image' && (
-    <Text variant="caption" color="textMuted">{`${files.length}/${LIMITS.postImageCount}`}</Text>
+    <Text variant="small" color="textMuted">{`${files.length} / ${LIMITS.postImageCount}`}</Text>
   );
 
   return (

@@ -27,7 +27,7 @@ export function usePostUploads(): PostUpload[] {
 
 function stopUpload(upload: PostUpload, errorCode: string): void {
   updatePostUpload(upload.clientPostId, { errorCode });
-  showErrorToast('Your post didn’t upload. It’s waiting in Community.');
+  showErrorToast('Your post didn’t upload');
 }
 
 async function runUpload(mediaFiles: MediaFiles, upload: PostUpload, signal: AbortSignal) {

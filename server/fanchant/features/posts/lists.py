@@ -28,7 +28,6 @@ async def list_matching_posts(
     viewer_id: UUID,
     cursor: str | None,
     order: SortOrder = NEWEST_POST_FIRST,
-    page_size: int = PAGE_SIZE,
 ) -> Page[PostOutput]:
     return await fetch_page(
         session,
@@ -37,7 +36,6 @@ async def list_matching_posts(
         cursor=cursor,
         build_item=PostOutput.model_validate,
         params={"viewer_id": viewer_id},
-        page_size=page_size,
     )
 
 

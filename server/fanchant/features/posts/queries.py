@@ -53,7 +53,7 @@ def has_viewer_row(
     return row.scalar_subquery().is_not(None)
 
 
-def select_post_columns(viewer_id: UserIdExpression, *extra_columns: Any) -> ColumnSelect:
+def select_post_columns(viewer_id: UserIdExpression) -> ColumnSelect:
     """Select one column per field of PostOutput, whatever the post's visibility."""
     is_followed = has_viewer_row(
         Follow.follower_id, viewer_id, Follow.followee_id == Post.author_id
@@ -73,13 +73,10 @@ def select_post_columns(viewer_id: UserIdExpression, *extra_columns: Any) -> Col
         Post.created_at,
         has_viewer_row(Like.user_id, viewer_id, Like.post_id == Post.id).label("is_liked"),
         has_viewer_row(Bookmark.user_id, viewer_id, Bookmark.post_id == Post.id).label("is_saved"),
-        *extra_columns,
     ).join_from(Post, User, col(User.id) == Post.author_id)
 
 
-def select_visible_posts(viewer_id: UserIdExpression, *extra_columns: Any) -> ColumnSelect:
-    return select_post_columns(viewer_id, *extra_columns).where(is_post_visible(viewer_id))
-
-
 # Takes the parameter viewer_id.
-VISIBLE_POSTS = select_visible_posts(bindparam("viewer_id"))
+VISIBLE_POSTS = select_post_columns(bindparam("viewer_id")).where(
+    is_post_visible(bindparam("viewer_id"))
+)

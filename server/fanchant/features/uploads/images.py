@@ -29,6 +29,9 @@ register_heif_opener()
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # convert clips 16-bit values instead of scaling them.
+        image = image.point(lambda value: value / 256)
     converted_image = image.convert("RGBA" if image.has_transparency_data else "RGB")
     if image.mode not in ("RGB", "RGBA", "P"):
         # A greyscale or CMYK profile does not describe the converted pixels.

@@ -546,14 +546,6 @@ def upgrade() -> None:
         ["author_id", "created_at", "id"],
         unique=False,
     )
-    op.create_index(
-        op.f("ix_posts_caption"),
-        "posts",
-        ["caption"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"caption": "gin_trgm_ops"},
-    )
     op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_posts_hashtags"), "posts", ["hashtags"], unique=False, postgresql_using="gin"
