@@ -27,7 +27,7 @@ SAMPLE_ACCOUNTS = (
         subject="fan1",
         handle="purple_hour",
         bio="Multi-stan since 2016. Concert photos and too many photocards.",
-        avatar_file_name="solo_2.jpg",
+        avatar_file_name="solo_1.jpg",
         artist_ids=("bts", "twice", "iu", "aespa"),
     ),
     SampleAccount(
@@ -56,7 +56,7 @@ SAMPLE_ACCOUNTS = (
         subject="fan4",
         handle="candy_bong",
         bio="Lightstick collector. Will travel for an encore.",
-        avatar_file_name="solo_1.jpg",
+        avatar_file_name="solo_5.jpg",
         artist_ids=("twice", "blackpink", "iu"),
     ),
     SampleAccount(

@@ -32,7 +32,7 @@ export function HandleField({ currentHandle, error, ...props }: HandleFieldProps
         hint={`${LIMITS.handleMinimumLength}–${LIMITS.handleLength} lowercase letters, numbers or underscores`}
         error={error ?? (status && ERROR_BY_STATUS[status])}
         autoCapitalize="none"
-        autoComplete="username-new"
+        autoComplete="off"
         autoCorrect={false}
         keyboardType="ascii-capable"
         {...props}

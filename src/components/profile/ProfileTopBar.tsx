@@ -45,7 +45,7 @@ export function ProfileTopBar({ profile, isOverBanner }: ProfileTopBarProps) {
       <BackButton variant={variant} />
       <View style={styles.title}>
         {!isOverBanner && (
-          <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             @{profile.handle}
           </Text>
         )}

@@ -6,8 +6,8 @@ import type { UserSummary } from '../../services/api/generated';
 import { spacing } from '../../theme';
 import { Avatar } from '../ui/Avatar';
 import { CheckMark } from '../ui/CheckMark';
+import { Icon } from '../ui/Icon';
 import { Pressable, type PressableProps } from '../ui/Pressable';
-import { StatusTag } from '../ui/StatusTag';
 import { Text } from '../ui/Text';
 
 interface UserRowProps extends Pick<PressableProps, 'disabled' | 'style'> {
@@ -51,7 +51,7 @@ export function UserRow({
             <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {name}
             </Text>
-            {user.role === 'editor' && <StatusTag label="Editor" icon={BadgeCheck} color="link" />}
+            {user.role === 'editor' && <Icon icon={BadgeCheck} size={16} color="link" />}
           </View>
           {description ? (
             <Text variant="caption" color="textMuted" numberOfLines={1}>
@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   pressable: { flex: 1, paddingVertical: spacing.sm },
   text: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
 });

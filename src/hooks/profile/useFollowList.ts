@@ -4,7 +4,6 @@ import {
   listFollowersInfiniteOptions,
   listFollowingInfiniteOptions,
 } from '../../services/api/generated/@tanstack/react-query.gen';
-import { useCurrentUserId } from '../../stores/sessionStore';
 import type { FollowListKind } from '../../types/navigation/accountRoutes';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 
@@ -15,16 +14,15 @@ export function useFollowList(
   kind: FollowListKind,
   searchText: string,
 ): PagedQuery<FanSummary> {
-  const isSignedIn = useCurrentUserId() !== null;
   const [query] = useDebounce(searchText.trim(), DEBOUNCE_DELAY_MS);
   const request = { path: { id: userId }, query: { query } };
   const followers = usePagedQuery({
     ...listFollowersInfiniteOptions(request),
-    enabled: isSignedIn && kind === 'followers',
+    enabled: kind === 'followers',
   });
   const following = usePagedQuery({
     ...listFollowingInfiniteOptions(request),
-    enabled: isSignedIn && kind === 'following',
+    enabled: kind === 'following',
   });
   return kind === 'followers' ? followers : following;
 }

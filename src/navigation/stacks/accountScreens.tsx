@@ -1,3 +1,4 @@
+import { AccountGate } from '../../components/account/AccountGate';
 import { ChooseHandleScreen } from '../../screens/auth/ChooseHandleScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
 import { SuspensionScreen } from '../../screens/auth/SuspensionScreen';
@@ -12,17 +13,19 @@ import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { RootStack, SLIDE_UP_OPTIONS } from '../RootStack';
 
 export const accountScreens = (
-  <RootStack.Group>
+  <>
     <RootStack.Screen name="SignIn" component={SignInScreen} options={SLIDE_UP_OPTIONS} />
     <RootStack.Screen name="ChooseHandle" component={ChooseHandleScreen} />
-    <RootStack.Screen name="Suspension" component={SuspensionScreen} options={SLIDE_UP_OPTIONS} />
     <RootStack.Screen name="Profile" component={ProfileScreen} />
-    <RootStack.Screen name="EditProfile" component={ProfileFormScreen} />
-    <RootStack.Screen name="ProfileFollows" component={ProfileFollowsScreen} />
     <RootStack.Screen name="FollowedArtists" component={FollowedArtistsScreen} />
     <RootStack.Screen name="Settings" component={SettingsScreen} />
-    <RootStack.Screen name="BlockList" component={BlockListScreen} />
     <RootStack.Screen name="CommunityRules" component={CommunityRulesScreen} />
     <RootStack.Screen name="Feedback" component={FeedbackScreen} />
-  </RootStack.Group>
+    <RootStack.Group screenLayout={({ children }) => <AccountGate>{children}</AccountGate>}>
+      <RootStack.Screen name="Suspension" component={SuspensionScreen} options={SLIDE_UP_OPTIONS} />
+      <RootStack.Screen name="EditProfile" component={ProfileFormScreen} />
+      <RootStack.Screen name="ProfileFollows" component={ProfileFollowsScreen} />
+      <RootStack.Screen name="BlockList" component={BlockListScreen} />
+    </RootStack.Group>
+  </>
 );

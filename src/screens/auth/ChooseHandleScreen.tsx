@@ -66,7 +66,7 @@ export function ChooseHandleScreen({ navigation }: ScreenProps<'ChooseHandle'>) 
     <Screen title="Choose your handle" offlineMessage="Offline – reconnect to finish">
       <ScreenScrollView>
         <Text color="textMuted" align="center">
-          This is how other fans will know you. You can change it later.
+          This is how other fans will know you.
         </Text>
         <Controller
           control={control}

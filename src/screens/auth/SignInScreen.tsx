@@ -56,7 +56,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           <Text color="textMuted" style={styles.subtitle}>
             {hasSessionExpired
               ? 'Your session has ended. Sign in to pick up where you left off.'
-              : 'It’s louder together. The artists you picked come with you.'}
+              : 'The artists you picked come with you.'}
           </Text>
           {BENEFITS.map(({ icon, text }) => (
             <View key={text} style={styles.benefit}>

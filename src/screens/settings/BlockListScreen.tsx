@@ -7,11 +7,9 @@ import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listBlockedUsersInfiniteOptions } from '../../services/api/generated/@tanstack/react-query.gen';
-import { useCurrentUserId } from '../../stores/sessionStore';
 
 export function BlockListScreen() {
-  const isSignedIn = useCurrentUserId() !== null;
-  const blockedUsers = usePagedQuery({ ...listBlockedUsersInfiniteOptions(), enabled: isSignedIn });
+  const blockedUsers = usePagedQuery(listBlockedUsersInfiniteOptions());
 
   return (
     <Screen title="Blocked users">

@@ -49,7 +49,7 @@ function FeedbackForm({ initialText = '' }: { initialText?: string }) {
         control={form.control}
         name="text"
         label="Your message"
-        placeholder="A missing artist, a question, an idea or a bug…"
+        placeholder="A missing artist, a question, an idea…"
         maximumLength={LIMITS.feedbackLength}
         multiline
         style={styles.message}
@@ -59,6 +59,7 @@ function FeedbackForm({ initialText = '' }: { initialText?: string }) {
         name="replyEmail"
         label="Email (optional)"
         hint="Add it if you’d like a reply. We use it for nothing else."
+        placeholder="name@example.com"
         inputMode="email"
         autoCapitalize="none"
         autoComplete="email"
