@@ -1,16 +1,15 @@
 from datetime import date, datetime, time, timedelta
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.features.editor_overview.schemas import EditorOverview
+from fanchant.features.events.service import KST
 from fanchant.models.giveaways import AwardStatus, Giveaway, GiveawayAward, GiveawayStatus
 from fanchant.models.reports import Report, ReportStatus
 from fanchant.models.sources import Source
 
-KST = ZoneInfo("Asia/Seoul")
 WEEK = timedelta(weeks=1)
 
 

@@ -1,0 +1,47 @@
+import { callApi, openAsFan, pressButton, signInThroughApi } from './support/accounts';
+import { expect, test } from './support/capture';
+import { createReportedFan, openEditorTool } from './support/moderation';
+import { replyToRequests } from './support/network';
+import { openAsGuest } from './support/storage';
+
+test('overview and reports', async ({ page, capture }) => {
+  await openAsFan(page, await signInThroughApi('editor'), '/editor');
+  await expect(page.getByText('Open reports')).toBeVisible();
+  await capture('editor-overview');
+
+  await pressButton(page, 'Reports');
+  await expect(page.getByText('@cheap_tix_4u').first()).toBeVisible();
+  await capture('editor-reports');
+
+  await page.getByRole('button', { name: 'Suspend', exact: true }).first().click();
+  await capture('editor-suspend');
+});
+
+test('editor mode as a guest', async ({ page, capture }) => {
+  await openAsGuest(page, '/editor');
+  await expect(page.getByText('For editors only')).toBeVisible();
+  await capture('editor-guest');
+});
+
+test('empty reports queue', async ({ page, capture }) => {
+  await replyToRequests(page, /^\/editor\/reports$/);
+  await openEditorTool(page, 'Reports');
+  await expect(page.getByText('No open reports')).toBeVisible();
+  await capture('editor-reports-empty');
+});
+
+test('community lists', async ({ page, capture }) => {
+  const editor = await signInThroughApi('editor');
+  const fan = await createReportedFan();
+  await callApi(editor, 'POST', `/editor/reports/${fan.id}/suspend`, {
+    reason: 'Reselling tickets',
+  });
+  await openAsFan(page, editor, '/editor');
+
+  for (const name of ['Suspended fans', 'Blocked terms', 'Feedback', 'Audit log']) {
+    await pressButton(page, name);
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await capture(`editor-${name.toLowerCase().replace(' ', '-')}`);
+    await pressButton(page, 'Back');
+  }
+});

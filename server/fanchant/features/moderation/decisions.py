@@ -1,0 +1,55 @@
+"""What an editor decides about a reported target."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from fanchant.features.comments.service import remove_comment
+from fanchant.features.curation.service import set_item_status
+from fanchant.features.media.service import release_image_url
+from fanchant.features.messages.removal import remove_message
+from fanchant.features.moderation.errors import ArticleRemovalError, ReportsResolvedError
+from fanchant.features.posts.states import remove_post
+from fanchant.models.articles import Article
+from fanchant.models.content import ContentStatus
+from fanchant.models.reports import Report, ReportStatus, ReportTargetType
+from fanchant.models.users import User
+
+
+async def close_reports(session: AsyncSession, target_id: UUID, status: ReportStatus) -> Report:
+    """Give status to the target's open reports, and return one of them."""
+    result = await session.exec(
+        update(Report)
+        .filter_by(target_id=target_id, status=ReportStatus.OPEN)
+        .values(status=status)
+        .returning(Report)
+    )
+    report: Report | None = result.scalar()
+    if report is None:
+        raise ReportsResolvedError(f"target_id={target_id} has no open report")
+    return report
+
+
+async def clear_profile(session: AsyncSession, user_id: UUID) -> None:
+    user = await session.get_one(User, user_id, with_for_update=True)
+    await release_image_url(session, user.avatar_url)
+    user.avatar_url = None
+    user.bio = ""
+
+
+async def remove_target(session: AsyncSession, report: Report, *, now: datetime) -> None:
+    match report.target_type:
+        case ReportTargetType.POST:
+            await remove_post(session, report.target_id)
+        case ReportTargetType.COMMENT:
+            await remove_comment(session, report.target_id)
+        case ReportTargetType.MESSAGE:
+            await remove_message(session, report.target_id, now=now)
+        case ReportTargetType.USER:
+            await clear_profile(session, report.target_id)
+        case ReportTargetType.CONTENT:
+            if await session.get(Article, report.target_id):
+                raise ArticleRemovalError(f"target_id={report.target_id} is an article")
+            await set_item_status(session, report.target_id, ContentStatus.HIDDEN)
