@@ -1,8 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { ArtistForm } from '../../components/editor/artists/ArtistForm';
-import { QueryView } from '../../components/ui/QueryView';
-import { Screen } from '../../components/ui/Screen';
-import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { StoredRecordLoader } from '../../components/editor/StoredRecordLoader';
 import { getEditorArtistOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -15,12 +13,9 @@ function StoredArtistForm({ artistId }: { artistId: string }) {
   // The form reads its values once, so it must not start from a cached copy.
   const query = useQuery({ ...getEditorArtistOptions({ path: { id: artistId } }), gcTime: 0 });
 
-  if (query.data) return <ArtistForm artist={query.data} />;
   return (
-    <Screen title="Edit artist">
-      <QueryView query={query} skeleton={<RowsSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <StoredRecordLoader title="Edit artist" query={query}>
+      {artist => <ArtistForm artist={artist} />}
+    </StoredRecordLoader>
   );
 }
