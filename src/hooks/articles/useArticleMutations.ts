@@ -14,16 +14,16 @@ const SAVED_MESSAGES: Record<ArticleStatus, string> = {
   published: 'Article published',
 };
 
-function finishChange(message: string): void {
-  showToast(message);
+async function finishChange(message: string): Promise<void> {
   invalidateOperations(
-    'listEditorArticles',
     'listArticles',
     'getArticle',
     'getFeed',
     'listTrendingItems',
     'listHashtagItems',
   );
+  await invalidateOperations('listEditorArticles');
+  showToast(message);
 }
 
 /** articleId is undefined for a new article. */

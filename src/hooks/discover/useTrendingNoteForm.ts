@@ -20,10 +20,10 @@ const trendingNoteSchema = z.object({
   note: createTextSchema(LIMITS.noteLength, 'Write the note'),
 });
 
-function storeEditorNote(itemId: string, editorNote: string | null): void {
+async function storeEditorNote(itemId: string, editorNote: string | null): Promise<void> {
   const isItem = matchEntity<ContentItemOutput>(itemId, 'editorNote');
   updateCachedEntity(isItem, item => ({ ...item, editorNote }));
-  invalidateOperations('listTrendingNotes');
+  await invalidateOperations('listTrendingNotes');
   showToast(editorNote ? 'Note saved' : 'Note deleted');
 }
 

@@ -15,13 +15,12 @@ import { invalidateOperations } from '../../services/api/queryCache';
 import { showToast } from '../../services/toasts';
 import { requestConfirmation } from '../../stores/confirmationStore';
 
-function refreshLists(): void {
-  invalidateOperations('listEditorGiveaways', 'listGiveaways', 'getEditorOverview');
+function refreshLists(): Promise<void> {
+  return invalidateOperations('listEditorGiveaways', 'listGiveaways', 'getEditorOverview');
 }
 
 async function finishChange(message: string): Promise<void> {
-  refreshLists();
-  await invalidateOperations('getEditorGiveaway');
+  await Promise.all([refreshLists(), invalidateOperations('getEditorGiveaway')]);
   showToast(message);
 }
 
@@ -68,8 +67,8 @@ export function useGiveawayActions(id: string) {
   });
   const deletion = useMutation({
     ...deleteGiveawayMutation(),
-    onSuccess() {
-      refreshLists();
+    async onSuccess() {
+      await refreshLists();
       showToast('Giveaway deleted');
       navigation.goBack();
     },
