@@ -30,7 +30,6 @@ class Series(BaseModel, extra="forbid"):
 
 class Story(BaseModel, extra="forbid"):
     artist_id: str
-    scene: str
     category: str
     summary: str
     title_by_outlet_id: dict[str, str]

@@ -18,7 +18,9 @@ from fanchant.models.artists import ArtistType
 EPOCH = datetime(2020, 1, 1, tzinfo=UTC)
 OTHER_ARTIST_INTERVAL_FACTOR = 8
 STORY_INTERVAL = timedelta(hours=6)
-STORY_REPORT_DELAY = timedelta(minutes=23)
+STORY_REPORT_DELAY = timedelta(hours=4, minutes=37)
+# Each outlet illustrates a story with its own picture.
+STORY_SCENES = ("crowd", "stage", "city", "solo")
 
 
 @dataclass(frozen=True)
@@ -113,15 +115,14 @@ def build_story_entry(url: str, story: Story, outlet: Outlet, slot_index: int) -
     artist = next(artist for artist in read_catalog_artists() if artist.id == story.artist_id)
     placeholders = choose_placeholders(artist, slot_index)
     later_report_count = list(reversed(story.title_by_outlet_id)).index(outlet.id)
+    scene = STORY_SCENES[later_report_count % len(STORY_SCENES)]
     return SampleEntry(
         url=url,
         title=story.title_by_outlet_id[outlet.id].format_map(placeholders),
         summary=story.summary.format_map(placeholders),
         categories=list_categories(artist, story.category),
-        published_at=EPOCH
-        + STORY_INTERVAL * slot_index
-        - STORY_REPORT_DELAY * later_report_count**2,
-        image_file_name=f"{story.scene}_{choose_artwork_variant(artist.secondary_color)}.jpg",
+        published_at=EPOCH + STORY_INTERVAL * slot_index - STORY_REPORT_DELAY * later_report_count,
+        image_file_name=f"{scene}_{choose_artwork_variant(artist.secondary_color)}.jpg",
     )
 
 

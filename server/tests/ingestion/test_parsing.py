@@ -19,6 +19,8 @@ def parse_published_at(date_text, **source_fields):
         "Fri, 08 Jan 2027 18:00:00 KST",
         "Fri, 08 Jan 2027 04:00:00 EST",
         "Fri, 08 Jan 2027 09:00:00 GMT",
+        "Fri, 08 Jan 2027 18:00:00 +0900",
+        "Fri, 08 Jan 2027 09:00:00 -0000",
         "08 Jan 2027 09:00 +0000",
         "2027-01-08T18:00:00+09:00",
         "Fri Jan 08 2027 18:00:00 GMT+0900",

@@ -1,5 +1,6 @@
 import re
 from datetime import UTC, date, datetime, time, timedelta, timezone, tzinfo
+from email.utils import parsedate_to_datetime
 
 from dateutil import parser
 
@@ -35,6 +36,8 @@ UTC_OFFSET_HOURS = {
 
 # A weekday in any language, and the prefix of GMT+0900, whose sign dateutil would invert.
 IGNORED_TEXT_PATTERN = re.compile(r"^[^\d,]+,|(?:GMT|UTC)(?=[+-]\d)")
+# Without -0000, which parsedate_to_datetime reads as no zone.
+RFC_822_DATE_PATTERN = re.compile(r"\w{3}, \d\d \w{3} \d{4} [\d:]{8} (?:GMT|(?!-0000)[+-]\d{4})")
 DOTTED_DATE_PATTERN = re.compile(r"^(\d{4})\.(\d\d)\.(\d\d)")
 
 
@@ -45,8 +48,10 @@ def get_named_zone(name: str | None, offset_seconds: int | None) -> tzinfo | Non
 
 
 def parse_local_date(text: str) -> datetime:
+    """Try the standard library first, which reads the common forms far faster than dateutil."""
     try:
-        # About a hundred times faster than dateutil.
+        if RFC_822_DATE_PATTERN.fullmatch(text):
+            return parsedate_to_datetime(text)
         return datetime.fromisoformat(DOTTED_DATE_PATTERN.sub(r"\1-\2-\3", text))
     except ValueError:
         date_text = IGNORED_TEXT_PATTERN.sub("", text)

@@ -20,7 +20,9 @@ LINE_BREAK_TAG_PATTERN = re.compile(r"</?(?:br|p|div)(?:\s+[\w-]+=[^<>]*)?\s*/?>
 # PostgreSQL rejects U+0000 and unpaired surrogates.
 CONTROL_CHARACTER_PATTERN = re.compile("[\x00-\x1f\x7f\ud800-\udfff\u200b\ufeff]")
 URL_PATTERN = re.compile(r"https?://\S+")
-FEED_FOOTER_PATTERN = re.compile(r"The post .{1,300} (?:appeared first|first appeared) on .*$")
+BOILERPLATE_PATTERN = re.compile(
+    r"^.{1,60} posted a (?:photo|video):|The post .{1,300} (?:appeared first|first appeared) on .*$"
+)
 READ_MORE_PATTERN = re.compile(
     r" ?(?:\[(?:…|\.\.\.)\]|(?:…|\.\.\.) ?(?:Continue reading|Read more)).*$"
 )
@@ -51,7 +53,7 @@ def extract_markup_text(markup: str) -> str:
 
 
 def extract_prose(markup: str, maximum_length: int) -> str:
-    """Return the start of the text, without URLs and the footers that blog software adds."""
+    """Return the start of the text, without URLs and the boilerplate that feed software adds."""
     text = extract_markup_text(markup) if "<" in markup else markup
     text = clean_text(URL_PATTERN.sub("", text.lstrip()[:maximum_length]))
-    return READ_MORE_PATTERN.sub("…", FEED_FOOTER_PATTERN.sub("", text)).strip()
+    return READ_MORE_PATTERN.sub("…", BOILERPLATE_PATTERN.sub("", text)).strip()

@@ -24,11 +24,11 @@ def normalize_escapes(text: str) -> str:
 
 def resolve_web_url(reference: str | None, base_url: str = "") -> str | None:
     """Return reference as an absolute HTTP URL, or None if it is anything else."""
-    reference = (reference or "").strip()
+    reference = (reference or "").strip().replace(" ", "%20")
     if not reference or not reference.isprintable():
         return None
     try:
-        url = urljoin(base_url, reference).replace(" ", "%20")
+        url = reference if reference.startswith("https://") else urljoin(base_url, reference)
         parts = urlsplit(url)
         has_valid_host = HOST_PATTERN.fullmatch(parts.hostname or "") and parts.port != 0
     except ValueError:

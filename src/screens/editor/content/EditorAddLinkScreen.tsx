@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { FormArtistListField } from '../../../components/forms/FormArtistField';
 import { FormChoiceField } from '../../../components/forms/FormChoiceField';
 import { FormImageField } from '../../../components/forms/FormImageField';
@@ -33,6 +34,9 @@ export function EditorAddLinkScreen() {
         name="title"
         label="Headline"
         maximumLength={LIMITS.titleLength}
+        multiline
+        submitBehavior="blurAndSubmit"
+        style={styles.headline}
       />
       <FormImageField control={control} name="image" label="Image" />
       <FormArtistListField
@@ -70,3 +74,7 @@ export function EditorAddLinkScreen() {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  headline: { minHeight: 72 },
+});
