@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from fanchant.models.artists import ArtistMember
+from fanchant.models.content import MediaKind
 from fanchant.models.sources import SourceType
 from tests.factories import create_artist, create_content_item, insert_row
 from tests.fixtures.application import NOW
@@ -29,11 +30,15 @@ async def test_soloist_lists_their_group(guest_client, session):
 
 async def test_banner_ignores_a_newer_fan_picture(guest_client, session):
     await create_content_item(
-        session, source_type=SourceType.FAN, thumb_url="https://a.example/fan"
+        session,
+        source_type=SourceType.FAN,
+        media_kind=MediaKind.PHOTO,
+        thumb_url="https://a.example/fan",
     )
     await create_content_item(
         session,
         source_type=SourceType.OFFICIAL,
+        media_kind=MediaKind.PHOTO,
         thumb_url="https://a.example/official",
         published_at=NOW - timedelta(days=1),
     )
