@@ -30,6 +30,8 @@ from fanchant.settings import load_settings
 
 def start_celery_threads(settings: DevSettings, adapters: Adapters) -> None:
     celery = create_celery(settings, lambda: adapters, broker_url=BROKER_URL)
+    # The pool's threads look tasks up in the default app.
+    celery.set_default()
     worker = celery.WorkController(pool_cls="threads", concurrency=4)
     threading.Thread(target=worker.start, daemon=True).start()
     beat = Service(celery, scheduler_cls=Scheduler)
