@@ -11,7 +11,6 @@ import {
   createGroup,
   createMutuals,
   getMessage,
-  getMessageInput,
   sendThroughApi,
   sendThroughApp,
   uploadSampleImage,

@@ -1,25 +1,21 @@
 import ImageIcon from 'lucide-react-native/icons/image';
-import Send from 'lucide-react-native/icons/send';
 import { useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, type TextInput as NativeTextInput, View } from 'react-native';
-import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import { ActivityIndicator, StyleSheet, type TextInput, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import { useImageUpload } from '../../hooks/media/useImageUpload';
 import { getExcerptText, getSenderName } from '../../hooks/messages/labels';
 import { useAnnounceTyping } from '../../hooks/messages/useTyping';
-import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { MediaOutput, MessageExcerpt } from '../../services/api/generated';
 import { LIMITS } from '../../services/api/limits';
 import { useMessageDraft } from '../../stores/messageDraftStore';
 import { enqueueMessage } from '../../stores/outboxStore';
-import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { getTextLength } from '../../utils/textLength';
-import { LengthCounter } from '../forms/LengthCounter';
+import { SendField } from '../forms/SendField';
 import { IconButton } from '../ui/IconButton';
 import { RemoteImage } from '../ui/RemoteImage';
-import { TextInput } from '../ui/TextInput';
 import { ComposerAttachment } from './ComposerAttachment';
-
-const COUNTER_THRESHOLD = LIMITS.messageLength * 0.9;
 
 interface ChatComposerProps {
   conversationId: string;
@@ -39,14 +35,13 @@ export function ChatComposer({
   replyTo,
   onClearReply,
 }: ChatComposerProps) {
-  const styles = useStyles();
   const { colors } = useTheme();
-  const input = useRef<NativeTextInput>(null);
+  const input = useRef<TextInput>(null);
   const [text, setText] = useMessageDraft(senderId, conversationId);
   const [image, setImage] = useState<MediaOutput | null>(null);
   const { pickAndUploadImage, isUploading, progress } = useImageUpload('message');
   const announceTyping = useAnnounceTyping(conversationId);
-  const guardWrite = useWriteGuard();
+  const isOnline = useIsOnline();
   const length = getTextLength(text);
   const canSend = (length > 0 || image !== null) && length <= LIMITS.messageLength && !isUploading;
   const replyToId = replyTo?.id;
@@ -98,58 +93,32 @@ export function ChatComposer({
           removal={{ label: 'Remove photo', onPress: () => setImage(null) }}
         />
       )}
-      {length > COUNTER_THRESHOLD && (
-        <View style={styles.counter}>
-          <LengthCounter text={text} maximumLength={LIMITS.messageLength} />
-        </View>
-      )}
-      <View style={styles.inputRow}>
-        {allowsImages && !isUploading && (
-          <IconButton
-            icon={ImageIcon}
-            label="Add a photo"
-            {...guardWrite(attachImage)}
-            style={styles.imageButton}
-          />
-        )}
-        <TextInput
-          ref={input}
-          aria-label="Message"
-          placeholder="Message"
-          multiline
-          numberOfLines={text ? undefined : 1}
-          value={text}
-          onChangeText={changeText}
-          style={styles.input}
-        />
-        <IconButton
-          icon={Send}
-          label="Send"
-          variant="primary"
-          iconSize={19}
-          disabled={!canSend}
-          onPress={sendMessage}
-        />
-      </View>
+      <SendField
+        ref={input}
+        aria-label="Message"
+        placeholder="Message"
+        value={text}
+        onChangeText={changeText}
+        maximumLength={LIMITS.messageLength}
+        sendButton={{ label: 'Send', disabled: !canSend, onPress: sendMessage }}
+        leading={
+          allowsImages && (
+            <IconButton
+              icon={ImageIcon}
+              label="Add a photo"
+              disabled={!isOnline || isUploading}
+              onPress={attachImage}
+              style={styles.imageButton}
+            />
+          )
+        }
+      />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   composer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   thumbnail: { width: 40, height: 40, borderRadius: radii.sm },
-  counter: { alignItems: 'flex-end' },
-  inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   imageButton: { marginHorizontal: -6 },
-  input: {
-    flex: 1,
-    minHeight: TOUCH_TARGET_SIZE,
-    maxHeight: 120,
-    paddingVertical: 11,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.xl,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-}));
+});

@@ -4,14 +4,14 @@ import type {
   MessageOutput,
   UserSummary,
 } from '../../services/api/generated';
+import { formatUserName } from '../../utils/userNames';
 
 export function getSenderName(user: UserSummary): string {
   return user.handle ?? 'Deleted user';
 }
 
 export function getConversationTitle({ peer, name }: ConversationOutput): string {
-  if (!peer) return name ?? 'Group chat';
-  return peer.handle ? `@${peer.handle}` : 'Deleted user';
+  return peer ? formatUserName(peer) : (name ?? 'Group chat');
 }
 
 export function getExcerptText({ text, hasImage }: Pick<MessageExcerpt, 'text' | 'hasImage'>) {

@@ -19,6 +19,7 @@ import { useSocketEvent, useSocketResync } from '../useSocketEvent';
 import {
   applyReadEvent,
   getCachedConversation,
+  getCachedMessages,
   reloadConversation,
   reloadInbox,
 } from './chatCache';
@@ -76,9 +77,10 @@ export function useChatEvents(): void {
     applyReadEvent(event);
     if (event.userId === userId) reloadInboxThrottled();
   });
-  useSocketEvent('message:removed', zMessageRemovedEvent, ({ messageId }) => {
+  useSocketEvent('message:removed', zMessageRemovedEvent, ({ conversationId, messageId }) => {
+    const isOpenChat = getCachedMessages(conversationId)?.[0]?.conversationKind === 'artistOpen';
     eraseCachedMessage(messageId);
-    reloadInboxThrottled();
+    if (!isOpenChat) reloadInboxThrottled();
   });
   useSocketEvent('conversation:updated', zConversationEvent, ({ conversationId }) => {
     reloadConversation(conversationId);

@@ -6,7 +6,7 @@ import { ChatSkeleton } from '../../components/messages/ChatSkeleton';
 import { ChatView } from '../../components/messages/ChatView';
 import { MessagesInvitation } from '../../components/messages/MessagesInvitation';
 import { OfflineBanner } from '../../components/ui/OfflineBanner';
-import { QueryView } from '../../components/ui/QueryView';
+import { QueryScreen } from '../../components/ui/QueryScreen';
 import { Screen } from '../../components/ui/Screen';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { useConversation } from '../../hooks/messages/useConversations';
@@ -17,7 +17,6 @@ import type { ScreenProps } from '../../types/navigation';
 export function ChatRoomScreen({ route, navigation }: ScreenProps<'ChatRoom'>) {
   const isGuest = useCurrentUserId() === null;
   const query = useConversation(route.params.conversationId);
-  const conversation = query.data;
 
   if (isGuest) return <MessagesInvitation />;
   if (getErrorCode(query.error) === 'not_found') {
@@ -32,34 +31,29 @@ export function ChatRoomScreen({ route, navigation }: ScreenProps<'ChatRoom'>) {
       </Screen>
     );
   }
-  if (!conversation) {
-    return (
-      <Screen title="Chat">
-        <QueryView query={query} skeleton={<ChatSkeleton />} failureTitle="Couldn’t load the chat">
-          {() => null}
-        </QueryView>
-      </Screen>
-    );
-  }
   return (
-    <View style={styles.screen}>
-      <ChatHeader conversation={conversation} />
-      <OfflineBanner />
-      <ChatView
-        key={conversation.id}
-        conversationId={conversation.id}
-        conversation={conversation}
-        emptyState={
-          !conversation.isFrozen && (
-            <StatusMessage
-              icon={MessageCircleHeart}
-              title="Say hello"
-              message="Ask what they have on repeat."
-            />
-          )
-        }
-      />
-    </View>
+    <QueryScreen title="Chat" query={query} skeleton={<ChatSkeleton />}>
+      {conversation => (
+        <View style={styles.screen}>
+          <ChatHeader conversation={conversation} />
+          <OfflineBanner />
+          <ChatView
+            key={conversation.id}
+            conversationId={conversation.id}
+            conversation={conversation}
+            emptyState={
+              !conversation.isFrozen && (
+                <StatusMessage
+                  icon={MessageCircleHeart}
+                  title="Say hello"
+                  message="Ask what they have on repeat."
+                />
+              )
+            }
+          />
+        </View>
+      )}
+    </QueryScreen>
   );
 }
 
