@@ -4,6 +4,7 @@ import { useImageFallback } from '../../hooks/content/useImageFallback';
 import { useOpenContentItem } from '../../hooks/content/useOpenContentItem';
 import type { ContentItemOutput } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
+import { formatQuantity } from '../../utils/numbers';
 import { EditorNote } from '../content/EditorNote';
 import { HashtagChips } from '../content/HashtagChips';
 import { SourceLine } from '../content/SourceLine';
@@ -51,10 +52,15 @@ export const TrendingCard = memo(function TrendingCard({ item, rank }: TrendingC
           {!isHero && <TrendingRank rank={rank} />}
           <View style={styles.text}>
             <Pressable role="link" onPress={() => openContentItem(item)} style={styles.headline}>
-              <SourceLine item={item} />
+              {isHero && <SourceLine item={item} />}
               <Text variant={isHero ? 'heading' : 'subheading'} numberOfLines={3}>
                 {item.title}
               </Text>
+              {!isHero && item.additionalSourceCount > 0 && (
+                <Text variant="caption" color="textMuted">
+                  {`+${formatQuantity(item.additionalSourceCount, 'source')}`}
+                </Text>
+              )}
             </Pressable>
             <HashtagChips hashtags={item.hashtags.slice(0, isHero ? 4 : 2)} />
           </View>

@@ -7,13 +7,13 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import type { GiveawayOutput } from '../../services/api/generated';
-import { radii, spacing } from '../../theme';
 import {
   formatEntryCount,
   formatTimeLeft,
   getGiveawayStatus,
   hasPrizeToClaim,
 } from '../../services/giveaways/presentation';
+import { radii, spacing } from '../../theme';
 import { ArtistChips } from '../catalog/ArtistChips';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

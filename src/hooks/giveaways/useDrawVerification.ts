@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { getGiveaway, getGiveawayTickets } from '../../services/api/generated';
-import { getEntryReceipt } from '../../stores/entryReceiptStore';
 import { verifyDraw } from '../../services/giveaways/drawVerification';
+import { getEntryReceipt } from '../../stores/entryReceiptStore';
 
 /** Downloads a draw's public record and recomputes it, anew on each visit. */
 export function useDrawVerification(giveawayId: string) {

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { GiveawayInput } from '../../services/api/generated';
 import {
   createGiveawayMutation,
@@ -70,9 +71,13 @@ export function useGiveawayActions(id: string) {
     async onSuccess() {
       await refreshLists();
       showToast('Giveaway deleted');
-      navigation.goBack();
     },
   });
+
+  // In an effect, so that the list has rendered without the row before it shows again.
+  useEffect(() => {
+    if (deletion.isSuccess) navigation.goBack();
+  }, [deletion.isSuccess, navigation]);
 
   async function openGiveaway() {
     const isConfirmed = await requestConfirmation({

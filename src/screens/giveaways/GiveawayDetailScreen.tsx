@@ -20,10 +20,10 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { useGiveaway } from '../../hooks/giveaways/useGiveaway';
 import { useNow } from '../../hooks/useNow';
 import type { GiveawayOutput } from '../../services/api/generated';
+import { getGiveawayStatus } from '../../services/giveaways/presentation';
 import { buildAppLink } from '../../services/links';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
-import { getGiveawayStatus } from '../../services/giveaways/presentation';
 
 function GiveawayContent({ giveaway }: { giveaway: GiveawayOutput }) {
   const styles = useStyles();

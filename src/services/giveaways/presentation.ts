@@ -39,7 +39,7 @@ export function formatTimeLeft(deadline: string, now: Date): string {
 
 /** Formats (4210, 'entry', 'entries') as "4,210 entries": a draw's counts are never rounded. */
 export function formatExactQuantity(count: number, singular: string, plural = `${singular}s`) {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${count.toLocaleString('en-US')}\u00A0${count === 1 ? singular : plural}`;
 }
 
 export function formatEntryCount({ entryCount }: GiveawayOutput): string {

@@ -17,8 +17,8 @@ import { useEditorGiveaway, useGiveawayActions } from '../../../hooks/giveaways/
 import { useNow } from '../../../hooks/useNow';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import type { EditorGiveawayOutput } from '../../../services/api/generated';
-import type { ScreenProps } from '../../../types/navigation';
 import { getGiveawayStatus } from '../../../services/giveaways/presentation';
+import type { ScreenProps } from '../../../types/navigation';
 
 function GiveawayManagement({ giveaway }: { giveaway: EditorGiveawayOutput }) {
   const guardWrite = useWriteGuard();
