@@ -1,5 +1,6 @@
 """Invented albums for any artist. The same id always gives the same albums."""
 
+from datetime import date
 from random import Random
 
 from dev.sample_data.media import get_sample_media_url
@@ -40,7 +41,7 @@ class SampleMusicCatalog:
                 music_catalog_id=f"{kind}:{titles[index]}",
                 title=titles[index],
                 kind=kind,
-                release_date=f"{2022 + index}-{random.randint(1, 12):02}-{random.randint(1, 28):02}",
+                release_date=str(date(2022 + index, random.randint(1, 12), random.randint(1, 28))),
                 cover_url=get_sample_media_url(
                     self.public_url, f"vinyl_{cover_numbers[index]}.jpg"
                 ),

@@ -3,8 +3,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import type { EventOutput } from '../../services/api/generated';
-import { COMPACT_FONT_SCALE, mediaColors, radii, spacing } from '../../theme';
 import { formatEventTime, getCountdown, getEventStart } from '../../services/events/eventTimes';
+import { COMPACT_FONT_SCALE, mediaColors, radii, spacing } from '../../theme';
 import { StageArt } from '../music/StageArt';
 import { Text } from '../ui/Text';
 

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { AlbumSummary } from '../../services/api/generated';
-import { radii, spacing } from '../../theme';
 import { formatAlbumDetails } from '../../services/music/albumFormats';
+import { radii, spacing } from '../../theme';
 import { Pressable } from '../ui/Pressable';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';

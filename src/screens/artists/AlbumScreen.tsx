@@ -12,9 +12,9 @@ import { Text } from '../../components/ui/Text';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { AlbumDetail } from '../../services/api/generated';
 import { getAlbumOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { ALBUM_KIND_LABELS, formatReleaseDate } from '../../services/music/albumFormats';
 import { radii, spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
-import { ALBUM_KIND_LABELS, formatReleaseDate } from '../../services/music/albumFormats';
 import { formatQuantity } from '../../utils/numbers';
 
 const COVER_WIDTH = '62%';

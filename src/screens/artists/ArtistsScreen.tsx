@@ -11,12 +11,12 @@ import { QueryView } from '../../components/ui/QueryView';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { useTheme } from '../../context/ThemeContext';
+import { rankHotArtists } from '../../hooks/artists/hotArtists';
 import { useRefresh } from '../../hooks/artists/useSinglePageQuery';
 import { useArtistCatalog } from '../../hooks/catalog/useArtistCatalog';
 import { useSongChart } from '../../hooks/music/useSongChart';
 import { invalidateOperations } from '../../services/api/queryCache';
 import { spacing } from '../../theme';
-import { rankHotArtists } from '../../hooks/artists/hotArtists';
 
 const HOT_ARTIST_COUNT = 10;
 const SONG_COUNT = 3;

@@ -8,11 +8,11 @@ import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { Text } from '../../components/ui/Text';
+import { rankHotArtists } from '../../hooks/artists/hotArtists';
 import { useSinglePageQuery } from '../../hooks/artists/useSinglePageQuery';
 import { useArtistCatalog } from '../../hooks/catalog/useArtistCatalog';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
-import { rankHotArtists } from '../../hooks/artists/hotArtists';
 
 const CHART_SIZE = 50;
 

@@ -11,8 +11,8 @@ import { useAlbumForm } from '../../hooks/music/useAlbumForm';
 import type { AlbumDetail } from '../../services/api/generated';
 import { getAlbumOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { LIMITS } from '../../services/api/limits';
-import type { ScreenProps } from '../../types/navigation';
 import { ALBUM_KIND_LABELS } from '../../services/music/albumFormats';
+import type { ScreenProps } from '../../types/navigation';
 
 const KIND_OPTIONS = Object.entries(ALBUM_KIND_LABELS).map(([value, label]) => ({ value, label }));
 

@@ -6,9 +6,9 @@ import { AlbumArtwork } from '../../components/music/Artwork';
 import { useArtists } from '../../hooks/catalog/useArtistCatalog';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listAlbumsInfiniteOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { formatAlbumDetails } from '../../services/music/albumFormats';
 import { radii } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
-import { formatAlbumDetails } from '../../services/music/albumFormats';
 
 export function EditorArtistAlbumsScreen({ navigation, route }: ScreenProps<'EditorArtistAlbums'>) {
   const { artistId } = route.params;

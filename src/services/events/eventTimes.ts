@@ -1,8 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { EventOutput } from '../api/generated';
 import { convertToKst, parseTime } from '../../utils/koreanTime';
+import type { EventOutput } from '../api/generated';
 
 const COUNTDOWN_DAY_COUNT = 7;
 

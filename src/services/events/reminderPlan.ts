@@ -1,8 +1,8 @@
 import { setHours } from 'date-fns/setHours';
 import { subMinutes } from 'date-fns/subMinutes';
-import { formatEventTime, getEventStart } from './eventTimes';
 import type { Reminder } from '../adapters/reminderScheduler';
 import type { EventOutput } from '../api/generated';
+import { formatEventTime, getEventStart } from './eventTimes';
 
 // iOS drops the pending notifications beyond this number.
 export const MAXIMUM_PENDING_COUNT = 64;

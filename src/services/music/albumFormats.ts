@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
-import type { AlbumKind, AlbumSummary } from '../api/generated';
 import { formatDuration } from '../../utils/durations';
 import { formatQuantity } from '../../utils/numbers';
+import type { AlbumKind, AlbumSummary } from '../api/generated';
 
 export const ALBUM_KIND_LABELS: Record<AlbumKind, string> = {
   album: 'Album',
