@@ -113,8 +113,6 @@ test('five messages queued offline survive a restart and arrive once, in order',
   for (const text of texts) await sendThroughApp(page, text);
   await expect.poll(() => getStoredText(page)).toContain('Ready?');
 
-  // Chromium treats the page that restartOffline serves as remote, and the API as local.
-  await page.context().grantPermissions(['local-network-access']);
   await restartOffline(page);
   await expect(getMessage(page, 'Ready?')).toBeVisible();
   await expect(getMessage(page, 'Queued')).toHaveCount(5);

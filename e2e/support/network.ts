@@ -22,6 +22,8 @@ export async function restartOffline(page) {
   await page.route(`${PREVIEW_URL}/**`, async route =>
     route.fulfill({ response: await route.fetch() }),
   );
+  // Chromium treats a page that a route fulfilled as public, and would keep it from the API.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
   await page.reload();
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,6 +6,7 @@ import type { ArtistSummary } from '../../services/api/generated';
 import { spacing } from '../../theme';
 import { filterArtists } from '../../utils/artistSearch';
 import { QueryView } from '../ui/QueryView';
+import { RecyclingList } from '../ui/RecyclingList';
 import { SearchField } from '../ui/SearchField';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { StatusMessage } from '../ui/StatusMessage';
@@ -51,7 +51,7 @@ export function ArtistGrid({ selectedIds, onPressArtist, bottomPadding = 0 }: Ar
       </View>
       <QueryView query={catalog} skeleton={<GridSkeleton />} statusStyle={styles.status}>
         {artists => (
-          <FlashList
+          <RecyclingList
             // A new search starts at the top.
             key={searchText}
             data={filterArtists(orderTiles(artists), searchText)}

@@ -27,21 +27,26 @@ export const SOURCE_TYPE_DISPLAY: Record<SourceType, { icon: LucideIcon; label: 
 export function SourceLine({ item }: { item: ContentItemOutput }) {
   return (
     <View style={styles.line}>
-      <Icon icon={SOURCE_TYPE_DISPLAY[item.sourceType].icon} size={15} color="textMuted" />
-      <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
-        {item.sourceName}
-      </Text>
-      <Text variant="caption" color="textMuted">{`· ${formatAge(item.publishedAt)}`}</Text>
-      {item.additionalSourceCount > 0 && (
-        <Text variant="label" color="link">
-          {`· +${formatQuantity(item.additionalSourceCount, 'source')}`}
+      <View style={styles.source}>
+        <Icon icon={SOURCE_TYPE_DISPLAY[item.sourceType].icon} size={15} color="textMuted" />
+        <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
+          {item.sourceName}
         </Text>
-      )}
+      </View>
+      <Text variant="caption" color="textMuted">
+        {`· ${formatAge(item.publishedAt)}`}
+        {item.additionalSourceCount > 0 && (
+          <Text variant="label" color="link">
+            {` · +${formatQuantity(item.additionalSourceCount, 'source')}`}
+          </Text>
+        )}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1, marginLeft: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  source: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
 });

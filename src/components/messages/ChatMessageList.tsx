@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import {
@@ -16,6 +16,7 @@ import { getMessageKey, isAcknowledged } from '../../stores/outboxStore';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { RecyclingList } from '../ui/RecyclingList';
 import { OfflineCard, RetryCard } from '../ui/RetryCard';
 import { Text } from '../ui/Text';
 import { type ChatMessageHandlers, ChatMessageRow } from './ChatMessageRow';
@@ -76,7 +77,7 @@ export function ChatMessageList({ history, rows, emptyState, ...handlers }: Chat
   }
   return (
     <View style={styles.container}>
-      <FlashList
+      <RecyclingList
         ref={list}
         data={rows}
         keyExtractor={row => getMessageKey(row.message)}

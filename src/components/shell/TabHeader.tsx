@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AccountButton } from '../account/AccountButton';
 import { MessagesButton } from '../messages/MessagesButton';
@@ -9,8 +9,11 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Wordmark } from '../ui/Wordmark';
 
+const NARROW_SCREEN_WIDTH = 360;
+
 export function TabHeader({ title }: { title?: string }) {
   const navigation = useNavigation();
+  const variant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'heading' : 'title';
 
   return (
     <View style={styles.header}>
@@ -18,11 +21,11 @@ export function TabHeader({ title }: { title?: string }) {
       <IconButton icon={Search} label="Search" onPress={() => navigation.navigate('Search')} />
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant="title" numberOfLines={1} allowFontScaling={false}>
+          <Text role="heading" variant={variant} numberOfLines={1} allowFontScaling={false}>
             {title}
           </Text>
         ) : (
-          <Wordmark />
+          <Wordmark variant={variant} />
         )}
       </View>
       <NotificationsButton />

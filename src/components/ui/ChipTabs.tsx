@@ -1,6 +1,7 @@
-import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
-import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { useCenteredTab } from '../../hooks/useCenteredTab';
 import { spacing } from '../../theme';
 import type { SelectionProps } from '../../types/options';
 import { Chip } from './Chip';
@@ -12,22 +13,11 @@ export function ChipTabs<Value extends string>({
   onChange,
   children,
 }: PropsWithChildren<SelectionProps<Value>>) {
-  const scrollView = useRef<ScrollView>(null);
-  const [centerByValue, setCenterByValue] = useState<Record<string, number>>({});
-  const { width } = useWindowDimensions();
-  const scrollOffset = Math.max((centerByValue[value] ?? 0) + spacing.lg - width / 2, 0);
-
-  useEffect(() => {
-    scrollView.current?.scrollTo({ x: scrollOffset });
-  }, [scrollOffset]);
-
-  function recordCenter(chipValue: Value, layout: LayoutRectangle) {
-    setCenterByValue(centers => ({ ...centers, [chipValue]: layout.x + layout.width / 2 }));
-  }
+  const { scrollViewRef, recordTabLayout } = useCenteredTab(value);
 
   return (
     <ScrollView
-      ref={scrollView}
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -43,7 +33,7 @@ export function ChipTabs<Value extends string>({
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
-            onLayout={event => recordCenter(option.value, event.nativeEvent.layout)}
+            onLayout={event => recordTabLayout(option.value, event)}
           />
         ))}
       </View>

@@ -1,11 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, type RefObject, useCallback, useRef } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { spacing } from '../../theme';
+import { RecyclingList } from './RecyclingList';
 import { OfflineCard, RetryCard } from './RetryCard';
 
 export interface PagedListProps<Item> extends Omit<
@@ -60,7 +61,7 @@ export function PagedList<Item extends { id: string }>({
   }[nextPageStatus];
 
   return (
-    <FlashList
+    <RecyclingList
       ref={list}
       data={items}
       keyExtractor={item => item.id}

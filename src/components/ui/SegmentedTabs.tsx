@@ -1,5 +1,7 @@
-import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useCenteredTab } from '../../hooks/useCenteredTab';
 import { radii, spacing } from '../../theme';
 import type { SelectionProps } from '../../types/options';
 import { Pressable } from './Pressable';
@@ -17,10 +19,12 @@ export function SegmentedTabs<Value extends string>({
   style,
 }: SegmentedTabsProps<Value>) {
   const styles = useStyles();
+  const { scrollViewRef, recordTabLayout } = useCenteredTab(value);
 
   return (
     <View style={[styles.frame, style]}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         role="tablist"
         alwaysBounceHorizontal={false}
@@ -37,6 +41,7 @@ export function SegmentedTabs<Value extends string>({
               aria-selected={isSelected}
               hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
               onPress={() => onChange(option.value)}
+              onLayout={event => recordTabLayout(option.value, event)}
               style={[styles.segment, isSelected && styles.selected]}
             >
               <Text variant="label" color={isSelected ? 'onPrimary' : 'textMuted'}>

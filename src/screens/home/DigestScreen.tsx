@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useEffect } from 'react';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DigestSectionCard } from '../../components/home/DigestSectionCard';
 import { TodayEvents } from '../../components/home/TodayEvents';
 import { QueryView } from '../../components/ui/QueryView';
+import { RecyclingList } from '../../components/ui/RecyclingList';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { StatusMessage } from '../../components/ui/StatusMessage';
@@ -29,7 +29,7 @@ export function DigestScreen({ navigation, route }: ScreenProps<'Digest'>) {
     <Screen title="While you were away">
       <QueryView query={query} skeleton={<RowsSkeleton />}>
         {sections => (
-          <FlashList
+          <RecyclingList
             data={sections}
             keyExtractor={section => section.artistId}
             renderItem={({ item }) => (

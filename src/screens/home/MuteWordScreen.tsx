@@ -17,7 +17,7 @@ const muteSchema = z.object({
 
 export function MuteWordScreen() {
   const creation = useCreateMute({ hasInlineError: true });
-  const form = useForm({
+  const form = useForm<z.infer<typeof muteSchema>>({
     resolver: zodResolver(muteSchema),
     defaultValues: { word: '', duration: 'week' },
   });
