@@ -1,6 +1,7 @@
 """Assembles the features into one ASGI application."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -67,3 +68,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         app.include_router(module.router, prefix="/editor", dependencies=[Depends(require_editor)])
     app.mount("/socket.io", ASGIApp(socket_server))
     return app
+
+
+def tune_garbage_collector() -> None:
+    """Keep full collections out of a chat fan-out, which allocates per listener."""
+    gc.freeze()
+    gc.set_threshold(50_000, 20, 20)

@@ -1,8 +1,6 @@
 """Production entry point of the API: uvicorn fanchant.main:app"""
 
-import gc
-
-from fanchant.application import create_app
+from fanchant.application import create_app, tune_garbage_collector
 from fanchant.database import require_reachable_database
 from fanchant.logs import configure_logging
 from fanchant.production import create_production_adapters
@@ -12,7 +10,4 @@ configure_logging()
 settings = load_settings(ProductionSettings)
 require_reachable_database(settings.database_url)
 app = create_app(settings, create_production_adapters(settings))
-
-# A chat fan-out allocates per listener, and default thresholds would run full collections in it.
-gc.freeze()
-gc.set_threshold(50_000, 20, 20)
+tune_garbage_collector()
