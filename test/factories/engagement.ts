@@ -10,6 +10,7 @@ export function buildTargetPreview(fields = {}) {
     targetType: 'post',
     title: 'Encore night',
     byline: '@purple_hour',
+    authorId: FAN_ID,
     thumbUrl: null,
     mediaKind: null,
     sourceType: null,

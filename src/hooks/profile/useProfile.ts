@@ -30,6 +30,7 @@ function buildPostPreview(post: PostOutput): TargetPreview {
     targetType: 'post',
     title: post.caption,
     byline: `@${post.author.handle}`,
+    authorId: post.author.id,
     thumbUrl: post.thumbUrl,
     mediaKind: null,
     sourceType: null,

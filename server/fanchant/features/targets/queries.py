@@ -39,6 +39,7 @@ TARGET_PREVIEW: Bundle[Any] = Bundle(
     ),
     func.coalesce(ContentItem.title, Post.caption).label("title"),
     func.coalesce(ContentItem.source_name, func.concat("@", PostAuthor.handle)).label("byline"),
+    col(Post.author_id),
     func.coalesce(ContentItem.thumb_url, Post.thumb_url).label("thumb_url"),
     col(ContentItem.media_kind),
     col(ContentItem.source_type),

@@ -31,6 +31,8 @@ class TargetPreview(ApiOutput):
     title: PreviewText
     # The source's name or the author's @handle.
     byline: str
+    # Null for a content item.
+    author_id: UUID | None
     thumb_url: str | None
     # Both are null for a post.
     media_kind: MediaKind | None
