@@ -1,18 +1,13 @@
 import { callApi, signInThroughApi } from './support/accounts';
-import {
-  chooseArtist,
-  createEvent,
-  createUniqueTitle,
-  getDateInDays,
-  openEditorSection,
-} from './support/artists';
+import { chooseArtist, createEvent, createUniqueTitle, getDateInDays } from './support/artists';
+import { openEditorTool } from './support/editor';
 import { pickSampleMedia } from './support/media';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';
 
 test('the Announcement form pins a text that fans see', async ({ page, otherPage }) => {
   const text = createUniqueTitle('Presale opens');
-  await openEditorSection(page, 'Announcements');
+  await openEditorTool(page, 'Announcements');
 
   await page.getByRole('button', { name: 'New announcement' }).click();
   await chooseArtist(page, 'ITZY');
@@ -31,7 +26,7 @@ test('a deleted announcement leaves the artist’s page', async ({ page, otherPa
     text,
     pinnedUntil: `${getDateInDays(2)}T00:00:00Z`,
   });
-  await openEditorSection(page, 'Announcements');
+  await openEditorTool(page, 'Announcements');
 
   await page.getByRole('button', { name: text }).click();
   await page.getByRole('button', { name: 'Delete announcement' }).click();
@@ -45,7 +40,7 @@ test('a deleted announcement leaves the artist’s page', async ({ page, otherPa
 
 test('the Event form adds an event that fans see', async ({ page, otherPage }) => {
   const title = createUniqueTitle('Showcase');
-  await openEditorSection(page, 'Events');
+  await openEditorTool(page, 'Events');
 
   await page.getByRole('button', { name: 'New event' }).click();
   await chooseArtist(page, 'BIBI');
@@ -62,7 +57,7 @@ test('the Event form adds an event that fans see', async ({ page, otherPage }) =
 
 test('an editor turns a timed event into an all-day event', async ({ page }) => {
   const event = await createEvent({ artistId: 'chuu', date: getDateInDays(2) });
-  await openEditorSection(page, 'Events');
+  await openEditorTool(page, 'Events');
 
   await page.getByRole('button', { name: event.title }).click();
   await page.getByRole('switch', { name: 'All day' }).click();
@@ -74,7 +69,7 @@ test('an editor turns a timed event into an all-day event', async ({ page }) => 
 
 test('the Album form adds an album with its cover and tracks', async ({ page, otherPage }) => {
   const title = createUniqueTitle('Night Drive');
-  await openEditorSection(page, 'Albums');
+  await openEditorTool(page, 'Albums');
   await page.getByRole('searchbox').fill('Woodz');
   await page.getByRole('link', { name: 'Woodz' }).click();
 

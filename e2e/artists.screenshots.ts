@@ -1,5 +1,5 @@
 import { openAsFan, signInThroughApi } from './support/accounts';
-import { openEditorSection } from './support/artists';
+import { openEditorTool } from './support/editor';
 import { expect, test } from './support/capture';
 import { failRequests, replyToRequests, stallRequests } from './support/network';
 import { openAsGuest } from './support/storage';
@@ -123,7 +123,7 @@ test('comeback countdown', async ({ page, capture }) => {
 });
 
 test('editor announcements', async ({ page, capture }) => {
-  await openEditorSection(page, 'Announcements');
+  await openEditorTool(page, 'Announcements');
   await expect(page.getByRole('button', { name: 'Encore shows' })).toBeVisible();
   await capture('editor-announcements');
 
@@ -133,7 +133,7 @@ test('editor announcements', async ({ page, capture }) => {
 });
 
 test('editor events', async ({ page, capture }) => {
-  await openEditorSection(page, 'Events');
+  await openEditorTool(page, 'Events');
   await expect(page.getByRole('button', { name: 'aespa comeback' })).toBeVisible();
   await capture('editor-events');
 
@@ -142,7 +142,7 @@ test('editor events', async ({ page, capture }) => {
 });
 
 test('editor albums', async ({ page, capture }) => {
-  await openEditorSection(page, 'Albums');
+  await openEditorTool(page, 'Albums');
   await page.getByRole('searchbox').fill('아이유');
   await page.getByRole('link', { name: 'IU', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Single' })).toBeVisible();

@@ -1,6 +1,6 @@
 import { callApi } from './support/accounts';
 import { expect, test } from './support/capture';
-import { openAsEditor, openEditorTool } from './support/curation';
+import { openAsEditor, openEditorTool } from './support/editor';
 import { failRequests, replyToRequests, stallRequests } from './support/network';
 import { openAsGuest } from './support/storage';
 

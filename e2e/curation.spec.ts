@@ -1,5 +1,6 @@
 import { callApi, signInThroughApi } from './support/accounts';
-import { createLink, createUniqueWord, openAsEditor, openEditorTool } from './support/curation';
+import { createLink, createUniqueWord } from './support/curation';
+import { openAsEditor, openEditorTool } from './support/editor';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';
 

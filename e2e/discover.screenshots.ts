@@ -1,5 +1,5 @@
 import { callApi, openAsFan, signInThroughApi, pressButton } from './support/accounts';
-import { openEditorSection } from './support/artists';
+import { openEditorTool } from './support/editor';
 import { expect, test } from './support/capture';
 import { scrollToText } from './support/discover';
 import { failRequests, replyToRequests, stallRequests } from './support/network';
@@ -82,7 +82,7 @@ test('article while loading', async ({ page, capture }) => {
 });
 
 test('editor articles', async ({ page, capture }) => {
-  await openEditorSection(page, 'Articles');
+  await openEditorTool(page, 'Articles');
   await expect(page.getByText('Scheduled')).toBeVisible();
   await capture('editor-articles');
   await pressButton(page, /packing list/);
@@ -93,7 +93,7 @@ test('editor articles', async ({ page, capture }) => {
 });
 
 test('editor trending notes', async ({ page, capture }) => {
-  await openEditorSection(page, 'Trending notes');
+  await openEditorTool(page, 'Trending notes');
   await expect(page.getByText('No. 1', { exact: true })).toBeVisible();
   await capture('editor-trending-notes');
   await pressButton(page, /No\. 1\b/);

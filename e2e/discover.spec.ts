@@ -1,5 +1,5 @@
 import { callApi, createFan, createUniqueHandle, openAsFan, pressButton } from './support/accounts';
-import { openEditorSection } from './support/artists';
+import { openEditorTool } from './support/editor';
 import { pickSampleMedia } from './support/media';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';
@@ -34,7 +34,7 @@ test('an article reaches fans when it is published, and leaves when it is delete
   otherPage,
 }) => {
   const title = `Notes on ${createUniqueHandle('encores')}`;
-  await openEditorSection(page, 'Articles');
+  await openEditorTool(page, 'Articles');
   await pressButton(page, 'New article');
   await page.getByLabel('Title').fill(title);
   await page.getByLabel('Story').fill('## The last song\n\nEveryone <b>sings</b> along.');
@@ -62,7 +62,7 @@ test('an article reaches fans when it is published, and leaves when it is delete
 
 test('an editor’s note appears on Trending', async ({ page, otherPage }) => {
   const note = `Stay for ${createUniqueHandle('the_bridge')}`;
-  await openEditorSection(page, 'Trending notes');
+  await openEditorTool(page, 'Trending notes');
   await pressButton(page, /No\. 3\b/);
 
   await page.getByLabel('Editor’s note').fill(note);

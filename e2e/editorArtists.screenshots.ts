@@ -1,11 +1,11 @@
 import { expect, test } from './support/capture';
-import { openArtistForm, openEditorArtists } from './support/editorArtists';
+import { openArtistForm, openEditorTool } from './support/editor';
 import { failRequests, replyToRequests, stallRequests } from './support/network';
 
 const LIST_PATH = /^\/editor\/artists$/;
 
 test('editor artists and their form', async ({ page, capture }) => {
-  await openEditorArtists(page);
+  await openEditorTool(page, 'Artists');
   await expect(page.getByRole('button', { name: /^2NE1/ })).toBeVisible();
   await capture('editor-artists');
 
@@ -22,7 +22,7 @@ test('editor artists and their form', async ({ page, capture }) => {
 });
 
 test('new artist with errors, then offline', async ({ page, capture }) => {
-  await openEditorArtists(page);
+  await openEditorTool(page, 'Artists');
   await page.getByRole('button', { name: 'New artist' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await page.context().setOffline(true);
@@ -31,7 +31,7 @@ test('new artist with errors, then offline', async ({ page, capture }) => {
 
 test('editor artists without archived ones', async ({ page, capture }) => {
   await replyToRequests(page, LIST_PATH);
-  await openEditorArtists(page);
+  await openEditorTool(page, 'Artists');
   await page.getByRole('tab', { name: 'Archived' }).click();
   await expect(page.getByText('No archived artists')).toBeVisible();
   await capture('editor-artists-empty');
@@ -39,13 +39,13 @@ test('editor artists without archived ones', async ({ page, capture }) => {
 
 test('editor artists while loading', async ({ page, capture }) => {
   await stallRequests(page, LIST_PATH);
-  await openEditorArtists(page);
+  await openEditorTool(page, 'Artists');
   await capture('editor-artists-loading');
 });
 
 test('editor artists after a failure', async ({ page, capture }) => {
   await failRequests(page, LIST_PATH);
-  await openEditorArtists(page);
+  await openEditorTool(page, 'Artists');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('editor-artists-failed');
 });

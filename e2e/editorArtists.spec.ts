@@ -1,5 +1,5 @@
 import { callApi, createUniqueHandle, signInThroughApi } from './support/accounts';
-import { openArtistForm, openEditorArtists } from './support/editorArtists';
+import { openArtistForm, openEditorTool } from './support/editor';
 import { expect, test } from './support/test';
 
 async function listCatalogNames() {
@@ -19,7 +19,7 @@ async function createArtist() {
 
 test('an added artist is found by its member', async ({ page }) => {
   const memberName = createUniqueHandle('Haneul');
-  await openEditorArtists(page);
+  await openEditorTool(page, 'Artists');
 
   await page.getByRole('button', { name: 'New artist' }).click();
   await page.getByLabel('Name', { exact: true }).fill(createUniqueHandle('Lumen'));
@@ -35,7 +35,7 @@ test('an added artist is found by its member', async ({ page }) => {
 
 test('an uploaded photo becomes the artist’s image', async ({ page }) => {
   const { artist } = await createArtist();
-  await openEditorArtists(page);
+  await openEditorTool(page, 'Artists');
   await openArtistForm(page, artist.name);
 
   const fileChooser = page.waitForEvent('filechooser');
@@ -50,7 +50,7 @@ test('an uploaded photo becomes the artist’s image', async ({ page }) => {
 
 test('an archived artist leaves the catalog', async ({ page }) => {
   const { artist } = await createArtist();
-  await openEditorArtists(page);
+  await openEditorTool(page, 'Artists');
   await openArtistForm(page, artist.name);
 
   await page.getByRole('button', { name: 'Archive artist' }).click();
@@ -62,7 +62,7 @@ test('an archived artist leaves the catalog', async ({ page }) => {
 test('a restored artist returns to the catalog', async ({ page }) => {
   const { editor, artist } = await createArtist();
   await callApi(editor, 'POST', `/editor/artists/${artist.id}/archive`);
-  await openEditorArtists(page);
+  await openEditorTool(page, 'Artists');
   await page.getByRole('tab', { name: 'Archived' }).click();
   await openArtistForm(page, artist.name);
 

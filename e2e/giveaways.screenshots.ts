@@ -1,5 +1,5 @@
 import { callApi, createFan, openAsFan, signInThroughApi, pressButton } from './support/accounts';
-import { openEditorSection } from './support/artists';
+import { openEditorTool } from './support/editor';
 import { expect, test } from './support/capture';
 import { scrollToText } from './support/discover';
 import { failRequests, replyToRequests } from './support/network';
@@ -74,7 +74,7 @@ test('past winners and verification', async ({ page, capture }) => {
 });
 
 test('editor giveaways', async ({ page, capture }) => {
-  await openEditorSection(page, 'Giveaways');
+  await openEditorTool(page, 'Giveaways');
   await expect(page.getByRole('button', { name: 'Signed mini album' })).toBeVisible();
   await capture('editor-giveaways');
   await pressButton(page, /^Signed mini album/);

@@ -1,5 +1,5 @@
 import { callApi, createFan, createUniqueHandle, openAsFan, pressButton } from './support/accounts';
-import { openEditorSection } from './support/artists';
+import { openEditorTool } from './support/editor';
 import { createClosedGiveaway, createDrawnGiveaway, createOpenGiveaway } from './support/discover';
 import { replyToRequests } from './support/network';
 import { openAsGuest } from './support/storage';
@@ -25,7 +25,7 @@ test('acceptance 9: a second entry shows "Already entered" and adds nothing', as
 
 test('a giveaway that an editor opens appears in Featured', async ({ page, otherPage }) => {
   const title = `Signed ${createUniqueHandle('poster')}`;
-  await openEditorSection(page, 'Giveaways');
+  await openEditorTool(page, 'Giveaways');
   await pressButton(page, 'New giveaway');
   await page.getByLabel('Title').fill(title);
   await page.getByLabel('Prize', { exact: true }).fill('A signed tour poster.');
@@ -44,7 +44,7 @@ test('a giveaway that an editor opens appears in Featured', async ({ page, other
 test('a prize is drawn, claimed and sent', async ({ page, otherPage }) => {
   const fan = await createFan();
   const giveaway = await createClosedGiveaway([fan]);
-  await openEditorSection(page, 'Giveaways');
+  await openEditorTool(page, 'Giveaways');
   await pressButton(page, new RegExp(giveaway.title));
   await pressButton(page, 'Draw winners');
   await pressButton(page, 'Draw');
@@ -72,7 +72,7 @@ test('a prize is drawn, claimed and sent', async ({ page, otherPage }) => {
 
 test('a repeat is a draft that can be deleted', async ({ page }) => {
   const giveaway = await createOpenGiveaway();
-  await openEditorSection(page, 'Giveaways');
+  await openEditorTool(page, 'Giveaways');
   await pressButton(page, new RegExp(giveaway.title));
 
   await pressButton(page, 'Repeat next week');

@@ -1,6 +1,7 @@
 import { callApi, openAsFan, pressButton, signInThroughApi } from './support/accounts';
 import { expect, test } from './support/capture';
-import { createReportedFan, openEditorTool } from './support/moderation';
+import { createReportedFan } from './support/moderation';
+import { openEditorTool } from './support/editor';
 import { replyToRequests } from './support/network';
 import { openAsGuest } from './support/storage';
 

@@ -1,5 +1,6 @@
 import { callApi, createFan, createUniqueHandle, openAsFan, pressButton } from './support/accounts';
-import { createReportedFan, openEditorTool } from './support/moderation';
+import { createReportedFan } from './support/moderation';
+import { openEditorTool } from './support/editor';
 import { createPost } from './support/posts';
 import { expect, test } from './support/test';
 

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { callApi, openAsFan, signInThroughApi } from './accounts';
+import { callApi, signInThroughApi } from './accounts';
 
 export function createUniqueTitle(prefix) {
   return `${prefix} ${randomBytes(3).toString('hex')}`;
@@ -20,12 +20,6 @@ export async function createEvent(overrides) {
   };
   const { id } = await callApi(await signInThroughApi('editor'), 'POST', '/editor/events', fields);
   return { ...fields, id };
-}
-
-/** Opens the row of Editor mode whose name starts with rowName. */
-export async function openEditorSection(page, rowName) {
-  await openAsFan(page, await signInThroughApi('editor'), '/editor');
-  await page.getByRole('button', { name: new RegExp(`^${rowName}`) }).click();
 }
 
 export async function chooseArtist(page, name) {

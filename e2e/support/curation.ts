@@ -1,18 +1,9 @@
 import { randomInt } from 'node:crypto';
-import { callApi, openAsFan, signInThroughApi } from './accounts';
+import { callApi, signInThroughApi } from './accounts';
 
 /** Letters only, because headlines with different numbers never form a story. */
 export function createUniqueWord() {
   return Array.from({ length: 10 }, () => String.fromCharCode(randomInt(97, 123))).join('');
-}
-
-export async function openAsEditor(page, path) {
-  await openAsFan(page, await signInThroughApi('editor'), path);
-}
-
-export async function openEditorTool(page, label) {
-  await openAsEditor(page, '/editor');
-  await page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
 }
 
 export async function createLink(fields = {}) {

@@ -1,9 +1,4 @@
-import { callApi, createFan, openAsFan, signInThroughApi } from './accounts';
-
-export async function openEditorTool(page, name) {
-  await openAsFan(page, await signInThroughApi('editor'), '/editor');
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { callApi, createFan } from './accounts';
 
 /** Creates a fan whose profile another fan has reported. */
 export async function createReportedFan() {

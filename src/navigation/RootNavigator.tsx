@@ -28,9 +28,7 @@ import { accountScreens } from './stacks/accountScreens';
 import { artistScreens } from './stacks/artistScreens';
 import { communityScreens } from './stacks/communityScreens';
 import { discoverScreens } from './stacks/discoverScreens';
-import { editorCatalogScreens } from './stacks/editorCatalogScreens';
 import { editorScreens } from './stacks/editorScreens';
-import { editorSourceScreens } from './stacks/editorSourceScreens';
 import { homeScreens } from './stacks/homeScreens';
 import { messageScreens } from './stacks/messageScreens';
 
@@ -61,8 +59,6 @@ export function RootNavigator() {
           {homeScreens}
           {messageScreens}
           {editorScreens}
-          {editorCatalogScreens}
-          {editorSourceScreens}
         </RootStack.Navigator>
         <EngagementSheets />
         <MuteSourceSheet />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import type { LucideIcon } from 'lucide-react-native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Dices from 'lucide-react-native/icons/dices';
 import Flag from 'lucide-react-native/icons/flag';
@@ -17,40 +18,64 @@ import { Pressable } from '../ui/Pressable';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 
-const TILES = [
-  { field: 'reportedTargetCount', label: 'Open reports', icon: Flag, route: 'EditorReports' },
-  { field: 'failingSourceCount', label: 'Failing sources', icon: Rss, route: 'EditorSources' },
-  { field: 'giveawaysToDrawCount', label: 'Ready to draw', icon: Dices, route: 'EditorGiveaways' },
-  { field: 'prizesToSendCount', label: 'Prizes to send', icon: Package, route: 'EditorGiveaways' },
-] as const;
+const TILE_COUNT = 4;
+
+interface CountTileProps {
+  label: string;
+  count: number;
+  icon: LucideIcon;
+  onPress: () => void;
+}
+
+function CountTile({ label, count, icon, onPress }: CountTileProps) {
+  const color = count > 0 ? 'link' : 'textMuted';
+
+  return (
+    <Pressable aria-label={`${label}: ${count}`} onPress={onPress} style={styles.cell}>
+      <Card style={styles.card}>
+        <View style={styles.countRow}>
+          <Text variant="display" color={color}>
+            {count}
+          </Text>
+          <Icon icon={icon} color={color} />
+        </View>
+        <Text variant="label">{label}</Text>
+      </Card>
+    </Pressable>
+  );
+}
 
 export function AttentionTiles({ overview }: { overview: EditorOverview }) {
   const navigation = useNavigation();
+  const openGiveaways = () => navigation.navigate('EditorGiveaways');
 
   return (
     <>
       <View style={styles.grid}>
-        {TILES.map(({ field, label, icon, route }) => {
-          const color = overview[field] > 0 ? 'link' : 'textMuted';
-          return (
-            <Pressable
-              key={field}
-              aria-label={`${label}: ${overview[field]}`}
-              onPress={() => navigation.navigate(route)}
-              style={styles.cell}
-            >
-              <Card>
-                <View style={styles.countRow}>
-                  <Text variant="display" color={color}>
-                    {overview[field]}
-                  </Text>
-                  <Icon icon={icon} color={color} />
-                </View>
-                <Text variant="label">{label}</Text>
-              </Card>
-            </Pressable>
-          );
-        })}
+        <CountTile
+          label="Open reports"
+          count={overview.reportedTargetCount}
+          icon={Flag}
+          onPress={() => navigation.navigate('EditorReports')}
+        />
+        <CountTile
+          label="Failing sources"
+          count={overview.failingSourceCount}
+          icon={Rss}
+          onPress={() => navigation.navigate('EditorSources', { status: 'failing' })}
+        />
+        <CountTile
+          label="Ready to draw"
+          count={overview.giveawaysToDrawCount}
+          icon={Dices}
+          onPress={openGiveaways}
+        />
+        <CountTile
+          label="Prizes to send"
+          count={overview.prizesToSendCount}
+          icon={Package}
+          onPress={openGiveaways}
+        />
       </View>
       {overview.weekWithoutGiveaway && (
         <ListGroup>
@@ -58,7 +83,7 @@ export function AttentionTiles({ overview }: { overview: EditorOverview }) {
             icon={CalendarX}
             label={`No giveaway in the week of ${format(parseISO(overview.weekWithoutGiveaway), 'MMM d')}`}
             description="Open one, or repeat the last one"
-            onPress={() => navigation.navigate('EditorGiveaways')}
+            onPress={openGiveaways}
           />
         </ListGroup>
       )}
@@ -69,8 +94,8 @@ export function AttentionTiles({ overview }: { overview: EditorOverview }) {
 export function AttentionTilesSkeleton() {
   return (
     <Skeleton style={styles.grid}>
-      {TILES.map(({ field }) => (
-        <View key={field} style={styles.cell}>
+      {Array.from({ length: TILE_COUNT }, (_, index) => (
+        <View key={index} style={styles.cell}>
           <SkeletonBlock height={92} radius={radii.xl} />
         </View>
       ))}
@@ -81,5 +106,6 @@ export function AttentionTilesSkeleton() {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   cell: { flexBasis: '40%', flexGrow: 1 },
+  card: { flexGrow: 1 },
   countRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { spacing } from '../../theme';
@@ -8,26 +7,24 @@ import { PagedList, type PagedListProps } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
 import { RowsSkeleton } from '../ui/Skeleton';
 import { StatusMessage, type StatusMessageProps } from '../ui/StatusMessage';
+import { EditorToolbar, type EditorToolbarProps } from './EditorToolbar';
 
-interface EditorListScreenProps<Item> extends Omit<
-  PagedListProps<Item>,
-  'skeleton' | 'emptyState'
-> {
+interface EditorListScreenProps<Item, Tab extends string>
+  extends Omit<PagedListProps<Item>, 'skeleton' | 'emptyState'>, EditorToolbarProps<Tab> {
   title: string;
-  /** Filters or a search field, fixed above the list. */
-  toolbar?: ReactNode;
   emptyState: StatusMessageProps;
   /** Adds the header's New button and the empty state's action. label is like "New article". */
   creation?: { label: string; onPress: () => void };
 }
 
-export function EditorListScreen<Item extends { id: string }>({
+export function EditorListScreen<Item extends { id: string }, Tab extends string>({
   title,
-  toolbar,
+  tabs,
+  search,
   emptyState,
   creation,
   ...listProps
-}: EditorListScreenProps<Item>) {
+}: EditorListScreenProps<Item, Tab>) {
   const guardWrite = useWriteGuard();
   const action = creation && { label: creation.label, icon: Plus, ...guardWrite(creation.onPress) };
 
@@ -46,8 +43,10 @@ export function EditorListScreen<Item extends { id: string }>({
         )
       }
     >
-      {toolbar}
+      <EditorToolbar tabs={tabs} search={search} />
       <PagedList
+        // Each tab starts at the top.
+        key={tabs?.value}
         rowGap={spacing.md}
         skeleton={<RowsSkeleton />}
         emptyState={<StatusMessage action={action} {...emptyState} />}

@@ -2,11 +2,11 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
 import { type FieldValues, useController } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { useImageUpload } from '../../hooks/media/useImageUpload';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { radii, spacing } from '../../theme';
+import { imageFieldSchema, type ImageFieldValue } from '../../utils/imageField';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Pressable } from '../ui/Pressable';
@@ -14,13 +14,6 @@ import { RemoteImage } from '../ui/RemoteImage';
 import { Text } from '../ui/Text';
 import { Field } from './Field';
 import type { FormFieldProps } from './formField';
-
-/** key is null for the image that the record already has. */
-export const imageFieldSchema = z
-  .object({ key: z.string().nullable(), url: z.string() })
-  .nullable();
-
-export type ImageFieldValue = z.infer<typeof imageFieldSchema>;
 
 /** Uploads an editorial image as soon as it is picked. */
 export function FormImageField<Values extends FieldValues, Output>({

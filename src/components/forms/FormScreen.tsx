@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useEffect } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useIsUploadingImage } from '../../hooks/media/useImageUpload';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/api/errors';
@@ -35,6 +36,8 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps<Values, Output>) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  // A FormImageField has no value until its upload ends.
+  const isUploadingImage = useIsUploadingImage('editorial');
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control: form.control,
   });
@@ -58,7 +61,7 @@ export function FormScreen<Values extends FieldValues, Output>({
           label={submitLabel}
           size="small"
           isLoading={isSubmitting}
-          disabled={!isOnline || !canSubmit}
+          disabled={!isOnline || isUploadingImage || !canSubmit}
           onPress={() => submitForm()}
           style={styles.submitButton}
         />

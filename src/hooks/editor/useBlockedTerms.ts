@@ -4,12 +4,8 @@ import {
   deleteBlockedTermMutation,
   listBlockedTermsInfiniteOptions,
 } from '../../services/api/generated/@tanstack/react-query.gen';
-import { invalidateOperations } from '../../services/api/queryCache';
 import { usePagedQuery } from '../usePagedQuery';
-
-function reloadTerms(): Promise<void> {
-  return invalidateOperations('listBlockedTerms');
-}
+import { finishChange } from './finishChange';
 
 export function useBlockedTerms() {
   return usePagedQuery(listBlockedTermsInfiniteOptions());
@@ -18,11 +14,14 @@ export function useBlockedTerms() {
 export function useCreateBlockedTerm() {
   return useMutation({
     ...createBlockedTermMutation(),
-    onSuccess: reloadTerms,
+    onSuccess: () => finishChange('Term blocked', ['listBlockedTerms']),
     meta: { hasInlineError: true },
   });
 }
 
 export function useDeleteBlockedTerm() {
-  return useMutation({ ...deleteBlockedTermMutation(), onSuccess: reloadTerms });
+  return useMutation({
+    ...deleteBlockedTermMutation(),
+    onSuccess: () => finishChange('Term allowed', ['listBlockedTerms']),
+  });
 }

@@ -10,6 +10,7 @@ import {
 } from '../../services/api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '../../services/api/queryCache';
 import { queryClient } from '../../services/api/queryClient';
+import { showToast } from '../../services/toasts';
 import { usePagedQuery } from '../usePagedQuery';
 
 function reloadQueue(): Promise<void> {
@@ -26,16 +27,25 @@ export function useReportGroups(status: ReportStatus) {
 }
 
 export function useDismissReports() {
-  return useMutation({ ...dismissReportsMutation(), onSettled: reloadQueue });
+  return useMutation({
+    ...dismissReportsMutation(),
+    onSuccess: () => showToast('Dismissed'),
+    onSettled: reloadQueue,
+  });
 }
 
 export function useRemoveReportedTarget() {
-  return useMutation({ ...removeReportedTargetMutation(), onSettled: reloadAllQueries });
+  return useMutation({
+    ...removeReportedTargetMutation(),
+    onSuccess: () => showToast('Removed'),
+    onSettled: reloadAllQueries,
+  });
 }
 
 export function useSuspendAuthor() {
   return useMutation({
     ...suspendAuthorMutation(),
+    onSuccess: () => showToast('Fan suspended'),
     onSettled: reloadAllQueries,
     meta: { hasInlineError: true },
   });
@@ -46,5 +56,9 @@ export function useSuspensions() {
 }
 
 export function useLiftSuspension() {
-  return useMutation({ ...liftSuspensionMutation(), onSettled: reloadQueue });
+  return useMutation({
+    ...liftSuspensionMutation(),
+    onSuccess: () => showToast('Suspension lifted'),
+    onSettled: reloadQueue,
+  });
 }

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext';
@@ -17,6 +17,14 @@ interface ImageUpload {
   progress: number;
 }
 
+function getUploadKey(purpose: MediaPurpose) {
+  return ['imageUpload', purpose];
+}
+
+export function useIsUploadingImage(purpose: MediaPurpose): boolean {
+  return useIsMutating({ mutationKey: getUploadKey(purpose) }) > 0;
+}
+
 async function showUploadError(error: unknown): Promise<void> {
   if (getErrorCode(error) !== 'photo_access_denied') return showErrorToast(getErrorMessage(error));
   const shouldOpenSettings = await requestConfirmation({
@@ -32,6 +40,7 @@ export function useImageUpload(purpose: MediaPurpose): ImageUpload {
   const { mediaFiles } = useAdapters();
   const [progress, setProgress] = useState(0);
   const upload = useMutation({
+    mutationKey: getUploadKey(purpose),
     mutationFn: async (file: LocalMediaFile) =>
       transferFile(mediaFiles, file, await requestUpload(file, purpose), {
         onProgress: sentByteCount => setProgress(sentByteCount / file.byteCount),

@@ -7,11 +7,4 @@ export type ArtistRoutes = {
   Songs: undefined;
   Album: { albumId: string };
   MusicVideo: { videoId: string };
-  EditorAnnouncements: undefined;
-  EditorAnnouncementForm: { announcementId?: string };
-  EditorEvents: undefined;
-  EditorEventForm: { eventId?: string };
-  EditorAlbums: undefined;
-  EditorArtistAlbums: { artistId: string };
-  EditorAlbumForm: { artistId: string; albumId?: string };
 };

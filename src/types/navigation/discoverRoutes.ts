@@ -6,13 +6,4 @@ export type DiscoverRoutes = {
   HashtagResults: { hashtag: string };
   PastWinners: undefined;
   PrizeClaim: { giveawayId: string };
-  EditorArticles: undefined;
-  EditorNewArticle: undefined;
-  EditorEditArticle: { articleId: string };
-  EditorGiveaways: undefined;
-  EditorGiveaway: { giveawayId: string };
-  EditorNewGiveaway: undefined;
-  EditorEditGiveaway: { giveawayId: string };
-  EditorTrendingNotes: undefined;
-  EditorTrendingNote: { itemId: string };
 };

@@ -4,9 +4,7 @@ import type { AccountRoutes } from './accountRoutes';
 import type { ArtistRoutes } from './artistRoutes';
 import type { CommunityRoutes } from './communityRoutes';
 import type { DiscoverRoutes } from './discoverRoutes';
-import type { EditorCatalogRoutes } from './editorCatalogRoutes';
 import type { EditorRoutes } from './editorRoutes';
-import type { EditorSourceRoutes } from './editorSourceRoutes';
 import type { HomeRoutes } from './homeRoutes';
 import type { MessageRoutes } from './messageRoutes';
 
@@ -32,9 +30,7 @@ export type RootRoutes = ShellRoutes &
   ArtistRoutes &
   CommunityRoutes &
   DiscoverRoutes &
-  EditorCatalogRoutes &
   EditorRoutes &
-  EditorSourceRoutes &
   HomeRoutes &
   MessageRoutes;
 

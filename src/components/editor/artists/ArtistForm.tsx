@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import { useArtistArchiving, useSaveArtist } from '../../../hooks/catalog/useArtistEditing';
+import { useArtistArchiving, useSaveArtist } from '../../../hooks/editor/useArtistEditing';
 import type { EditorArtistOutput } from '../../../services/api/generated';
 import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormDateField } from '../../forms/FormDateField';

@@ -8,8 +8,8 @@ import type {
 import { zArtistInput } from '../../../services/api/generated/zod.gen';
 import { LIMITS } from '../../../services/api/limits';
 import { ARTIST_GRADIENT_PRESETS } from '../../../theme/artistGradients';
+import { buildImageFieldValue, getImageKey, imageFieldSchema } from '../../../utils/imageField';
 import { createTextSchema, getTextLength } from '../../../utils/textLength';
-import { imageFieldSchema } from '../../forms/FormImageField';
 
 export function isHexColor(text: string): boolean {
   return zArtistInput.shape.primaryColor.safeParse(text).success;
@@ -84,7 +84,7 @@ export function buildArtistValues(artist?: EditorArtistOutput): ArtistFormValues
     fandomName: artist?.fandomName ?? '',
     primaryColor,
     secondaryColor,
-    image: artist?.imageUrl ? { key: null, url: artist.imageUrl } : null,
+    image: buildImageFieldValue(artist?.imageUrl),
     musicCatalogId: artist?.musicCatalogId ?? '',
     debutDate: artist?.debutDate ?? null,
     birthDate: artist?.birthDate ?? null,
@@ -96,7 +96,7 @@ export function buildArtistInput({ image, ...fields }: ArtistFormOutput): Artist
   return {
     ...fields,
     // An absent imageKey keeps the stored image, and null removes it.
-    imageKey: image ? (image.key ?? undefined) : null,
+    imageKey: getImageKey(image),
     members: fields.type === 'group' ? fields.members : [],
     birthDate: fields.type === 'solo' ? fields.birthDate : null,
   };

@@ -5,9 +5,7 @@ import { chatMessages } from './chatMessages';
 import { commonMessages } from './commonMessages';
 import { communityMessages } from './communityMessages';
 import { discoverMessages } from './discoverMessages';
-import { editorCatalogMessages } from './editorCatalogMessages';
 import { editorMessages } from './editorMessages';
-import { editorSourceMessages } from './editorSourceMessages';
 import { engagementMessages } from './engagementMessages';
 
 const MESSAGE_BY_CODE: Record<string, string> = {
@@ -16,9 +14,7 @@ const MESSAGE_BY_CODE: Record<string, string> = {
   ...chatMessages,
   ...communityMessages,
   ...discoverMessages,
-  ...editorCatalogMessages,
   ...editorMessages,
-  ...editorSourceMessages,
   ...engagementMessages,
 };
 

@@ -1,0 +1,45 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { apiMock } from '../../../../test/apiMock';
+import { buildAlbum } from '../../../../test/factories/music';
+import { getCurrentRoute, renderScreen } from '../../../../test/renderScreen';
+import { signInAsFan } from '../../../../test/session';
+import { EditorAlbumFormScreen } from './EditorAlbumFormScreen';
+
+const album = buildAlbum({ coverUrl: 'https://covers.example/front.jpg' });
+
+async function renderForm() {
+  signInAsFan({ role: 'editor' });
+  apiMock.onGet(`/albums/${album.id}`).reply(200, album);
+  apiMock.onPut(`/editor/albums/${album.id}`).reply(200, album);
+  await renderScreen(EditorAlbumFormScreen, { params: { artistId: 'twice', albumId: album.id } });
+  await screen.findByDisplayValue(album.title);
+}
+
+async function submitForm() {
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Main'));
+  return JSON.parse(apiMock.history.put[0].data);
+}
+
+test('an unchanged cover is left out of the request', async () => {
+  await renderForm();
+
+  expect(await submitForm()).not.toHaveProperty('coverKey');
+});
+
+test('a removed cover is sent as null', async () => {
+  await renderForm();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Remove cover' }));
+
+  expect(await submitForm()).toMatchObject({ coverKey: null });
+});
+
+test('a malformed track length is rejected beside its field', async () => {
+  await renderForm();
+
+  fireEvent.changeText(screen.getByLabelText('Length of track 1'), '3:75');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText('Like 3:25')).toBeOnTheScreen();
+});

@@ -1,0 +1,48 @@
+import Gift from 'lucide-react-native/icons/gift';
+import { StyleSheet } from 'react-native';
+import { EditorListScreen } from '../../../components/editor/EditorListScreen';
+import { EditorRecordCard } from '../../../components/editor/EditorRecordCard';
+import { GiveawayImage } from '../../../components/giveaways/GiveawayImage';
+import { GIVEAWAY_STATUS_TAGS } from '../../../components/giveaways/GiveawaySummary';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { listEditorGiveawaysInfiniteOptions } from '../../../services/api/generated/@tanstack/react-query.gen';
+import { radii } from '../../../theme';
+import type { ScreenProps } from '../../../types/navigation';
+import { formatKstDateTime } from '../../../utils/koreanTime';
+
+export function EditorGiveawaysScreen({ navigation }: ScreenProps<'EditorGiveaways'>) {
+  const giveaways = usePagedQuery(listEditorGiveawaysInfiniteOptions());
+
+  return (
+    <EditorListScreen
+      title="Giveaways"
+      query={giveaways}
+      creation={{
+        label: 'New giveaway',
+        onPress: () => navigation.navigate('EditorGiveawayForm', {}),
+      }}
+      emptyState={{
+        icon: Gift,
+        title: 'No giveaways yet',
+        message: 'Start with a draft. Fans see it once you open it.',
+      }}
+      renderItem={({ item }) => (
+        <EditorRecordCard
+          title={item.title}
+          leading={<GiveawayImage giveaway={item} iconSize={24} style={styles.image} />}
+          status={
+            item.status === 'closed'
+              ? { label: 'To draw', color: 'link' }
+              : GIVEAWAY_STATUS_TAGS[item.status]
+          }
+          detail={formatKstDateTime(item.endsAt)}
+          onPress={() => navigation.navigate('EditorGiveaway', { giveawayId: item.id })}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { width: 56, height: 56, borderRadius: radii.md },
+});

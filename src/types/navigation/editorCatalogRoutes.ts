@@ -1,4 +1,0 @@
-export type EditorCatalogRoutes = {
-  EditorArtists: undefined;
-  EditorArtistForm: { artistId?: string };
-};
