@@ -16,6 +16,20 @@ async def test_spelling_variants_are_rejected(editor_client, session, text):
         await reject_blocked_terms(session, text)
 
 
+@pytest.mark.parametrize("text", ["#FreeFollowers", "free_followers", "free - followers"])
+async def test_phrase_is_rejected_however_its_words_are_joined(editor_client, session, text):
+    await block_term(editor_client, "free followers")
+
+    with pytest.raises(BlockedTermError):
+        await reject_blocked_terms(session, text)
+
+
+async def test_term_of_separators_is_invalid(editor_client):
+    response = await editor_client.post("/editor/blocked-terms", json={"term": "-_-"})
+
+    assert response.status_code == 422
+
+
 def test_latin_term_does_not_match_inside_a_word():
     assert not contains_term("scampi for dinner", "scam")
 

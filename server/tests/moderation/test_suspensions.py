@@ -1,7 +1,10 @@
 import pytest
+from sqlmodel import update
 
 from fanchant.features.moderation.purge import purge_user_rows
+from fanchant.models.users import User
 from tests.factories import create_post
+from tests.fixtures.application import NOW
 from tests.fixtures.sockets import wait_until
 from tests.moderation.requests import report_target
 
@@ -44,6 +47,14 @@ async def test_lifting_a_suspension_clears_the_reason(editor_client, suspended_c
     await editor_client.delete(f"/editor/suspensions/{fan.id}")
 
     assert (await suspended_client.get("/me")).json()["suspensionReason"] is None
+
+
+async def test_deleted_account_cannot_be_suspended(editor_client, session, fan, reported_post):
+    await session.exec(update(User).filter_by(id=fan.id).values(deleted_at=NOW))
+
+    response = await suspend_author(editor_client, reported_post)
+
+    assert response.json()["code"] == "author_not_suspendable"
 
 
 async def test_editor_cannot_be_suspended(editor_client, editor, fan_client, session):

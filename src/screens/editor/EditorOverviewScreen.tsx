@@ -24,6 +24,7 @@ import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { useCurrentUserQuery } from '../../hooks/account/useCurrentUser';
 import { useEditorOverview } from '../../hooks/editor/useEditorOverview';
+import { useCurrentUserId } from '../../stores/sessionStore';
 
 const TOOL_GROUPS = {
   Publish: [
@@ -50,19 +51,29 @@ const TOOL_GROUPS = {
 } as const;
 
 export function EditorOverviewScreen() {
-  const { data: user, isLoading } = useCurrentUserQuery();
+  const isGuest = useCurrentUserId() === null;
+  const userQuery = useCurrentUserQuery();
 
   return (
     <Screen title="Editor mode">
-      {user?.role === 'editor' && <EditorTools />}
-      {user?.role !== 'editor' && !isLoading && (
-        <StatusMessage
-          icon={Lock}
-          title="For editors only"
-          message="This part of Fanchant is for the editorial team."
-        />
+      {isGuest ? (
+        <EditorsOnlyMessage />
+      ) : (
+        <QueryView query={userQuery} skeleton={<AttentionTilesSkeleton />}>
+          {user => (user.role === 'editor' ? <EditorTools /> : <EditorsOnlyMessage />)}
+        </QueryView>
       )}
     </Screen>
+  );
+}
+
+function EditorsOnlyMessage() {
+  return (
+    <StatusMessage
+      icon={Lock}
+      title="For editors only"
+      message="This part of Fanchant is for the editorial team."
+    />
   );
 }
 

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from fanchant.api.dependencies import ActiveViewer, AppRuntime, DatabaseSession
+from fanchant.api.dependencies import ActiveViewer, AppRuntime, DatabaseSession, Now
 from fanchant.api.pagination import Cursor, Page
 from fanchant.features.articles import editing
 from fanchant.features.articles.schemas import (
@@ -35,8 +35,8 @@ async def create_article(
     runtime: AppRuntime,
     viewer: ActiveViewer,
     record_audit: AuditRecorder,
+    now: Now,
 ) -> EditorArticleOutput:
-    now = runtime.adapters.get_now()
     article = Article(title=body.title, updated_at=now)
     await editing.save_article(
         session,
@@ -58,6 +58,7 @@ async def update_article(
     runtime: AppRuntime,
     viewer: ActiveViewer,
     record_audit: AuditRecorder,
+    now: Now,
 ) -> EditorArticleOutput:
     article = await editing.get_article(session, id, with_for_update=True)
     await editing.save_article(
@@ -66,7 +67,7 @@ async def update_article(
         body,
         editor_id=viewer.user_id,
         public_url=runtime.settings.public_url,
-        now=runtime.adapters.get_now(),
+        now=now,
     )
     record_audit(id, article.title)
     return EditorArticleOutput.model_validate(article)

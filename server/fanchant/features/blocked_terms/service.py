@@ -19,6 +19,10 @@ ALPHABETICAL = SortOrder([col(BlockedTerm.term)], tuple[str], is_ascending=True)
 
 INVISIBLE_PATTERN = regex.compile(r"\p{Default_Ignorable_Code_Point}")
 
+# Handles and hashtags join the words of a phrase with one of these, or with nothing.
+WORD_SEPARATORS = " _-"
+SEPARATOR_PATTERN = regex.compile(f"[{WORD_SEPARATORS}]")
+
 
 def normalize_term(text: str) -> str:
     """Fold case, width and spacing, and drop invisible characters."""
@@ -29,17 +33,19 @@ def normalize_term(text: str) -> str:
 def contains_term(text: str, term: str) -> bool:
     """Match a Latin term as a whole word only. Hangul takes particles, so it matches anywhere."""
     inside_latin_word = r"(?<=\p{Latin})\p{Latin}"
-    pattern = f"(?!{inside_latin_word}){regex.escape(term)}(?!{inside_latin_word})"
+    words = [regex.escape(word) for word in SEPARATOR_PATTERN.split(term) if word]
+    phrase = f"{SEPARATOR_PATTERN.pattern}*".join(words)
+    pattern = f"(?!{inside_latin_word}){phrase}(?!{inside_latin_word})"
     return regex.search(pattern, text) is not None
 
 
 async def reject_blocked_terms(session: AsyncSession, text: str) -> None:
     """Call this before storing text that other fans can read."""
     normalized_text = normalize_term(text)
+    joined_text = SEPARATOR_PATTERN.sub("", normalized_text)
+    joined_term = func.translate(BlockedTerm.term, WORD_SEPARATORS, "")
     candidates = await session.exec(
-        select(BlockedTerm.id, BlockedTerm.term).where(
-            func.strpos(normalized_text, BlockedTerm.term) > 0
-        )
+        select(BlockedTerm.id, BlockedTerm.term).where(func.strpos(joined_text, joined_term) > 0)
     )
     for term_id, term in candidates:
         if contains_term(normalized_text, term):
@@ -60,8 +66,8 @@ async def list_blocked_terms(
 
 async def create_blocked_term(session: AsyncSession, text: str, *, now: datetime) -> BlockedTerm:
     term = normalize_term(text)
-    if not term:
-        raise InvalidInputError("term has no visible character")
+    if not term.strip(WORD_SEPARATORS):
+        raise InvalidInputError("term has only separators or invisible characters")
     await session.exec(
         insert(BlockedTerm).values(term=term, created_at=now).on_conflict_do_nothing()
     )

@@ -1,4 +1,3 @@
-from datetime import datetime
 from uuid import UUID
 
 from pydantic import AwareDatetime
@@ -7,22 +6,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.users import IS_USER_VISIBLE
 from fanchant.api.pagination import Page, SortOrder, fetch_page
-from fanchant.api.schemas import ApiOutput
 from fanchant.database import select_columns
+from fanchant.features.feedback.schemas import FeedbackEntry
 from fanchant.models.feedback import Feedback
 from fanchant.models.users import User
-
-
-class FeedbackEntry(ApiOutput):
-    id: UUID
-    # Both are null for a deleted account.
-    handle: str | None
-    avatar_url: str | None
-    text: str
-    reply_email: str | None
-    created_at: datetime
-    mailed_at: datetime | None
-
 
 NEWEST_FIRST = SortOrder([col(Feedback.created_at), col(Feedback.id)], tuple[AwareDatetime, UUID])
 

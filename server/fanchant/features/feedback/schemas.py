@@ -1,4 +1,6 @@
+from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import EmailStr
 
@@ -13,3 +15,14 @@ class CreateFeedbackInput(ApiInput):
 
 class SupportContactOutput(ApiOutput):
     email: str
+
+
+class FeedbackEntry(ApiOutput):
+    id: UUID
+    # Both are null for a deleted account.
+    handle: str | None
+    avatar_url: str | None
+    text: str
+    reply_email: str | None
+    created_at: datetime
+    mailed_at: datetime | None

@@ -3,14 +3,19 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fanchant.api.pagination import Page
 from fanchant.errors import ConflictError, NotFoundError
 from fanchant.features.artists.service import require_artists
 from fanchant.features.giveaways import lifecycle, outputs
 from fanchant.features.giveaways.errors import GiveawayHasEntriesError, GiveawayTermsFrozenError
-from fanchant.features.giveaways.schemas import EditorGiveawayOutput, GiveawayInput
+from fanchant.features.giveaways.schemas import (
+    EditorGiveawayOutput,
+    EditorGiveawaySummary,
+    GiveawayInput,
+)
 from fanchant.features.media.service import release_image_url, replace_image
 from fanchant.models.giveaways import AwardStatus, Giveaway, GiveawayAward, GiveawayStatus
 from fanchant.models.media import MediaPurpose
@@ -20,6 +25,24 @@ WEEK = timedelta(weeks=1)
 # What entrants agree to, which freezes at opening.
 TERM_FIELDS = {"prize", "rules", "ends_at", "winner_count"}
 COPIED_FIELDS = TERM_FIELDS | {"title"}
+
+
+async def list_editor_giveaways(
+    session: AsyncSession, *, cursor: str | None, now: datetime
+) -> Page[EditorGiveawaySummary]:
+    page = await outputs.get_giveaway_page(session, viewer_id=None, cursor=cursor, now=now)
+    claims = await session.exec(
+        select(GiveawayAward.giveaway_id).where(
+            col(GiveawayAward.giveaway_id).in_([giveaway.id for giveaway in page.items]),
+            GiveawayAward.status == AwardStatus.CLAIMED,
+        )
+    )
+    claimed_ids = set(claims)
+    items = [
+        EditorGiveawaySummary(**dict(giveaway), has_prize_to_send=giveaway.id in claimed_ids)
+        for giveaway in page.items
+    ]
+    return Page(items=items, next_cursor=page.next_cursor)
 
 
 async def get_editor_giveaway(

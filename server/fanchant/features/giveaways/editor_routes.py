@@ -5,8 +5,12 @@ from fastapi import APIRouter
 from fanchant.api.dependencies import ActiveViewer, DatabaseSession, Now
 from fanchant.api.pagination import Cursor, Page
 from fanchant.features.audit.recorder import AuditRecorder
-from fanchant.features.giveaways import editing, lifecycle, outputs
-from fanchant.features.giveaways.schemas import EditorGiveawayOutput, GiveawayInput, GiveawayOutput
+from fanchant.features.giveaways import editing, lifecycle
+from fanchant.features.giveaways.schemas import (
+    EditorGiveawayOutput,
+    EditorGiveawaySummary,
+    GiveawayInput,
+)
 
 router = APIRouter(tags=["editor"])
 
@@ -14,8 +18,8 @@ router = APIRouter(tags=["editor"])
 @router.get("/giveaways")
 async def list_editor_giveaways(
     session: DatabaseSession, now: Now, cursor: Cursor | None = None
-) -> Page[GiveawayOutput]:
-    return await outputs.get_giveaway_page(session, viewer_id=None, cursor=cursor, now=now)
+) -> Page[EditorGiveawaySummary]:
+    return await editing.list_editor_giveaways(session, cursor=cursor, now=now)
 
 
 @router.get("/giveaways/{id}")

@@ -81,6 +81,10 @@ class GiveawayAwardOutput(ApiOutput):
     delivery_details: DeliveryDetailsOutput | None
 
 
+class EditorGiveawaySummary(GiveawayOutput):
+    has_prize_to_send: bool
+
+
 class EditorGiveawayOutput(GiveawayOutput):
     awards: list[GiveawayAwardOutput]
 

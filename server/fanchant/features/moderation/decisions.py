@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlmodel import update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fanchant.features.audit.recorder import AuditFunction
 from fanchant.features.comments.service import remove_comment
 from fanchant.features.curation.service import set_item_status
 from fanchant.features.media.service import release_image_url
@@ -30,6 +31,21 @@ async def close_reports(session: AsyncSession, target_id: UUID, status: ReportSt
     if report is None:
         raise ReportsResolvedError(f"target_id={target_id} has no open report")
     return report
+
+
+async def record_decision(
+    session: AsyncSession, record_audit: AuditFunction, report: Report
+) -> None:
+    """Log a fan's content under its author's id, so that the account's purge erases the handle."""
+    if report.target_author_id is None:
+        headline, _, _summary = report.snapshot_text.partition("\n")
+        record_audit(report.target_id, headline)
+        return
+    author = await session.get_one(User, report.target_author_id)
+    is_profile = report.target_type is ReportTargetType.USER
+    prefix = "Profile of" if is_profile else f"{report.target_type.title()} by"
+    author_name = "a deleted user" if author.deleted_at else f"@{author.handle}"
+    record_audit(author.id, f"{prefix} {author_name}")
 
 
 async def clear_profile(session: AsyncSession, user_id: UUID) -> None:

@@ -31,7 +31,7 @@ async def dismiss_reports(
     target_id: TargetId, session: DatabaseSession, record_audit: AuditRecorder
 ) -> None:
     report = await decisions.close_reports(session, target_id, ReportStatus.DISMISSED)
-    record_audit(target_id, report.target_type.title())
+    await decisions.record_decision(session, record_audit, report)
 
 
 @router.post("/reports/{targetId}/remove", status_code=204)
@@ -41,7 +41,7 @@ async def remove_reported_target(
     """Removes a post, comment or message, hides an item, or clears a user's bio and avatar."""
     report = await decisions.close_reports(session, target_id, ReportStatus.ACTIONED)
     await decisions.remove_target(session, report, now=now)
-    record_audit(target_id, report.target_type.title())
+    await decisions.record_decision(session, record_audit, report)
 
 
 @router.post("/reports/{targetId}/suspend", status_code=204)

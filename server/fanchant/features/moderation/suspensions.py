@@ -44,7 +44,7 @@ def set_suspension_reason(session: AsyncSession, user: User, reason: str | None)
 
 async def suspend_author(session: AsyncSession, report: Report, reason: str) -> User:
     author = await session.get(User, report.target_author_id) if report.target_author_id else None
-    if author is None or author.role is UserRole.EDITOR:
+    if author is None or author.deleted_at or author.role is UserRole.EDITOR:
         raise NotSuspendableError(f"target_id={report.target_id} has no author who is a fan")
     set_suspension_reason(session, author, reason)
     return author
@@ -52,7 +52,7 @@ async def suspend_author(session: AsyncSession, report: Report, reason: str) -> 
 
 async def lift_suspension(session: AsyncSession, user_id: UUID) -> User:
     user = await session.get(User, user_id)
-    if user is None or user.suspension_reason is None:
+    if user is None or user.deleted_at or user.suspension_reason is None:
         raise NotFoundError(f"user_id={user_id} is not suspended")
     set_suspension_reason(session, user, None)
     return user

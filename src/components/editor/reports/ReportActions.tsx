@@ -22,7 +22,8 @@ const REMOVAL_QUESTIONS: Record<ReportTargetType, { title: string; message: stri
   content: { title: 'Hide this item?', message: 'You can restore it under Hidden items.' },
 };
 
-export function ReportActions({ group: { author, targetId, targetType } }: { group: ReportGroup }) {
+export function ReportActions({ group }: { group: ReportGroup }) {
+  const { author, isAuthorSuspended, targetId, targetType } = group;
   const navigation = useNavigation();
   const guardWrite = useWriteGuard();
   const dismissal = useDismissReports();
@@ -46,7 +47,7 @@ export function ReportActions({ group: { author, targetId, targetType } }: { gro
         {...guardWrite(() => dismissal.mutate({ path: { targetId } }))}
         style={styles.button}
       />
-      {author?.role === 'fan' && !author.deleted && (
+      {author?.role === 'fan' && !author.deleted && !isAuthorSuspended && (
         <Button
           label="Suspend"
           variant="outline"

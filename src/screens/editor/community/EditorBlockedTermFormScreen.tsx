@@ -26,7 +26,7 @@ export function EditorBlockedTermFormScreen() {
         control={form.control}
         name="term"
         label="Word or phrase"
-        hint="It is refused in new posts, comments, profiles and open chats. English matches whole words; Hangul matches anywhere."
+        hint="Capitals don’t matter. Latin letters match whole words, so “scam” allows “scampi”. Hangul matches anywhere."
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus

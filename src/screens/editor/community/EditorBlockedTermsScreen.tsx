@@ -1,9 +1,11 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { StyleSheet } from 'react-native';
 import { EditorListScreen } from '../../../components/editor/EditorListScreen';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
+import { Text } from '../../../components/ui/Text';
 import { useBlockedTerms, useDeleteBlockedTerm } from '../../../hooks/editor/useBlockedTerms';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import type { BlockedTermOutput } from '../../../services/api/generated';
@@ -31,6 +33,12 @@ export function EditorBlockedTermsScreen({ navigation }: ScreenProps<'EditorBloc
       query={terms}
       rowGap={spacing.sm}
       creation={{ label: 'New term', onPress: () => navigation.navigate('EditorBlockedTermForm') }}
+      header={
+        <Text variant="caption" color="textMuted" style={styles.explanation}>
+          Fans can’t use these in new posts, hashtags, comments, handles, bios, group names or open
+          chats. Private messages aren’t checked.
+        </Text>
+      }
       renderItem={({ item }) => (
         <ListGroup>
           <ListRow
@@ -51,8 +59,12 @@ export function EditorBlockedTermsScreen({ navigation }: ScreenProps<'EditorBloc
       emptyState={{
         icon: Ban,
         title: 'No blocked terms',
-        message: 'Public text that contains a blocked term is refused before anyone sees it.',
+        message: 'Add a word or phrase, and it’s refused before anyone sees it.',
       }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  explanation: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+});

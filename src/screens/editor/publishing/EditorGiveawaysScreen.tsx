@@ -4,14 +4,22 @@ import { EditorListScreen } from '../../../components/editor/EditorListScreen';
 import { EditorRecordCard } from '../../../components/editor/EditorRecordCard';
 import { GiveawayImage } from '../../../components/giveaways/GiveawayImage';
 import { GIVEAWAY_STATUS_TAGS } from '../../../components/giveaways/GiveawaySummary';
+import type { StatusTagProps } from '../../../components/ui/StatusTag';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import type { EditorGiveawaySummary } from '../../../services/api/generated';
 import { listEditorGiveawaysInfiniteOptions } from '../../../services/api/generated/@tanstack/react-query.gen';
 import { radii } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { formatKstDateTime } from '../../../utils/koreanTime';
 
+function getStatusTag({ status, hasPrizeToSend }: EditorGiveawaySummary): StatusTagProps {
+  if (status === 'closed') return { label: 'To draw', color: 'link' };
+  if (hasPrizeToSend) return { label: 'To send', color: 'link' };
+  return GIVEAWAY_STATUS_TAGS[status];
+}
+
 export function EditorGiveawaysScreen({ navigation }: ScreenProps<'EditorGiveaways'>) {
-  const giveaways = usePagedQuery(listEditorGiveawaysInfiniteOptions());
+  const giveaways = usePagedQuery({ ...listEditorGiveawaysInfiniteOptions(), staleTime: 0 });
 
   return (
     <EditorListScreen
@@ -30,11 +38,7 @@ export function EditorGiveawaysScreen({ navigation }: ScreenProps<'EditorGiveawa
         <EditorRecordCard
           title={item.title}
           leading={<GiveawayImage giveaway={item} iconSize={24} style={styles.image} />}
-          status={
-            item.status === 'closed'
-              ? { label: 'To draw', color: 'link' }
-              : GIVEAWAY_STATUS_TAGS[item.status]
-          }
+          status={getStatusTag(item)}
           detail={formatKstDateTime(item.endsAt)}
           onPress={() => navigation.navigate('EditorGiveaway', { giveawayId: item.id })}
         />

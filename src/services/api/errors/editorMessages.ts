@@ -1,6 +1,6 @@
 export const editorMessages = {
   artist_already_exists: 'An artist with this name already exists. Check the Archived tab too.',
-  author_not_suspendable: 'Editors can’t be suspended here.',
+  author_not_suspendable: 'Editors and deleted accounts can’t be suspended.',
   entertainment_profile_fixed: 'Entertainment always stays in the catalog.',
   invalid_solo_profile: 'A member’s solo profile must be a soloist, not a group.',
   link_exists: 'This link is already in Fanchant. If you can’t find it, check Hidden items.',

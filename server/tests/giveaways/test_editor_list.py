@@ -1,0 +1,19 @@
+import pytest
+
+from tests.giveaways.requests import claim_prize
+
+
+async def get_listed_giveaway(editor_client):
+    [giveaway] = (await editor_client.get("/editor/giveaways")).json()["items"]
+    return giveaway
+
+
+@pytest.mark.usefixtures("winner")
+async def test_unclaimed_prize_is_not_ready_to_send(editor_client):
+    assert not (await get_listed_giveaway(editor_client))["hasPrizeToSend"]
+
+
+async def test_claimed_prize_is_ready_to_send(editor_client, giveaway_id, winner):
+    await claim_prize(winner.client, giveaway_id)
+
+    assert (await get_listed_giveaway(editor_client))["hasPrizeToSend"]
