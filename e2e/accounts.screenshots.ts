@@ -7,6 +7,7 @@ import {
   pressButton,
   signInThroughApi,
 } from './support/accounts';
+import { API_URL } from './support/addresses';
 import { expect, test } from './support/capture';
 import { pickSampleMedia } from './support/media';
 import { failRequests, replyToRequests } from './support/network';
@@ -22,6 +23,8 @@ test('sign-in', async ({ page, capture }) => {
   await capture('sign-in');
 
   await pressButton(page, 'Continue with Google');
+  await capture('test-logins');
+
   await pressButton(page, /^New account/);
   await expect(page.getByText('Check your connection')).toBeVisible();
   await capture('sign-in-failed');
@@ -121,4 +124,14 @@ test('suspension', async ({ page, capture }) => {
   await openAsFan(page, fan);
   await expect(page.getByText(suspensionReason)).toBeVisible();
   await capture('suspension');
+});
+
+test.describe('in a browser', () => {
+  // The page allows no script, and capture injects axe.
+  test.use({ bypassCSP: true });
+
+  test('shared link', async ({ page, capture }) => {
+    await page.goto(`${API_URL}/open/artists/twice`);
+    await capture('shared-link');
+  });
 });

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { TokenStorage } from '../services/adapters/tokenStorage';
+import { createPersistedStore } from './storedState';
 
 const STORAGE_KEY = 'fanchant.session';
 
@@ -16,12 +17,19 @@ interface SessionState {
 
 export const useSessionStore = create<SessionState>(() => ({ session: null, hasExpired: false }));
 
+/** The account whose drafts, reminders and searches are on this phone. An expiry keeps it. */
+const dataOwnerStore = createPersistedStore<{ userId: string | null }>('dataOwner', {
+  userId: null,
+});
+
 export function startSession(session: Session): void {
+  dataOwnerStore.setState({ userId: session.userId });
   useSessionStore.setState({ session, hasExpired: false });
 }
 
 export function endSession(): void {
   useSessionStore.setState({ session: null, hasExpired: false });
+  dataOwnerStore.setState({ userId: null });
 }
 
 export function expireSession(): void {
@@ -33,10 +41,13 @@ export function useCurrentUserId(): string | null {
   return useSessionStore(state => state.session?.userId ?? null);
 }
 
-/** Calls listener when an account signs out, but not when its session expires. */
+/**
+ * Calls listener when an account signs out. An account whose session expired counts as signed out
+ * only once another account signs in.
+ */
 export function subscribeToSignOut(listener: (userId: string) => void): () => void {
-  return useSessionStore.subscribe(({ session, hasExpired }, previous) => {
-    if (previous.session && !session && !hasExpired) listener(previous.session.userId);
+  return dataOwnerStore.subscribe(({ userId }, previous) => {
+    if (previous.userId !== null && previous.userId !== userId) listener(previous.userId);
   });
 }
 

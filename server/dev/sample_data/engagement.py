@@ -23,6 +23,7 @@ from fanchant.models.posts import Post, PostStatus
 from fanchant.models.relationships import Follow
 from fanchant.runtime import Runtime
 
+LIKED_ITEM_COUNT = 9
 LOGIN_USER_IDS = [get_sample_user_id(handle) for handle in ("purple_hour", "nova_jay")]
 # The first is a mutual follow of both logins.
 ACTOR_IDS = [get_sample_user_id(handle) for handle in ("my_winter", "carat_cam", "candy_bong")]
@@ -76,6 +77,21 @@ async def add_video_activity(session: AsyncSession, user_id: UUID, now: datetime
     await create_thread(session, reference, comments, now - timedelta(minutes=50))
 
 
+async def fill_liked_grid(session: AsyncSession, user_id: UUID, now: datetime) -> None:
+    items = await session.exec(
+        select(ContentItem)
+        .where(
+            any_(col(ContentItem.artist_ids)) == "aespa",
+            ContentItem.published_at < now - timedelta(hours=6),
+        )
+        .order_by(col(ContentItem.published_at).desc())
+        .limit(LIKED_ITEM_COUNT)
+    )
+    for item in items.all():
+        reference = TargetInput(target_type=TargetType.CONTENT, target_id=item.id)
+        await create_like(session, reference, user_id=user_id, now=item.published_at)
+
+
 async def add_post_activity(session: AsyncSession, post: Post, now: datetime) -> None:
     reference = TargetInput(target_type=TargetType.POST, target_id=post.id)
     active_at = post.created_at + (now - post.created_at) / 2
@@ -101,6 +117,7 @@ async def load_samples(runtime: Runtime, now: datetime) -> None:
             await add_follow_notifications(session, user_id)
             await mark_notifications_read(session, user_id)
             await add_video_activity(session, user_id, now)
+            await fill_liked_grid(session, user_id, now)
             own_posts = [post for post in posts if post.author_id == user_id]
             for post in sorted(own_posts, key=lambda post: post.created_at)[-1:]:
                 await add_post_activity(session, post, now)

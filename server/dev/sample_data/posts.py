@@ -125,6 +125,11 @@ SAMPLE_POSTS = (
         ["ive"],
         ["stage_6.jpg", "city_6.jpg"],
     ),
+    SamplePost("purple_hour", timedelta(days=6), "Pink ocean #ONCE", ["twice"], ["crowd_1.jpg"]),
+    SamplePost("purple_hour", timedelta(days=8), "The opening pose", ["aespa"], ["stage_3.jpg"]),
+    SamplePost("purple_hour", timedelta(days=11), "Fire, live", ["bts"], ["solo_4.jpg"]),
+    SamplePost("purple_hour", timedelta(days=15), "Mail day #Vinyl", ["iu"], ["vinyl_2.jpg"]),
+    SamplePost("purple_hour", timedelta(days=19), "One last bow", ["twice"], ["stage_6.jpg"]),
 )
 
 

@@ -1,3 +1,5 @@
+from fanchant.features.accounts.tasks import purge_deleted_accounts
+from tests.fixtures.application import NOW
 from tests.fixtures.clients import build_client
 
 
@@ -10,6 +12,11 @@ async def sign_in(app, subject="new"):
     response = await request_session(build_client(app), subject)
     token = response.raise_for_status().json()["token"]
     return build_client(app, {"Authorization": f"Bearer {token}"})
+
+
+async def delete_and_purge(client, runtime):
+    (await client.delete("/me")).raise_for_status()
+    await purge_deleted_accounts(runtime, NOW)
 
 
 async def follow_user(client, user):

@@ -12,11 +12,12 @@ import type { ArtistListTab, ArtistTabRow } from '../../hooks/artists/useArtistT
 import type { ArtistDetail } from '../../services/api/generated';
 import { spacing } from '../../theme';
 import type { ArtistTab } from '../../types/navigation/artistRoutes';
+import { TOP_BAR_HEIGHT } from '../shell/FloatingTopBar';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { ArtistHero, BANNER_HEIGHT } from './ArtistHero';
 import { ArtistTabList } from './ArtistTabList';
 import { ArtistTabs } from './ArtistTabs';
-import { ArtistTopBar, TOP_BAR_HEIGHT } from './ArtistTopBar';
+import { ArtistTopBar } from './ArtistTopBar';
 
 interface CollapsingArtistPageProps {
   artist: ArtistDetail;

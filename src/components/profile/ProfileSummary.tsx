@@ -17,7 +17,7 @@ import { Text } from '../ui/Text';
 import { FollowButton } from './FollowButton';
 import { UnblockButton } from './UnblockButton';
 
-const PROFILE_AVATAR_SIZE = 96;
+export const PROFILE_AVATAR_SIZE = 96;
 
 function ProfileActions({ profile }: { profile: ProfileOutput }) {
   const { navigate } = useNavigation();

@@ -4,18 +4,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { type ProfileTab, useProfileGrid } from '../../hooks/profile/useProfile';
 import type { ProfileOutput } from '../../services/api/generated';
-import { spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { spacing } from '../../theme';
 import type { Option } from '../../types/options';
 import { TargetGridTile } from '../engagement/TargetGridTile';
+import { TOP_BAR_HEIGHT } from '../shell/FloatingTopBar';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { PagedList } from '../ui/PagedList';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
 import { EmptyProfileGrid } from './EmptyProfileGrid';
 import { BANNER_HEIGHT, ProfileBanner } from './ProfileBanner';
 import { ProfileCounts } from './ProfileCounts';
-import { GRID_TILE_PADDING, ProfileGridSkeleton } from './ProfileSkeletons';
+import { ProfileGridSkeleton } from './ProfileSkeletons';
 import { ProfileSummary } from './ProfileSummary';
 import { ProfileTopBar } from './ProfileTopBar';
+import { getGridTileStyle, GRID_COLUMN_COUNT, GRID_TILE_PADDING } from './gridLayout';
 
 const TAB_OPTIONS: Option<ProfileTab>[] = [
   { value: 'posts', label: 'Posts' },
@@ -23,23 +25,24 @@ const TAB_OPTIONS: Option<ProfileTab>[] = [
 ];
 
 const GRID_PADDING = spacing.lg - GRID_TILE_PADDING;
-const SOLID_BAR_SCROLL_OFFSET = BANNER_HEIGHT - TOUCH_TARGET_SIZE;
 
 export function ProfileView({ profile }: { profile: ProfileOutput }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [tab, setTab] = useState<ProfileTab>('posts');
-  const [isOverBanner, setIsOverBanner] = useState(true);
+  const [isBarOpaque, setIsBarOpaque] = useState(false);
   const { grid, restriction } = useProfileGrid(profile, tab);
 
   return (
     <View style={styles.screen}>
-      <ProfileTopBar profile={profile} isOverBanner={isOverBanner} />
+      <ProfileTopBar profile={profile} isOpaque={isBarOpaque} />
       <PagedList
         query={grid}
-        numColumns={3}
+        numColumns={GRID_COLUMN_COUNT}
         rowGap={0}
-        renderItem={({ item }) => <TargetGridTile target={item} style={styles.tile} />}
+        renderItem={({ item, index }) => (
+          <TargetGridTile target={item} style={getGridTileStyle(index, grid.items.length)} />
+        )}
         header={
           <View style={styles.header}>
             <ProfileBanner profile={profile} />
@@ -54,7 +57,7 @@ export function ProfileView({ profile }: { profile: ProfileOutput }) {
         skeleton={<ProfileGridSkeleton />}
         emptyState={<EmptyProfileGrid profile={profile} tab={tab} restriction={restriction} />}
         onScroll={({ nativeEvent }) =>
-          setIsOverBanner(nativeEvent.contentOffset.y < SOLID_BAR_SCROLL_OFFSET)
+          setIsBarOpaque(nativeEvent.contentOffset.y >= BANNER_HEIGHT - TOP_BAR_HEIGHT)
         }
         progressViewOffset={insets.top}
         contentContainerStyle={styles.content}
@@ -66,7 +69,6 @@ export function ProfileView({ profile }: { profile: ProfileOutput }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { paddingTop: 0, paddingHorizontal: GRID_PADDING },
-  tile: { padding: GRID_TILE_PADDING },
   header: { marginHorizontal: -GRID_PADDING, marginBottom: spacing.xs },
   details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useOpenProfile } from '../../hooks/profile/useOpenProfile';
 import type { UserSummary } from '../../services/api/generated';
 import { spacing } from '../../theme';
+import { formatUserName } from '../../utils/userNames';
 import { Avatar } from '../ui/Avatar';
 import { CheckMark } from '../ui/CheckMark';
 import { Icon } from '../ui/Icon';
@@ -32,7 +33,7 @@ export function UserRow({
   style,
 }: UserRowProps) {
   const openProfile = useOpenProfile();
-  const name = user.handle ? `@${user.handle}` : 'Deleted user';
+  const name = formatUserName(user);
   const actionRole = onPress ? 'button' : 'link';
 
   return (

@@ -11,6 +11,7 @@ export const handleSchema = z
   .string()
   .trim()
   .toLowerCase()
+  .overwrite(handle => handle.replace(/^@/, ''))
   .regex(/^[a-z0-9_]*$/, 'Use only letters a–z, numbers and underscores')
   .min(LIMITS.handleMinimumLength, `Use at least ${LIMITS.handleMinimumLength} characters`)
   .max(LIMITS.handleLength, `Keep it to ${LIMITS.handleLength} characters`);

@@ -60,6 +60,16 @@ test('a saved handle closes the step', async () => {
   await waitFor(() => expect(getCurrentRoute().name).toBe('Main'));
 });
 
+test('a leading @ is not part of the handle', async () => {
+  apiMock
+    .onGet('/handle-availability', { params: { handle: 'once' } })
+    .reply(200, { status: 'available' });
+
+  await typeHandle('@once');
+
+  expect(await screen.findByText('Available')).toBeOnTheScreen();
+});
+
 test('a rejected handle keeps the input', async () => {
   apiMock.onPatch('/me').reply(409, { code: 'handle_taken', message: '' });
 

@@ -5,9 +5,7 @@ import { AvatarField } from '../../components/account/AvatarField';
 import { HandleField } from '../../components/account/HandleField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { QueryView } from '../../components/ui/QueryView';
-import { Screen } from '../../components/ui/Screen';
-import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { QueryScreen } from '../../components/ui/QueryScreen';
 import { useCurrentUserQuery } from '../../hooks/account/useCurrentUser';
 import { handleSchema } from '../../hooks/account/useHandleStatus';
 import { useUpdateProfile } from '../../hooks/account/useUpdateProfile';
@@ -74,12 +72,9 @@ function ProfileForm({ user }: { user: CurrentUserOutput }) {
 export function ProfileFormScreen() {
   const query = useCurrentUserQuery();
 
-  if (query.data) return <ProfileForm user={query.data} />;
   return (
-    <Screen title={TITLE}>
-      <QueryView query={query} skeleton={<RowsSkeleton rowCount={3} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen title={TITLE} query={query}>
+      {user => <ProfileForm user={user} />}
+    </QueryScreen>
   );
 }

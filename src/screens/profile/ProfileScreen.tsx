@@ -2,10 +2,9 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { SignInInvitation } from '../../components/account/SignInInvitation';
 import { ProfileSkeleton } from '../../components/profile/ProfileSkeletons';
 import { ProfileView } from '../../components/profile/ProfileView';
-import { QueryView } from '../../components/ui/QueryView';
+import { QueryScreen } from '../../components/ui/QueryScreen';
 import { Screen } from '../../components/ui/Screen';
 import { useProfile } from '../../hooks/profile/useProfile';
-import { getErrorCode } from '../../services/api/errors';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -13,7 +12,6 @@ import type { ScreenProps } from '../../types/navigation';
 export function ProfileScreen({ route }: ScreenProps<'Profile'>) {
   const isGuest = useCurrentUserId() === null;
   const query = useProfile(route.params.userId);
-  const isDeleted = getErrorCode(query.error) === 'not_found';
 
   if (isGuest) {
     return (
@@ -26,12 +24,9 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>) {
       </Screen>
     );
   }
-  if (query.data && !isDeleted) return <ProfileView key={query.data.id} profile={query.data} />;
   return (
-    <Screen title="Profile">
-      <QueryView query={query} skeleton={<ProfileSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen title="Profile" query={query} skeleton={<ProfileSkeleton />}>
+      {profile => <ProfileView key={profile.id} profile={profile} />}
+    </QueryScreen>
   );
 }

@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.features import import_feature_modules
 from fanchant.jobs import PeriodicJob
-from fanchant.models.users import User
+from fanchant.models.users import User, UserRole
 from fanchant.runtime import Runtime
 
 logger = structlog.get_logger()
@@ -31,6 +31,7 @@ async def purge_account(session: AsyncSession, user_id: UUID, *, now: datetime) 
             handle=None,
             avatar_url=None,
             bio="",
+            role=UserRole.FAN,
             suspension_reason=None,
             purged_at=now,
         )

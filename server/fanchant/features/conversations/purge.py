@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.features.conversations.membership import leave_conversation
@@ -17,3 +17,5 @@ async def purge_user_rows(session: AsyncSession, user_id: UUID) -> None:
     )
     for conversation_id in conversation_ids.all():
         await leave_conversation(session, conversation_id, user_id=user_id)
+    # leave_conversation keeps a DM's row for its next message, which a deleted account never gets.
+    await session.exec(delete(ConversationMember).filter_by(user_id=user_id))
