@@ -9,12 +9,12 @@ const POSTS_PATH = /^\/posts/;
 const CAPTION = 'Third floor, last row, and still the best view of my life #보라해';
 
 test('community', async ({ page, capture }) => {
-  const artistIds = ['bts', 'iu', 'seventeen', 'stray-kids'];
+  const artistIds = ['bts', 'seventeen', 'stray-kids'];
   await openAsFan(page, await createFan({ artistIds }), '/community');
   await expect(page.getByText('Suggested fans')).toBeVisible();
   await capture('community-suggested-fans');
 
-  for (const name of ['BTS', 'IU', 'SEVENTEEN', 'Stray Kids']) {
+  for (const name of ['BTS', 'SEVENTEEN', 'Stray Kids']) {
     await page.getByRole('tab', { name }).click();
     await expect(page.getByRole('article').first()).toBeVisible();
     await capture(`community-${name.toLowerCase().replace(' ', '-')}`);
@@ -84,6 +84,9 @@ test('composer when empty, invalid and with a video', async ({ page, capture }) 
   await pickSampleMedia(page.getByRole('button', { name: 'Add a video' }), 'stage_2.mp4');
   await expect(page.locator('video')).toBeVisible();
   await capture('composer-video');
+
+  await page.context().setOffline(true);
+  await capture('composer-offline');
 });
 
 test('a rejected upload', async ({ page, capture }) => {
@@ -106,6 +109,10 @@ test('post detail', async ({ page, capture }) => {
 
   await page.getByRole('button', { name: 'View photo 2 of 3' }).scrollIntoViewIfNeeded();
   await capture('post-detail-second-photo');
+
+  await page.context().setOffline(true);
+  await capture('post-detail-offline');
+  await page.context().setOffline(false);
 
   await page.getByRole('button', { name: 'View photo 2 of 3' }).click();
   await capture('post-viewer');

@@ -1,10 +1,13 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { buildAppLink } from '../services/links';
 import type { RootRoutes } from '../types/navigation';
 
 export function createLinkingOptions(): LinkingOptions<RootRoutes> {
   return {
     prefixes: ['fanchant://', buildAppLink('')],
+    // The default times out after 150 ms, which drops the link on a slow cold start.
+    getInitialURL: () => Linking.getInitialURL(),
     config: {
       // Back from a linked screen leads to the tabs.
       initialRouteName: 'Main',
@@ -32,7 +35,7 @@ export function createLinkingOptions(): LinkingOptions<RootRoutes> {
         Messages: 'messages',
         MusicVideo: 'music-videos/:videoId',
         Notifications: 'notifications',
-        PostDetail: 'posts/:postId',
+        PostDetail: { path: 'posts/:postId', parse: { mediaIndex: Number } },
         Profile: 'users/:userId',
         Saved: 'saved',
         Search: 'search',

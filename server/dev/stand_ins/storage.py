@@ -58,6 +58,14 @@ class DirectoryMediaStorage:
     async def upload_file(self, path: Path, object_name: str, *, content_type: str) -> None:
         await asyncio.to_thread(store_object, path, self.directory / object_name, content_type)
 
+    async def copy_object(self, source_name: str, destination_name: str) -> None:
+        source_path = self.directory / source_name
+        try:
+            content_type = await asyncio.to_thread(get_content_type_path(source_path).read_text)
+            await self.upload_file(source_path, destination_name, content_type=content_type)
+        except FileNotFoundError as error:
+            raise MissingObjectError from error
+
     async def delete_objects(self, object_names: Sequence[str]) -> None:
         for object_name in object_names:
             object_path = self.directory / object_name

@@ -45,6 +45,9 @@ class MediaStorage(Protocol):
 
     async def upload_file(self, path: Path, object_name: str, *, content_type: str) -> None: ...
 
+    async def copy_object(self, source_name: str, destination_name: str) -> None:
+        """Copy the object with its content type, or raise MissingObjectError."""
+
     async def delete_objects(self, object_names: Sequence[str]) -> None:
         """Delete the objects. A missing object is not an error."""
 
@@ -123,6 +126,13 @@ class S3MediaStorage:
                 object_name,
                 ExtraArgs={"ContentType": content_type, "CacheControl": cache_control},
                 Config=TRANSFER_CONFIG,
+            )
+
+    async def copy_object(self, source_name: str, destination_name: str) -> None:
+        source = f"{self.bucket}/{source_name}"
+        with convert_s3_errors():
+            await asyncio.to_thread(
+                self.client.copy_object, CopySource=source, Bucket=self.bucket, Key=destination_name
             )
 
     async def delete_objects(self, object_names: Sequence[str]) -> None:

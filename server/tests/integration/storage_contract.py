@@ -119,6 +119,20 @@ class StorageContract:
 
         assert (await http_client.get(url)).status_code == 403
 
+    async def test_copy_has_the_content_and_type_of_its_source(
+        self, storage, http_client, public_name, private_name, store_content
+    ):
+        await store_content(public_name)
+
+        await storage.copy_object(public_name, private_name)
+
+        response = await http_client.get(storage.sign_download_url(private_name, lifetime=LIFETIME))
+        assert (response.content, response.headers["Content-Type"]) == (CONTENT, CONTENT_TYPE)
+
+    async def test_copying_a_missing_object_raises(self, storage, public_name, private_name):
+        with pytest.raises(MissingObjectError):
+            await storage.copy_object(public_name, private_name)
+
     async def test_deleted_object_is_not_served(
         self, storage, http_client, public_name, store_content
     ):

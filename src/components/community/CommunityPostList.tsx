@@ -45,10 +45,12 @@ export function CommunityPostList({ tab, ...scrollProps }: TabScrollProps & { ta
   const list = useRef<FlashListRef<PostOutput>>(null);
   const uploads = usePostUploads();
   const newestUploadId = uploads.at(-1)?.clientPostId;
-  // Following changes with every follow, so a tab reloads whenever it opens.
   const posts = usePagedQuery({
     ...listPostsInfiniteOptions({ query: getTabFilter(tab) }),
-    staleTime: 0,
+    // Following changes with every follow, so a tab reloads whenever it opens.
+    refetchOnMount: 'always',
+    // Returning from another app must not move the post that the fan was reading.
+    refetchOnWindowFocus: false,
   });
 
   useEffect(() => {

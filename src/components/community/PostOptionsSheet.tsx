@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import Link from 'lucide-react-native/icons/link';
@@ -9,17 +8,11 @@ import { useBlockUser } from '../../hooks/account/useBlockUser';
 import { useDeletePost } from '../../hooks/community/usePost';
 import { useUserFollow } from '../../hooks/profile/useUserFollow';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { buildAppLink } from '../../services/links';
-import { showToast } from '../../services/toasts';
+import { buildAppLink, copyLink } from '../../services/links';
 import { openReportSheet } from '../../stores/engagementSheetStore';
 import { closePostOptions, usePostOptionsStore } from '../../stores/postOptionsStore';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
-
-async function copyPostLink(postId: string): Promise<void> {
-  await setStringAsync(buildAppLink(`posts/${postId}`));
-  showToast('Link copied');
-}
 
 /** The one options menu of every post; openPostOptions shows it. */
 export function PostOptionsSheet() {
@@ -60,7 +53,7 @@ export function PostOptionsSheet() {
       isOpen={isOpen}
       onClose={closePostOptions}
       actions={[
-        { label: 'Copy link', icon: Link, onPress: () => copyPostLink(id) },
+        { label: 'Copy link', icon: Link, onPress: () => copyLink(buildAppLink(`posts/${id}`)) },
         ...(author.id === userId ? authorActions : readerActions),
       ]}
     />

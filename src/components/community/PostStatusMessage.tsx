@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { StatusMessage } from '../ui/StatusMessage';
+import { StatusMessage, type StatusMessageProps } from '../ui/StatusMessage';
 
 const MESSAGES = {
   removed: {
@@ -21,7 +21,11 @@ const MESSAGES = {
   },
 };
 
-/** Stands in for a post that is not live. */
-export function PostStatusMessage({ status }: { status: keyof typeof MESSAGES }) {
-  return <StatusMessage {...MESSAGES[status]} />;
+interface PostStatusMessageProps extends Pick<StatusMessageProps, 'action'> {
+  status: keyof typeof MESSAGES;
+}
+
+/** Replaces a post that is not live. */
+export function PostStatusMessage({ status, action }: PostStatusMessageProps) {
+  return <StatusMessage {...MESSAGES[status]} action={action} />;
 }

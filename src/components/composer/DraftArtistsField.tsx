@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFollowedArtistIds } from '../../hooks/account/useFollowedArtistIds';
 import { useArtists } from '../../hooks/catalog/useArtistCatalog';
 import { LIMITS } from '../../services/api/limits';
+import { useCommunityTabStore } from '../../stores/communityTabStore';
 import type { PostDraft } from '../../stores/postDraftStore';
 import { spacing } from '../../theme';
 import { ArtistField } from '../catalog/ArtistField';
@@ -11,11 +12,13 @@ import { Chip } from '../ui/Chip';
 
 const SUGGESTION_COUNT = 6;
 
-/** The artist tags, with the fan's own artists one tap away. */
+/** The artist tags. It suggests the artist of Community's open tab, then the followed ones. */
 export function DraftArtistsField({ control }: { control: Control<PostDraft> }) {
   const { field, fieldState } = useController({ control, name: 'artistIds' });
   const followedIds = useFollowedArtistIds() ?? [];
-  const suggestions = useArtists(followedIds.filter(id => !field.value.includes(id)));
+  const tab = useCommunityTabStore(state => state.tab);
+  const suggestedIds = [...new Set([tab, ...followedIds])];
+  const suggestions = useArtists(suggestedIds.filter(id => !field.value.includes(id)));
   const hasSuggestions = suggestions.length > 0 && field.value.length < LIMITS.postArtistCount;
 
   return (

@@ -1,7 +1,7 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Settings from 'lucide-react-native/icons/settings';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { Linking, ScrollView, StyleSheet, View } from 'react-native';
 import { useDraftFiles } from '../../hooks/community/useDraftFiles';
 import { LIMITS } from '../../services/api/limits';
@@ -13,9 +13,9 @@ import { Text } from '../ui/Text';
 import { AddMediaTile } from './AddMediaTile';
 import { DraftPhotoTile, DraftVideoTile, PHOTO_TILE_WIDTH } from './DraftMediaTile';
 
-export function DraftMediaField({ control }: { control: Control<PostDraft> }) {
+export function DraftMediaField({ form }: { form: UseFormReturn<PostDraft> }) {
   const { files, isPicking, isAccessDenied, errorMessage, addFiles, removeFile, moveFile } =
-    useDraftFiles(control);
+    useDraftFiles(form);
   const [firstFile] = files;
   const remainingCount = LIMITS.postImageCount - files.length;
   const addPhotosTile = (

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { LucideIcon } from 'lucide-react-native';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Link from 'lucide-react-native/icons/link';
@@ -9,8 +8,8 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { TargetInput } from '../../services/api/generated';
 import type { EngagementTarget } from '../../services/api/targetCache';
-import { buildAppLink } from '../../services/links';
-import { showErrorToast, showToast } from '../../services/toasts';
+import { buildAppLink, copyLink } from '../../services/links';
+import { showErrorToast } from '../../services/toasts';
 import { closeEngagementSheet } from '../../stores/engagementSheetStore';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { openShareCard } from '../../stores/shareCardStore';
@@ -79,11 +78,6 @@ export function ShareOptions({ target }: { target: EngagementTarget }) {
   const reference: TargetInput = { targetType: isPost ? 'post' : 'content', targetId: target.id };
   const link = buildShareLink(target);
 
-  async function copyLink() {
-    await setStringAsync(link.url);
-    showToast('Link copied');
-  }
-
   function shareLink() {
     sharing.shareLink(link).catch(() => showErrorToast('Couldn’t share that link'));
   }
@@ -95,7 +89,7 @@ export function ShareOptions({ target }: { target: EngagementTarget }) {
       </Text>
       <View style={[styles.actions, styles.inset]}>
         <ShareAction icon={Share} label="Share via…" onSelect={shareLink} />
-        <ShareAction icon={Link} label="Copy link" onSelect={copyLink} />
+        <ShareAction icon={Link} label="Copy link" onSelect={() => copyLink(link.url)} />
         {isPost && (
           <ShareAction
             icon={ImageIcon}

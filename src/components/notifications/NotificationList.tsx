@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { useState } from 'react';
+import { useOpenCommunity } from '../../hooks/community/useOpenCommunity';
 import { useNotifications } from '../../hooks/notifications/useNotifications';
 import type { NotificationType } from '../../services/api/generated';
 import { zNotificationType } from '../../services/api/generated/zod.gen';
@@ -21,13 +21,9 @@ const FILTER_OPTIONS: { value: NotificationFilter; label: string }[] = [
 ];
 
 export function NotificationList() {
-  const navigation = useNavigation();
+  const openCommunity = useOpenCommunity();
   const [filter, setFilter] = useState<NotificationFilter>('all');
   const notifications = useNotifications(filter === 'all' ? undefined : filter);
-
-  function openCommunity() {
-    navigation.navigate('Main', { screen: 'Tabs', params: { screen: 'Community' } }, { pop: true });
-  }
 
   const emptyState =
     filter === 'all' ? (

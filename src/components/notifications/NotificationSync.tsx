@@ -35,8 +35,8 @@ function buildPushMessage(notification: NotificationOutput): PushMessage {
 
 function invalidateActivity(): void {
   void invalidateNotifications();
-  // An author who has their post open sees its counts and comments change.
-  void invalidateOperations('getPost', 'listComments');
+  // The notification's target must not open with counts or comments from before it.
+  void invalidateOperations('getPost', 'listComments', 'getProfile');
 }
 
 /** Keeps the badge and the list live, shows local notifications, and opens the tapped ones. */

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
+import { type FieldErrors, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { LocalMediaFile } from '../../services/adapters/mediaFiles';
 import { communityMessages } from '../../services/api/errors/communityMessages';
 import { LIMITS } from '../../services/api/limits';
-import { showToast } from '../../services/toasts';
+import { showErrorToast, showToast } from '../../services/toasts';
 import { ALL_TAB, selectCommunityTab } from '../../stores/communityTabStore';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import {
@@ -20,6 +20,7 @@ import {
 import { queuePostUpload } from '../../stores/postUploadStore';
 import { extractHashtags, parseHashtagList } from '../../utils/hashtags';
 import { createTextSchema } from '../../utils/textLength';
+import { useOpenCommunity } from './useOpenCommunity';
 
 function countHashtags({ caption, hashtagText }: PostDraft): number {
   return new Set([...extractHashtags(caption), ...parseHashtagList(hashtagText)]).size;
@@ -37,22 +38,29 @@ const draftSchema = z
     error: communityMessages.too_many_hashtags,
   });
 
+/** The invalid field may be under the keyboard or scrolled out of view. */
+function showFirstError({ files, caption, artistIds, hashtagText }: FieldErrors<PostDraft>): void {
+  const message = (files ?? caption ?? artistIds ?? hashtagText)?.message;
+  if (message) showErrorToast(message);
+}
+
 /** The account's draft as a form. Every change is saved, so closing Composer loses nothing. */
 export function useComposerForm(userId: string) {
   const navigation = useNavigation();
+  const openCommunity = useOpenCommunity();
   const hasDraft = usePostDraftStore(state => state.draftByUserId[userId] !== undefined);
-  const { control, handleSubmit, reset, subscribe } = useForm<PostDraft>({
+  const form = useForm<PostDraft>({
     resolver: zodResolver(draftSchema),
     defaultValues: getPostDraft(userId),
   });
 
   useEffect(
     () =>
-      subscribe({
+      form.subscribe({
         formState: { values: true },
         callback: ({ values }) => savePostDraft(userId, { ...values }),
       }),
-    [subscribe, userId],
+    [form, userId],
   );
   useEffect(
     () =>
@@ -68,9 +76,7 @@ export function useComposerForm(userId: string) {
     queuePostUpload(userId, draft);
     savePostDraft(userId, EMPTY_DRAFT);
     selectCommunityTab(ALL_TAB);
-    navigation.dispatch(
-      StackActions.popTo('Main', { screen: 'Tabs', params: { screen: 'Community' } }),
-    );
+    openCommunity();
   }
 
   async function discardDraft() {
@@ -81,8 +87,9 @@ export function useComposerForm(userId: string) {
       cancelLabel: 'Keep editing',
       isDestructive: true,
     });
-    if (isConfirmed) reset(EMPTY_DRAFT);
+    if (isConfirmed) form.reset(EMPTY_DRAFT);
   }
 
-  return { control, hasDraft, submitDraft: handleSubmit(queueDraft), discardDraft };
+  const submitDraft = form.handleSubmit(queueDraft, showFirstError);
+  return { form, hasDraft, submitDraft, discardDraft };
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useAdapters } from '../../context/AdaptersContext';
 import type { LocalMediaFile } from '../../services/adapters/mediaFiles';
 import { CodedError, getErrorCode, getErrorMessage } from '../../services/api/errors';
@@ -16,7 +16,7 @@ function findLimitError({ kind, byteCount, durationSeconds = 0 }: LocalMediaFile
   return undefined;
 }
 
-export function useDraftFiles(control: Control<PostDraft>) {
+export function useDraftFiles({ control, getValues }: UseFormReturn<PostDraft>) {
   const { mediaFiles } = useAdapters();
   const { field, fieldState } = useController({ control, name: 'files' });
   const [isPicking, setIsPicking] = useState(false);
@@ -29,7 +29,9 @@ export function useDraftFiles(control: Control<PostDraft>) {
       const selectionLimit = kind === 'video' ? 1 : LIMITS.postImageCount - files.length;
       const pickedFiles = await mediaFiles.pickFiles(kind, selectionLimit);
       const rejectedFiles = pickedFiles.filter(findLimitError);
-      field.onChange([...files, ...pickedFiles.filter(file => !rejectedFiles.includes(file))]);
+      const acceptedFiles = pickedFiles.filter(file => !rejectedFiles.includes(file));
+      // The fan can remove or move photos while the picked ones load.
+      field.onChange([...getValues('files'), ...acceptedFiles]);
       setPickError(rejectedFiles.map(findLimitError)[0]);
       await Promise.all(rejectedFiles.map(file => mediaFiles.deleteFile(file.name)));
     } catch (error) {

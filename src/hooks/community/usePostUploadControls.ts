@@ -11,17 +11,19 @@ import {
   useTransferStore,
 } from '../../stores/postUploadStore';
 
-const REJECTION_CODES = [
-  ...Object.keys(draftRejectionMessages),
-  'account_suspended',
-  'blocked_term',
-  'invalid_input',
-];
+/** The server would refuse the same draft again. */
+const REJECTION_CODES = [...Object.keys(draftRejectionMessages), 'blocked_term', 'invalid_input'];
 
 function abandonUpload({ clientPostId, postId }: PostUpload): void {
   removePostUpload(clientPostId);
   // If this request is lost, the server purges the unfinished post by itself.
   if (postId) void deletePost({ path: { id: postId }, throwOnError: false });
+}
+
+function describeFailure({ errorCode }: PostUpload): string | undefined {
+  // The offline banner explains a lost connection, for as long as it lasts.
+  if (!errorCode || errorCode === 'unreachable') return undefined;
+  return getErrorMessage(new CodedError(errorCode));
 }
 
 function sumByteCounts(files: { byteCount: number }[]): number {
@@ -68,10 +70,8 @@ export function usePostUploadControls(upload: PostUpload) {
 
   return {
     sentPercentage: useSentPercentage(upload),
-    /** Why the server refused the draft. Retry cannot succeed then. */
-    rejectionMessage: REJECTION_CODES.includes(errorCode)
-      ? getErrorMessage(new CodedError(errorCode))
-      : undefined,
+    errorMessage: describeFailure(upload),
+    canRetry: !REJECTION_CODES.includes(errorCode),
     retryUpload: () => updatePostUpload(clientPostId, { errorCode: undefined }),
     discardUpload,
     editUpload,

@@ -99,8 +99,22 @@ test('a rejected file shows the cause', async () => {
   expect(await screen.findByText(/resolution is too high/)).toBeOnTheScreen();
 });
 
-test('Edit returns a rejected post to the draft with its files', async () => {
+test('a rejected post offers no Retry', async () => {
   await renderWithUpload({ errorCode: 'blocked_term' });
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('a failure that Retry can fix also shows its cause', async () => {
+  mediaFiles.putFile.mockResolvedValue(503);
+
+  await renderWithUpload();
+
+  expect(await screen.findByText('The upload didn’t finish. Try again.')).toBeOnTheScreen();
+});
+
+test('Edit returns a stopped post to the draft with its files', async () => {
+  await renderWithUpload({ errorCode: 'unreachable' });
 
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Edit' })));
 

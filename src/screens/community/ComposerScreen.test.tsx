@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   buildLocalFile,
@@ -38,12 +38,12 @@ test.each([
   ['Tag at least one artist', { artistIds: [] }],
   ['Keep it to 2,000 characters', { caption: 'a'.repeat(2_001) }],
   ['Use up to 30 hashtags.', { hashtagText: [...Array(32).keys()].join(' tag') }],
-])('an invalid draft shows "%s"', async (message, fields) => {
+])('an invalid draft shows "%s" at its field and in a toast', async (message, fields) => {
   await renderComposer(buildPostDraft(fields));
 
   await pressButton('Post');
 
-  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(screen.getAllByText(message)).toHaveLength(2);
   expect(usePostUploadStore.getState().uploads).toEqual([]);
 });
 
@@ -69,6 +69,18 @@ test('a photo is removed', async () => {
   await pressButton('Remove photo 1');
 
   expect(listDraftFileNames()).toEqual(['second.jpg']);
+});
+
+test('a photo that is removed while others load stays removed', async () => {
+  const mediaFiles = await renderComposer(buildPostDraft());
+  let resolvePick;
+  mediaFiles.pickFiles.mockReturnValue(new Promise(resolve => (resolvePick = resolve)));
+  fireEvent.press(screen.getByRole('button', { name: 'Add photos' }));
+  await pressButton('Remove photo 1');
+
+  await act(async () => resolvePick([buildLocalFile('third.jpg')]));
+
+  expect(listDraftFileNames()).toEqual(['second.jpg', 'third.jpg']);
 });
 
 test('the picker is limited to the photos that still fit', async () => {

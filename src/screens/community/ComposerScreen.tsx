@@ -17,7 +17,8 @@ const TITLE = 'New post';
 
 function ComposerForm({ userId }: { userId: string }) {
   const guardWrite = useWriteGuard();
-  const { control, hasDraft, submitDraft, discardDraft } = useComposerForm(userId);
+  const { form, hasDraft, submitDraft, discardDraft } = useComposerForm(userId);
+  const { control } = form;
 
   return (
     <Screen
@@ -28,7 +29,7 @@ function ComposerForm({ userId }: { userId: string }) {
       }
     >
       <ScreenScrollView>
-        <DraftMediaField control={control} />
+        <DraftMediaField form={form} />
         <FormTextField
           control={control}
           name="caption"

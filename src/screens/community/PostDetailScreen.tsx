@@ -8,6 +8,7 @@ import { PostStatusMessage } from '../../components/community/PostStatusMessage'
 import { PostsSkeleton } from '../../components/community/PostsSkeleton';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
+import { useOpenCommunity } from '../../hooks/community/useOpenCommunity';
 import { usePost } from '../../hooks/community/usePost';
 import type { PostOutput } from '../../services/api/generated';
 import { useCurrentUserId } from '../../stores/sessionStore';
@@ -15,9 +16,13 @@ import type { RootRoutes, ScreenProps } from '../../types/navigation';
 
 function PostWithComments({ postId, mediaIndex, commentId }: RootRoutes['PostDetail']) {
   const query = usePost(postId);
+  const openCommunity = useOpenCommunity();
 
   function renderPost(post: PostOutput) {
-    if (post.status !== 'live') return <PostStatusMessage status={post.status} />;
+    if (post.status !== 'live') {
+      const action = { label: 'Go to Community', onPress: openCommunity };
+      return <PostStatusMessage status={post.status} action={action} />;
+    }
     return (
       <CommentThreads
         targetType="post"

@@ -20,8 +20,7 @@ def is_media_public(media: Media) -> bool:
     return media.purpose is not MediaPurpose.MESSAGE
 
 
-def get_object_names(media: Media) -> ObjectNames:
-    prefix = PUBLIC_PREFIX if is_media_public(media) else "private/"
+def build_object_names(media: Media, *, prefix: str) -> ObjectNames:
     # Video players choose a demuxer by the URL's extension.
     extension = ".mp4" if media.kind is MediaFileKind.VIDEO else ""
     return ObjectNames(
@@ -29,6 +28,10 @@ def get_object_names(media: Media) -> ObjectNames:
         file=f"{prefix}{media.key}{extension}",
         thumb=f"{prefix}{media.key}-thumb",
     )
+
+
+def get_object_names(media: Media) -> ObjectNames:
+    return build_object_names(media, prefix=PUBLIC_PREFIX if is_media_public(media) else "private/")
 
 
 def build_media_output(storage: MediaStorage, media: Media) -> MediaOutput:

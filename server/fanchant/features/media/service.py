@@ -5,7 +5,9 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fanchant.adapters import Adapters
 from fanchant.features.media.errors import MediaUnavailableError
+from fanchant.features.media.evidence import HAS_OPEN_REPORT, move_to_evidence
 from fanchant.features.media.objects import get_object_names
 from fanchant.models.media import Media, MediaPurpose, MediaStatus
 from fanchant.runtime import run_after_commit
@@ -53,15 +55,23 @@ async def attach_media(
 
 
 async def release_matching_media(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
-    """Delete the media's objects after the commit. purge_media repeats a deletion that fails."""
+    """Stop serving the media after the commit. purge_media repeats a storage call that fails."""
     result = await session.exec(
         update(Media)
         .where(*conditions, col(Media.status) != MediaStatus.RELEASED)
         .values(status=MediaStatus.RELEASED)
-        .returning(Media)
+        .returning(Media, HAS_OPEN_REPORT.correlate(Media))
     )
-    object_names = [name for media in result.scalars() for name in get_object_names(media)]
-    run_after_commit(session, lambda adapters: adapters.storage.delete_objects(object_names))
+    rows = result.all()
+
+    async def remove_objects(adapters: Adapters) -> None:
+        for media, has_open_report in rows:
+            if has_open_report:
+                await move_to_evidence(adapters.storage, media)
+            else:
+                await adapters.storage.delete_objects(get_object_names(media))
+
+    run_after_commit(session, remove_objects)
 
 
 async def release_media(session: AsyncSession, key: str) -> None:

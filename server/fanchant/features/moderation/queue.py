@@ -12,7 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fanchant.adapters.storage import MediaStorage
 from fanchant.api.pagination import Page, SortOrder, fetch_page
 from fanchant.database import select_columns
-from fanchant.features.media.objects import build_media_output
+from fanchant.features.media.evidence import build_evidence_output
 from fanchant.features.media.schemas import MediaOutput
 from fanchant.features.moderation.schemas import ReportGroup
 from fanchant.features.user_summaries.queries import bundle_user_summary
@@ -78,9 +78,10 @@ async def list_report_groups(
         build_item=lambda row: row,
     )
     keys = [key for row in page.items for key in row.snapshot_media_keys]
-    stored_media = await session.exec(
-        select(Media).where(col(Media.key).in_(keys), Media.status == MediaStatus.CONFIRMED)
-    )
-    media_by_key = {media.key: build_media_output(storage, media) for media in stored_media}
+    media_statement = select(Media).where(col(Media.key).in_(keys))
+    if status is not ReportStatus.OPEN:
+        media_statement = media_statement.where(Media.status == MediaStatus.CONFIRMED)
+    stored_media = await session.exec(media_statement)
+    media_by_key = {media.key: build_evidence_output(storage, media) for media in stored_media}
     groups = [build_group(row, media_by_key) for row in page.items]
     return Page(items=groups, next_cursor=page.next_cursor)

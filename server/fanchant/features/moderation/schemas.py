@@ -25,7 +25,7 @@ class ReportGroup(ApiOutput):
     # More than one when the target changed between reports.
     snapshot_texts: list[str]
     snapshot_thumb_url: str | None
-    # Without the media that has been removed since.
+    # Media that has been removed since is included only while the group is open.
     snapshot_media: list[MediaOutput]
 
 

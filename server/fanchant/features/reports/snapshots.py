@@ -67,10 +67,12 @@ def select_message(message_id: UUID, viewer_id: UUID) -> ColumnSelect:
 
 
 def select_user(user_id: UUID, _viewer_id: UUID) -> ColumnSelect:
+    media_keys = select(Media.key).where(Media.file_url == User.avatar_url)
     return select_columns(
         col(User.id).label("author_id"),
         func.concat("@", User.handle, "\n", User.bio).label("text"),
         col(User.avatar_url).label("thumb_url"),
+        func.array(media_keys.scalar_subquery()).label("media_keys"),
     ).where(User.id == user_id, IS_USER_VISIBLE)
 
 
