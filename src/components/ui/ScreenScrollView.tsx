@@ -13,6 +13,7 @@ export function ScreenScrollView({ children }: PropsWithChildren) {
       // Leaves room for the error and the counter under the focused field.
       bottomOffset={56}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}
     >
       {children}
