@@ -13,9 +13,11 @@ import {
   getMessage,
   sendThroughApi,
   sendThroughApp,
+  swipeLeft,
   uploadSampleImage,
 } from './support/chat';
-import { failRequests, stallRequests } from './support/network';
+import { failRequests, replyToRequests, stallRequests } from './support/network';
+import { createPost } from './support/posts';
 import { openAsGuest } from './support/storage';
 
 async function createFanWithAvatar(handlePrefix, fileName) {
@@ -48,6 +50,9 @@ test('inbox, requests and pickers', async ({ page, capture }) => {
   await expect(page.getByText('Comeback night crew')).toBeVisible();
   await capture('messages');
 
+  await swipeLeft(page.getByRole('button', { name: /^@nova_jay,/ }));
+  await capture('messages-swipe');
+
   await page.getByRole('tab', { name: 'Requests' }).click();
   await expect(page.getByText('@carat_cam')).toBeVisible();
   await capture('messages-requests');
@@ -76,6 +81,8 @@ test('chat room', async ({ page, capture }) => {
   await capture('chat-message-menu');
 
   await page.getByRole('button', { name: 'Reply' }).click();
+  await swipeLeft(getMessage(page, 'Learning it'));
+  await expect(page.getByText('Replying to purple')).toBeVisible();
   await capture('chat-reply');
 
   await page.context().setOffline(true);
@@ -104,6 +111,57 @@ test('empty chat, then a refused message', async ({ page, capture }) => {
   await sendThroughApp(page, 'Are you going on Friday?');
   await expect(getMessage(page, 'Not sent')).toBeVisible();
   await capture('chat-not-sent');
+});
+
+test('shared items and posts', async ({ page, capture }) => {
+  const [fan, peer] = await createMutuals();
+  const [dm, post, feed] = await Promise.all([
+    createDm(fan, peer),
+    createPost(peer),
+    callApi(null, 'GET', '/feed?artists=twice'),
+    createGroup(fan, [peer]),
+  ]);
+  const sharedTarget = { targetType: 'post', targetId: post.id };
+  await sendThroughApi(peer, dm, 'My view from the floor', { sharedTarget });
+  await openAsFan(page, fan, `/content/${feed.items[0].id}`);
+  await page.getByRole('button', { name: 'Share' }).first().click();
+  await page.getByRole('button', { name: `Send to @${peer.handle}` }).click();
+  await capture('chat-share-sheet');
+
+  await page.goto(`/messages/${dm.id}`);
+  await expect(getMessage(page, '· Sent')).toBeVisible();
+  await capture('chat-shared-items');
+});
+
+test('open chat, online and offline', async ({ page, capture }) => {
+  await openAsFan(page, await createFan(), '/artists/twice?tab=chat');
+  await expect(getMessage(page, '원스')).toBeVisible();
+  await capture('open-chat');
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+  await sendThroughApp(page, 'See you at the encore');
+  await capture('open-chat-offline');
+
+  await page.getByText('See you at the encore').click({ delay: 900 });
+  await capture('open-chat-menu');
+});
+
+test('open chat while loading, after a failure, and empty', async ({ page, capture }) => {
+  await stallRequests(page, /^\/conversations/);
+  await openAsGuest(page, '/artists/twice?tab=chat');
+  await expect(page.getByRole('button', { name: 'Sign in to join' })).toBeVisible();
+  await capture('open-chat-loading');
+
+  await failRequests(page, /^\/conversations/);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('open-chat-failed');
+
+  await replyToRequests(page, /^\/conversations/);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('Start the chant')).toBeVisible();
+  await capture('open-chat-empty');
 });
 
 test('open chat as a guest', async ({ page, capture }) => {

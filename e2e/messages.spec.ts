@@ -8,6 +8,7 @@ import {
   getMessageTexts,
   sendThroughApi,
   sendThroughApp,
+  swipeLeft,
 } from './support/chat';
 import { pickSampleMedia } from './support/media';
 import { restartOffline } from './support/network';
@@ -159,6 +160,37 @@ test('typing shows on the other phone', async ({ page, otherPage }) => {
   await getMessageInput(page).fill('Almost');
 
   await expect(otherPage.getByText('is typing')).toBeVisible();
+});
+
+test('typing still shows after a second copy of the room has closed', async ({
+  page,
+  otherPage,
+}) => {
+  await openDmOnBothPhones(page, otherPage);
+  await otherPage.getByText('Direct message').click();
+  await getButton(otherPage, 'Message').click();
+  await expect(getMessageInput(otherPage)).toBeVisible();
+  await getButton(otherPage, 'Back').click();
+  await expect(getButton(otherPage, 'Message')).toBeVisible();
+  const reloadAfterJoin = otherPage.waitForResponse(/\/conversations\/.+\/messages/);
+  await getButton(otherPage, 'Back').click();
+  await reloadAfterJoin;
+
+  await getMessageInput(page).fill('Almost');
+
+  await expect(otherPage.getByText('is typing')).toBeVisible();
+});
+
+test('swiping an inbox row deletes its DM', async ({ page }) => {
+  const [fan, peer] = await createMutuals();
+  await sendThroughApi(fan, await createDm(fan, peer), 'Old news');
+  await openAsFan(page, fan, '/messages');
+
+  await swipeLeft(page.getByRole('button', { name: 'Old news' }));
+  await getButton(page, `Delete @${peer.handle}`).click();
+  await confirmDialog(page, 'Delete');
+
+  await expect(page.getByText('No chats yet')).toBeVisible();
 });
 
 test('a photo with a caption reaches the other phone', async ({ page, otherPage }) => {

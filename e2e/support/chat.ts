@@ -75,3 +75,17 @@ export function getMessageTexts(page) {
         .map(row => row.innerText.split('\n')[0]),
     );
 }
+
+/** Drags a finger 120 pixels to the left, from the right end of locator. */
+export async function swipeLeft(locator) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  const devTools = await locator.page().context().newCDPSession(locator.page());
+  for (let distance = 0; distance <= 120; distance += 10) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: distance === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + width - 20 - distance, y: y + height / 2 }],
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}

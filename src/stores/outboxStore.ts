@@ -32,6 +32,11 @@ export function getMessageKey(message: ChatMessage): string {
   return `${message.senderId}:${message.clientMessageId}`;
 }
 
+export function findOutboxEntry(message: MessageOutput): OutboxEntry | undefined {
+  const key = getMessageKey(message);
+  return useOutboxStore.getState().entries.find(entry => getMessageKey(entry) === key);
+}
+
 export function updateOutbox(update: (entries: OutboxEntry[]) => OutboxEntry[]): void {
   useOutboxStore.setState(({ entries }) => ({ entries: update(entries) }));
 }
@@ -51,8 +56,6 @@ export function enqueueMessage(message: MessageAddress & Partial<MessageContent>
 }
 
 export function removeOutboxEntries(isMatch: (entry: OutboxEntry) => boolean): void {
-  // Every state change writes to storage.
-  if (!useOutboxStore.getState().entries.some(isMatch)) return;
   updateOutbox(entries => entries.filter(entry => !isMatch(entry)));
 }
 

@@ -68,6 +68,16 @@ export function saveChat(chat: SavedChat): void {
   }));
 }
 
+/** Adds message to its conversation's offline copy, if there is one. */
+export function saveMessage(message: MessageOutput): void {
+  const chat = findSavedChat(message.conversationId);
+  if (!chat || chat.messages.some(({ id }) => id === message.id)) return;
+  const messages = [message, ...chat.messages].sort(
+    (first, second) => second.sequenceNumber - first.sequenceNumber,
+  );
+  saveChat({ ...chat, messages });
+}
+
 export function clearSavedChats(): void {
   useSavedChatStore.setState(EMPTY_STATE);
 }

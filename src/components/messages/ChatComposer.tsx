@@ -36,7 +36,7 @@ export function ChatComposer({
   onClearReply,
 }: ChatComposerProps) {
   const { colors } = useTheme();
-  const input = useRef<TextInput>(null);
+  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useMessageDraft(senderId, conversationId);
   const [image, setImage] = useState<MediaOutput | null>(null);
   const { pickAndUploadImage, isUploading, progress } = useImageUpload('message');
@@ -47,7 +47,7 @@ export function ChatComposer({
   const replyToId = replyTo?.id;
 
   useEffect(() => {
-    if (replyToId) input.current?.focus();
+    if (replyToId) inputRef.current?.focus();
   }, [replyToId]);
 
   function changeText(newText: string) {
@@ -94,7 +94,7 @@ export function ChatComposer({
         />
       )}
       <SendField
-        ref={input}
+        ref={inputRef}
         aria-label="Message"
         placeholder="Message"
         value={text}

@@ -1,4 +1,4 @@
-import { type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import {
@@ -30,10 +30,14 @@ interface ChatMessageListProps extends ChatMessageHandlers {
   emptyState: ReactNode;
 }
 
+/** The status of the next page, or of the first one when the list holds only queued messages. */
 function EarlierMessagesStatus({ history }: Pick<ChatMessageListProps, 'history'>) {
   const styles = useStyles();
   const { colors } = useTheme();
-  if (history.nextPageStatus === 'loaded') return null;
+  const hasHistory = history.status === 'loaded';
+  const status = hasHistory ? history.nextPageStatus : history.status;
+  const retryLoad = hasHistory ? history.loadNextPage : history.refresh;
+  if (status === 'loaded') return null;
   const content = {
     loading: <ActivityIndicator aria-label="Loading earlier messages" color={colors.textMuted} />,
     offline: (
@@ -41,23 +45,21 @@ function EarlierMessagesStatus({ history }: Pick<ChatMessageListProps, 'history'
         Earlier messages load when you’re online
       </Text>
     ),
-    failed: (
-      <Button label="Retry earlier messages" variant="plain" onPress={history.loadNextPage} />
-    ),
-  }[history.nextPageStatus];
+    failed: <Button label="Retry earlier messages" variant="plain" onPress={retryLoad} />,
+  }[status];
   return <View style={styles.earlierStatus}>{content}</View>;
 }
 
 export function ChatMessageList({ history, rows, emptyState, ...handlers }: ChatMessageListProps) {
   const styles = useStyles();
-  const list = useRef<FlashListRef<TimelineRow>>(null);
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const lastMessage = rows.at(-1)?.message;
   const queuedKey = lastMessage && !isAcknowledged(lastMessage) ? getMessageKey(lastMessage) : null;
 
   // The user's own message scrolls into view from anywhere in the history.
   useEffect(() => {
-    if (queuedKey) list.current?.scrollToEnd({ animated: true });
+    if (queuedKey) listRef.current?.scrollToEnd({ animated: true });
   }, [queuedKey]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
@@ -65,12 +67,14 @@ export function ChatMessageList({ history, rows, emptyState, ...handlers }: Chat
     setIsScrolledUp(contentSize.height - contentOffset.y > layoutMeasurement.height * 2);
   }
 
-  if (history.status !== 'loaded' || rows.length === 0) {
+  if (rows.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.status}>
         {history.status === 'loading' && <ChatSkeleton />}
         {history.status === 'offline' && <OfflineCard />}
-        {history.status === 'failed' && <RetryCard onRetry={history.refresh} />}
+        {history.status === 'failed' && (
+          <RetryCard title="Couldn’t load the chat" onRetry={history.refresh} />
+        )}
         {history.status === 'loaded' && <View style={styles.emptyState}>{emptyState}</View>}
       </ScrollView>
     );
@@ -78,7 +82,7 @@ export function ChatMessageList({ history, rows, emptyState, ...handlers }: Chat
   return (
     <View style={styles.container}>
       <RecyclingList
-        ref={list}
+        ref={listRef}
         data={rows}
         keyExtractor={row => getMessageKey(row.message)}
         getItemType={row => (row.message.image ? 'image' : 'text')}
@@ -89,6 +93,7 @@ export function ChatMessageList({ history, rows, emptyState, ...handlers }: Chat
         onStartReachedThreshold={0.5}
         onScroll={handleScroll}
         keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
       {isScrolledUp && (
@@ -96,7 +101,7 @@ export function ChatMessageList({ history, rows, emptyState, ...handlers }: Chat
           icon={ChevronDown}
           label="Jump to the latest message"
           variant="outline"
-          onPress={() => list.current?.scrollToEnd({ animated: true })}
+          onPress={() => listRef.current?.scrollToEnd({ animated: true })}
           style={styles.jumpButton}
         />
       )}

@@ -7,27 +7,26 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useBlockUser } from '../../hooks/account/useBlockUser';
-import { getExcerptText } from '../../hooks/messages/labels';
+import type { TimelineRow } from '../../hooks/messages/timeline';
 import { useUnsendMessage } from '../../hooks/messages/useConversationMutations';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { MessageOutput } from '../../services/api/generated';
 import { showToast } from '../../services/toasts';
 import { openReportSheet } from '../../stores/engagementSheetStore';
 import {
-  type ChatMessage,
   discardOutboxEntry,
   isAcknowledged,
   type OutboxEntry,
   retryOutboxEntry,
 } from '../../stores/outboxStore';
-import { useCurrentUserId } from '../../stores/sessionStore';
-import { ActionSheet } from '../ui/ActionSheet';
+import { ChatBubble } from './ChatBubble';
+import { PreviewMenu } from './PreviewMenu';
 
 interface ChatMessageMenuProps {
-  message: ChatMessage;
-  isOpen: boolean;
-  canReply: boolean;
-  onReply: (messageId: string) => void;
+  row: TimelineRow;
+  anchorY?: number;
+  /** Absent when the user cannot write. */
+  onReply?: (messageId: string) => void;
   onClose: () => void;
 }
 
@@ -36,13 +35,8 @@ async function copyText(text: string) {
   showToast('Copied');
 }
 
-export function ChatMessageMenu({
-  message,
-  canReply,
-  onReply,
-  ...sheetProps
-}: ChatMessageMenuProps) {
-  const isOwn = message.senderId === useCurrentUserId();
+export function ChatMessageMenu({ row, anchorY, onReply, onClose }: ChatMessageMenuProps) {
+  const { message, isOwn } = row;
   const guardWrite = useWriteGuard();
   const blockUser = useBlockUser();
   const unsendMessage = useUnsendMessage(message.conversationId);
@@ -50,7 +44,7 @@ export function ChatMessageMenu({
   const copyAction = text !== null && { label: 'Copy', icon: Copy, onPress: () => copyText(text) };
 
   const getStoredActions = ({ id, sender }: MessageOutput) => [
-    canReply && { label: 'Reply', icon: Reply, onPress: () => onReply(id) },
+    onReply !== undefined && { label: 'Reply', icon: Reply, onPress: () => onReply(id) },
     copyAction,
     isOwn && {
       label: 'Unsend',
@@ -82,12 +76,15 @@ export function ChatMessageMenu({
     { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => discardOutboxEntry(entry) },
   ];
 
-  const excerptText = getExcerptText({ text, hasImage: message.image !== null });
   return (
-    <ActionSheet
-      {...sheetProps}
-      title={text ? `“${excerptText}”` : excerptText}
+    <PreviewMenu
+      label="Message options"
       actions={isAcknowledged(message) ? getStoredActions(message) : getOutboxActions(message)}
-    />
+      alignItems={isOwn ? 'flex-end' : 'flex-start'}
+      anchorY={anchorY}
+      onClose={onClose}
+    >
+      <ChatBubble {...row} startsRun endsRun />
+    </PreviewMenu>
   );
 }

@@ -1,38 +1,27 @@
-import { format } from 'date-fns/format';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useOpenTarget } from '../../hooks/engagement/useOpenTarget';
-import { getSenderName } from '../../hooks/messages/labels';
 import type { TimelineRow } from '../../hooks/messages/timeline';
 import { useOpenProfile } from '../../hooks/profile/useOpenProfile';
-import { CodedError, getErrorMessage } from '../../services/api/errors';
 import type { UserSummary } from '../../services/api/generated';
-import { type ChatMessage, isAcknowledged, retryOutboxEntry } from '../../stores/outboxStore';
+import { type ChatMessage, isAcknowledged } from '../../stores/outboxStore';
 import { spacing } from '../../theme';
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
-import { ChatMessageContent } from './ChatMessageContent';
+import { ChatBubble } from './ChatBubble';
+import { ReplyGesture } from './ReplyGesture';
+import { SendFailure } from './SendFailure';
 
 const AVATAR_SIZE = 28;
-const BUBBLE_RADIUS = 20;
-const JOINED_RADIUS = 8;
-const TAIL_RADIUS = 4;
 
 export interface ChatMessageHandlers {
   onOpenImage: (message: ChatMessage) => void;
-  onOpenMenu: (message: ChatMessage) => void;
-}
-
-/** Tightens the corners on the sender's side, which joins the bubbles of a run. */
-function getCornerStyle({ isOwn, startsRun, endsRun }: TimelineRow) {
-  const top = startsRun ? BUBBLE_RADIUS : JOINED_RADIUS;
-  const bottom = endsRun ? TAIL_RADIUS : JOINED_RADIUS;
-  return isOwn
-    ? { borderTopRightRadius: top, borderBottomRightRadius: bottom }
-    : { borderTopLeftRadius: top, borderBottomLeftRadius: bottom };
+  /** pageY is the position of the touch, which a screen reader's action does not have. */
+  onOpenMenu: (message: ChatMessage, pageY?: number) => void;
+  /** Absent when the user cannot write. */
+  onReply?: (messageId: string) => void;
 }
 
 function SenderAvatar({ sender }: { sender: UserSummary }) {
@@ -54,19 +43,22 @@ function SenderAvatar({ sender }: { sender: UserSummary }) {
 export const ChatMessageRow = memo(function ChatMessageRow({
   onOpenImage,
   onOpenMenu,
+  onReply,
   ...row
 }: TimelineRow & ChatMessageHandlers) {
   const styles = useStyles();
   const openTarget = useOpenTarget();
-  const { message, isOwn, statusLabel } = row;
-  const sender =
-    !isOwn && isAcknowledged(message) && message.conversationKind !== 'dm' ? message.sender : null;
-  const time = format(message.sentAt, 'h:mm a');
+  const { message, isOwn, labeledSender } = row;
+  const startReply = onReply && isAcknowledged(message) ? () => onReply(message.id) : undefined;
 
-  function handlePress() {
+  function openMenu({ nativeEvent }: GestureResponderEvent) {
+    onOpenMenu(message, nativeEvent.pageY);
+  }
+
+  function handlePress(event: GestureResponderEvent) {
     if (isAcknowledged(message) && message.sharedTarget) openTarget(message.sharedTarget);
     else if (message.image) onOpenImage(message);
-    else onOpenMenu(message);
+    else openMenu(event);
   }
 
   return (
@@ -85,51 +77,25 @@ export const ChatMessageRow = memo(function ChatMessageRow({
           <View style={styles.dividerLine} />
         </View>
       )}
-      <View role="article" style={[styles.line, isOwn && styles.ownLine]}>
-        {sender && (
-          <View style={styles.avatarSlot}>{row.endsRun && <SenderAvatar sender={sender} />}</View>
-        )}
-        <Pressable
-          accessibilityActions={[{ name: 'longpress', label: 'Message options' }]}
-          onAccessibilityAction={() => onOpenMenu(message)}
-          onPress={handlePress}
-          onLongPress={() => onOpenMenu(message)}
-          style={[styles.bubble, isOwn && styles.ownBubble, getCornerStyle(row)]}
-        >
-          {sender && row.startsRun && (
-            <Text
-              variant="labelStrong"
-              color={sender.deleted ? 'textMuted' : 'link'}
-              numberOfLines={1}
-            >
-              {getSenderName(sender)}
-              {sender.role === 'editor' && ' · Editor'}
-            </Text>
+      <ReplyGesture onReply={startReply}>
+        <View role="article" style={[styles.line, isOwn && styles.ownLine]}>
+          {labeledSender && (
+            <View style={styles.avatarSlot}>
+              {row.endsRun && <SenderAvatar sender={labeledSender} />}
+            </View>
           )}
-          <ChatMessageContent message={message} isOwn={isOwn} />
-          <Text
-            variant="small"
-            color={isOwn ? 'onPrimary' : 'textMuted'}
-            align="right"
-            style={[styles.time, isOwn && styles.ownTime]}
+          <Pressable
+            accessibilityActions={[{ name: 'longpress', label: 'Message options' }]}
+            onAccessibilityAction={() => onOpenMenu(message)}
+            onPress={handlePress}
+            onLongPress={openMenu}
+            style={styles.bubble}
           >
-            {statusLabel ? `${time} · ${statusLabel}` : time}
-          </Text>
-        </Pressable>
-      </View>
-      {!isAcknowledged(message) && message.errorCode && (
-        <View role="alert" style={styles.failure}>
-          <Text variant="caption" color="danger" align="right" style={styles.failureText}>
-            {getErrorMessage(new CodedError(message.errorCode))}
-          </Text>
-          <Button
-            label="Retry"
-            variant="outline"
-            size="small"
-            onPress={() => retryOutboxEntry(message)}
-          />
+            <ChatBubble {...row} />
+          </Pressable>
         </View>
-      )}
+      </ReplyGesture>
+      {!isAcknowledged(message) && <SendFailure entry={message} />}
     </View>
   );
 });
@@ -149,20 +115,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   ownLine: { justifyContent: 'flex-end' },
   avatarSlot: { width: AVATAR_SIZE },
-  bubble: {
-    maxWidth: '80%',
-    gap: spacing.xs,
-    paddingTop: 10,
-    paddingBottom: spacing.sm,
-    paddingHorizontal: 13,
-    borderRadius: BUBBLE_RADIUS,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  ownBubble: { borderColor: colors.primary, backgroundColor: colors.primary },
-  time: { marginTop: -3 },
-  ownTime: { opacity: 0.85 },
-  failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: 6 },
-  failureText: { flex: 1 },
+  bubble: { maxWidth: '80%' },
 }));

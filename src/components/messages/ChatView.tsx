@@ -9,7 +9,6 @@ import { useChatHistory } from '../../hooks/messages/useChatHistory';
 import { useMessageInteractions } from '../../hooks/messages/useMessageInteractions';
 import { useReadReceipts } from '../../hooks/messages/useReadReceipts';
 import { useTimeline } from '../../hooks/messages/useTimeline';
-import { chatMessages } from '../../services/api/errors/chatMessages';
 import type { ConversationDetail } from '../../services/api/generated';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
@@ -29,7 +28,10 @@ interface ChatViewProps {
   emptyState: ReactNode;
 }
 
-/** The messages and the composer of any conversation. It fills the screen down to its edge. */
+/**
+ * The messages and the composer of any conversation. Its parent must fill the screen, because the
+ * message menu covers the parent.
+ */
 export function ChatView({ conversationId, conversation, emptyState }: ChatViewProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -37,65 +39,73 @@ export function ChatView({ conversationId, conversation, emptyState }: ChatViewP
   const userId = useCurrentUserId();
   const history = useChatHistory(conversationId);
   const rows = useTimeline(conversationId, conversation, history.items);
-  const { menuMessage, viewedImageUrl, ...interactions } = useMessageInteractions();
+  const { menuRow, viewedImageUrl, ...interactions } = useMessageInteractions(rows);
   const [replyToId, setReplyToId] = useState<string | null>(null);
   const replyTo = history.items.find(message => message.id === replyToId);
   const canWrite = userId !== null && !conversation?.isRequest && !conversation?.isFrozen;
+  const startReply = canWrite ? setReplyToId : undefined;
 
   useReadReceipts(conversationId, conversation, history.items[0]?.sequenceNumber ?? 0);
 
   return (
-    <View style={styles.frame}>
-      <KeyboardAvoidingView
-        automaticOffset
-        behavior="translate-with-padding"
-        // The open keyboard covers the bottom inset.
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.content}
-      >
-        <ChatMessageList
-          history={history}
-          rows={rows}
-          emptyState={emptyState}
-          onOpenImage={interactions.openImage}
-          onOpenMenu={interactions.openMenu}
-        />
-        <View style={{ paddingBottom: insets.bottom }}>
-          {conversation && <TypingStatus conversation={conversation} />}
-          {conversation?.isFrozen && <ChatNotice title={chatMessages.conversation_frozen} />}
-          {conversation?.isRequest && !conversation.isFrozen && (
-            <RequestActions conversation={conversation} />
-          )}
-          {canWrite && conversation?.isPending && (
-            <Text variant="caption" color="textMuted" align="center" style={styles.hint}>
-              This goes to their Requests. It’s text only until they accept.
-            </Text>
-          )}
-          {canWrite && (
-            <ChatComposer
-              conversationId={conversationId}
-              senderId={userId}
-              allowsImages={conversation !== undefined && !conversation.isPending}
-              announcesTyping={conversation !== undefined}
-              replyTo={replyTo ? buildExcerpt(replyTo) : null}
-              onClearReply={() => setReplyToId(null)}
-            />
-          )}
-          {userId === null && (
-            <Button
-              label="Sign in to join the chat"
-              onPress={() => navigation.navigate('SignIn')}
-              style={styles.signInButton}
-            />
-          )}
-        </View>
-      </KeyboardAvoidingView>
-      {menuMessage && (
+    <>
+      <View aria-hidden={Boolean(menuRow)} style={styles.frame}>
+        <KeyboardAvoidingView
+          automaticOffset
+          behavior="translate-with-padding"
+          // The open keyboard covers the bottom inset.
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.content}
+        >
+          <ChatMessageList
+            history={history}
+            rows={rows}
+            emptyState={emptyState}
+            onOpenImage={interactions.openImage}
+            onOpenMenu={interactions.openMenu}
+            onReply={startReply}
+          />
+          <View style={{ paddingBottom: insets.bottom }}>
+            {conversation && <TypingStatus conversation={conversation} />}
+            {conversation?.isFrozen && (
+              <ChatNotice
+                title="This chat is closed"
+                message="You can read it, but no one can write."
+              />
+            )}
+            {conversation?.isRequest && !conversation.isFrozen && (
+              <RequestActions conversation={conversation} />
+            )}
+            {canWrite && conversation?.isPending && (
+              <Text variant="caption" color="textMuted" align="center" style={styles.hint}>
+                This goes to their Requests. It’s text only until they accept.
+              </Text>
+            )}
+            {canWrite && (
+              <ChatComposer
+                conversationId={conversationId}
+                senderId={userId}
+                allowsImages={conversation !== undefined && !conversation.isPending}
+                announcesTyping={conversation !== undefined}
+                replyTo={replyTo ? buildExcerpt(replyTo) : null}
+                onClearReply={() => setReplyToId(null)}
+              />
+            )}
+            {userId === null && (
+              <Button
+                label="Sign in to join the chat"
+                onPress={() => navigation.navigate('SignIn')}
+                style={styles.signInButton}
+              />
+            )}
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+      {menuRow && (
         <ChatMessageMenu
-          message={menuMessage}
-          isOpen={interactions.isMenuOpen}
-          canReply={canWrite}
-          onReply={setReplyToId}
+          row={menuRow}
+          anchorY={interactions.menuAnchorY}
+          onReply={startReply}
           onClose={interactions.closeMenu}
         />
       )}
@@ -106,7 +116,7 @@ export function ChatView({ conversationId, conversation, emptyState }: ChatViewP
           onClose={interactions.closeImage}
         />
       )}
-    </View>
+    </>
   );
 }
 

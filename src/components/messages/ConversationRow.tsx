@@ -7,15 +7,13 @@ import { useCurrentUserId } from '../../stores/sessionStore';
 import { fonts, radii, spacing } from '../../theme';
 import { formatAge } from '../../utils/dates';
 import { CountBadge } from '../ui/CountBadge';
-import { Pressable } from '../ui/Pressable';
+import { Pressable, type PressableProps } from '../ui/Pressable';
 import { StatusTag } from '../ui/StatusTag';
 import { Text } from '../ui/Text';
 import { ConversationAvatar } from './ConversationAvatar';
 
-interface ConversationRowProps {
+interface ConversationRowProps extends PressableProps {
   conversation: ConversationOutput;
-  onPress: () => void;
-  onLongPress: () => void;
 }
 
 export function ConversationRow({ conversation, ...pressProps }: ConversationRowProps) {

@@ -4,6 +4,7 @@ import { createFakeSocket } from '../../../test/fakeSocket';
 import { renderScreen } from '../../../test/renderScreen';
 import { signInAsFan } from '../../../test/session';
 import { enqueueMessage, useOutboxStore } from '../../stores/outboxStore';
+import { findSavedChat, saveChat } from '../../stores/savedChatStore';
 import { endSession, expireSession } from '../../stores/sessionStore';
 import { MessageSync } from './MessageSync';
 
@@ -87,6 +88,14 @@ test('a refused message does not hold up the queue', async () => {
   await advanceTime(1_000);
 
   expect(useOutboxStore.getState().entries).toMatchObject([{ errorCode: 'blocked_term' }]);
+});
+
+test('a message acknowledged after its room has closed joins the offline copy', async () => {
+  saveChat({ conversationId: CONVERSATION_ID, messages: [] });
+
+  await renderOutbox(['Late']);
+
+  expect(findSavedChat(CONVERSATION_ID).messages).toHaveLength(1);
 });
 
 test('the messages of another account are not sent', async () => {

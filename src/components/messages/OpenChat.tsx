@@ -1,29 +1,33 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useOpenChat } from '../../hooks/messages/useConversations';
+import { OfflineBanner } from '../ui/OfflineBanner';
 import { QueryView } from '../ui/QueryView';
 import { StatusMessage } from '../ui/StatusMessage';
 import { ChatSkeleton } from './ChatSkeleton';
 import { ChatView } from './ChatView';
 
-/** An artist's public chat. Its parent must reach the bottom of the screen, and not scroll. */
+/** An artist's public chat. Its parent must fill the screen, and not scroll. */
 export function OpenChat({ artistId }: { artistId: string }) {
   const query = useOpenChat(artistId);
 
   return (
-    <QueryView query={query} skeleton={<ChatSkeleton />} failureTitle="Couldn’t load the chat">
-      {({ id }) => (
-        <ChatView
-          key={id}
-          conversationId={id}
-          emptyState={
-            <StatusMessage
-              icon={MessagesSquare}
-              title="Start the chant"
-              message="No one has written yet. Every fan on this page will see your message."
-            />
-          }
-        />
-      )}
-    </QueryView>
+    <>
+      <OfflineBanner />
+      <QueryView query={query} skeleton={<ChatSkeleton />} failureTitle="Couldn’t load the chat">
+        {({ id }) => (
+          <ChatView
+            key={id}
+            conversationId={id}
+            emptyState={
+              <StatusMessage
+                icon={MessagesSquare}
+                title="Start the chant"
+                message="No one has written yet. Every fan on this page will see your message."
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </>
   );
 }

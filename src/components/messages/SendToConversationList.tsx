@@ -1,19 +1,12 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 import { getConversationTitle } from '../../hooks/messages/labels';
 import { useInbox } from '../../hooks/messages/useConversations';
 import type { TargetInput } from '../../services/api/generated';
 import { enqueueMessage } from '../../stores/outboxStore';
 import { useCurrentUserId } from '../../stores/sessionStore';
-import { COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
-import { Button } from '../ui/Button';
-import { CheckMark } from '../ui/CheckMark';
-import { Pressable } from '../ui/Pressable';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
+import { RecipientRow } from '../engagement/RecipientRow';
+import { RECIPIENT_AVATAR_SIZE, RecipientTile } from '../engagement/RecipientTile';
 import { ConversationAvatar } from './ConversationAvatar';
-
-const AVATAR_SIZE = 56;
 
 const EMPTY_TEXTS = {
   loaded: 'Your chats will appear here once you’ve messaged a fan.',
@@ -26,77 +19,38 @@ export function SendToConversationList({ sharedTarget }: { sharedTarget: TargetI
   const senderId = useCurrentUserId();
   const inbox = useInbox('chats');
   const [sentIds, setSentIds] = useState<string[]>([]);
-  const conversations = inbox.items.filter(({ isFrozen, isPending }) => !isFrozen && !isPending);
-
+  // A send moves its conversation to the top of the inbox, which must not move the next tap's tile.
+  const [orderedIds, setOrderedIds] = useState<string[]>([]);
+  const getOrderIndex = (id: string) =>
+    orderedIds.includes(id) ? orderedIds.indexOf(id) : orderedIds.length;
+  const conversations = inbox.items
+    .filter(({ isFrozen, isPending }) => !isFrozen && !isPending)
+    .sort((first, second) => getOrderIndex(first.id) - getOrderIndex(second.id));
   if (senderId === null) return null;
-  if (inbox.status === 'loading') {
-    return (
-      <Skeleton style={styles.status}>
-        {[0, 1, 2, 3].map(index => (
-          <SkeletonBlock key={index} width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />
-        ))}
-      </Skeleton>
-    );
-  }
-  if (conversations.length === 0) {
-    return (
-      <View style={styles.status}>
-        <Text variant="caption" color="textMuted" style={styles.statusText}>
-          {EMPTY_TEXTS[inbox.status]}
-        </Text>
-        {inbox.status === 'failed' && (
-          <Button label="Retry" variant="outline" size="small" onPress={inbox.refresh} />
-        )}
-      </View>
-    );
-  }
 
   const sendTarget = (conversationId: string) => {
     enqueueMessage({ conversationId, senderId, sharedTarget });
     setSentIds([...sentIds, conversationId]);
+    setOrderedIds(conversations.map(conversation => conversation.id));
   };
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.row}
-    >
-      {conversations.map(conversation => {
+    <RecipientRow
+      query={{ ...inbox, items: conversations }}
+      emptyTexts={EMPTY_TEXTS}
+      renderTile={conversation => {
         const title = getConversationTitle(conversation);
         const isSent = sentIds.includes(conversation.id);
         return (
-          <Pressable
-            key={conversation.id}
-            aria-label={isSent ? `Sent to ${title}` : `Send to ${title}`}
-            onPress={isSent ? undefined : () => sendTarget(conversation.id)}
-            style={styles.tile}
-          >
-            <ConversationAvatar conversation={conversation} size={AVATAR_SIZE} />
-            <View style={styles.checkMark}>{isSent && <CheckMark isChecked />}</View>
-            <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {isSent ? 'Sent' : title}
-            </Text>
-          </Pressable>
+          <RecipientTile
+            aria-label={`${isSent ? 'Sent' : 'Send'} to ${title}`}
+            name={title}
+            avatar={<ConversationAvatar conversation={conversation} size={RECIPIENT_AVATAR_SIZE} />}
+            isSent={isSent}
+            onSend={() => sendTarget(conversation.id)}
+          />
         );
-      })}
-      {inbox.nextPageStatus !== 'loaded' && (
-        <Button label="More" variant="plain" onPress={inbox.loadNextPage} />
-      )}
-    </ScrollView>
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  status: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xl,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  statusText: { flex: 1 },
-  row: { gap: spacing.xs, padding: spacing.sm },
-  tile: { width: 76, alignItems: 'center', gap: 6 },
-  checkMark: { position: 'absolute', top: 34, right: 6 },
-});

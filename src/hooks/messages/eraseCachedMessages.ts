@@ -53,9 +53,21 @@ export function eraseCachedMessage(messageId: string): void {
   eraseMessages(message => message.id === messageId);
 }
 
-/** Erases what a blocked user wrote, and removes their DM from the inbox. */
+function eraseSharedPosts(authorId: string): void {
+  const clearPosts = (messages: MessageOutput[]) =>
+    messages.map(message =>
+      message.sharedTarget?.authorId === authorId ? { ...message, sharedTarget: null } : message,
+    );
+  applyLiveUpdate(matchOperation('listMessages'), mapPages(clearPosts));
+  updateSavedChats(({ chats }) => ({
+    chats: chats.map(chat => ({ ...chat, messages: clearPosts(chat.messages) })),
+  }));
+}
+
+/** Erases a blocked user's messages and shared posts, and removes their DM from the inbox. */
 export function eraseCachedMessages(senderId: string): void {
   eraseMessages(message => message.sender.id === senderId);
+  eraseSharedPosts(senderId);
   const removeDm = (conversations: ConversationOutput[]) =>
     conversations.filter(conversation => conversation.peer?.id !== senderId);
   applyLiveUpdate(matchOperation('listConversations'), mapPages(removeDm));

@@ -1,6 +1,7 @@
 import { listMessages, type MessageOutput } from '../../services/api/generated';
 import { queryClient } from '../../services/api/queryClient';
-import { getMessageKey, removeOutboxEntries } from '../../stores/outboxStore';
+import { discardOutboxEntry, findOutboxEntry } from '../../stores/outboxStore';
+import { saveMessage } from '../../stores/savedChatStore';
 import {
   applyLiveUpdate,
   buildSinglePage,
@@ -68,6 +69,14 @@ function scheduleGapCheck(conversationId: string, sequenceNumber: number): void 
   }, GAP_CHECK_DELAY_MS);
 }
 
+/** Replaces an outbox entry with its message in storage, also when its room has been closed. */
+function settleOutboxEntry(message: MessageOutput): void {
+  const entry = findOutboxEntry(message);
+  if (!entry) return;
+  saveMessage(message);
+  discardOutboxEntry(entry);
+}
+
 /** Adds delivered or acknowledged messages of one conversation to its history, once and in order. */
 export function receiveMessages(messages: MessageOutput[]): void {
   const conversationId = messages[0]?.conversationId;
@@ -75,7 +84,5 @@ export function receiveMessages(messages: MessageOutput[]): void {
   const previousNumber = getCachedMessages(conversationId)?.[0]?.sequenceNumber ?? 0;
   addToHistory(conversationId, messages);
   if (hasGapAfter(conversationId, previousNumber)) scheduleGapCheck(conversationId, previousNumber);
-
-  const keys = messages.map(getMessageKey);
-  removeOutboxEntries(entry => keys.includes(getMessageKey(entry)));
+  messages.forEach(settleOutboxEntry);
 }

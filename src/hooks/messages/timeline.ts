@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { isAfter } from 'date-fns/isAfter';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
-import type { ConversationDetail, MessageOutput } from '../../services/api/generated';
+import type { ConversationDetail, MessageOutput, UserSummary } from '../../services/api/generated';
 import {
   type ChatMessage,
   getMessageKey,
@@ -18,6 +18,8 @@ const RUN_INTERVAL_MINUTES = 5;
 export interface TimelineRow {
   message: ChatMessage;
   isOwn: boolean;
+  /** The sender whose name and avatar the row shows. Null for an own message, and in a DM. */
+  labeledSender: UserSummary | null;
   /** Set on the first message of a day. */
   dayLabel: string | null;
   isFirstUnread: boolean;
@@ -82,9 +84,11 @@ export function buildTimeline(input: TimelineInput): TimelineRow[] {
     const previous = messages[index - 1];
     const isOwn = message.senderId === input.viewerId;
     const startsDay = !previous || !isSameDay(previous.sentAt, message.sentAt);
+    const showsSender = !isOwn && isAcknowledged(message) && message.conversationKind !== 'dm';
     return {
       message,
       isOwn,
+      labeledSender: showsSender ? message.sender : null,
       dayLabel: startsDay ? formatDayLabel(message.sentAt) : null,
       isFirstUnread: isAcknowledged(message) && message.id === input.firstUnreadId,
       startsRun: !isSameRun(previous, message),

@@ -1,19 +1,15 @@
-import { useCallback, useEffect } from 'react';
+import type { QueryState } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useThrottledCallback } from 'use-debounce';
-import { useSocket } from '../../context/SocketContext';
 import type { MessageOutput } from '../../services/api/generated';
 import { listMessagesInfiniteOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { findSavedChat, saveChat } from '../../stores/savedChatStore';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
-import { useSocketResync } from '../useSocketEvent';
-import {
-  buildSinglePage,
-  getCachedConversation,
-  getCachedMessages,
-  reloadConversation,
-} from './chatCache';
+import { buildSinglePage, getCachedConversation, getCachedMessages } from './chatCache';
+import { useConversationRoom } from './useConversationRoom';
 
 const SAVE_INTERVAL_MS = 1_000;
+const RELOAD_RETRY_INTERVAL_MS = 3_000;
 
 function saveCachedChat(conversationId: string): void {
   const messages = getCachedMessages(conversationId);
@@ -21,21 +17,11 @@ function saveCachedChat(conversationId: string): void {
   if (messages) saveChat({ conversationId, conversation, messages });
 }
 
-function useConversationRoom(conversationId: string): void {
-  const socket = useSocket();
-
-  // Reloading after the join leaves no interval in which a message could be missed.
-  const joinRoom = useCallback(() => {
-    socket.emit('conversation:join', { conversationId }, () => reloadConversation(conversationId));
-  }, [socket, conversationId]);
-
-  useSocketResync(joinRoom);
-  useEffect(() => {
-    if (socket.connected) joinRoom();
-    return () => {
-      if (socket.connected) socket.emit('conversation:leave', { conversationId });
-    };
-  }, [socket, conversationId, joinRoom]);
+/** Repeats a reload until it succeeds, because the history on screen may lack messages. */
+function getRefetchInterval({ state }: { state: QueryState<unknown, unknown> }): number | false {
+  // A live update clears isInvalidated, and sets dataUpdatedAt to 0 instead.
+  const isOutdated = state.isInvalidated || state.dataUpdatedAt === 0;
+  return state.data !== undefined && isOutdated && RELOAD_RETRY_INTERVAL_MS;
 }
 
 /** A conversation's live messages, newest first. It starts from the offline copy, and updates it. */
@@ -47,6 +33,7 @@ export function useChatHistory(conversationId: string): PagedQuery<MessageOutput
       return savedChat && buildSinglePage(savedChat.messages);
     },
     initialDataUpdatedAt: 0,
+    refetchInterval: getRefetchInterval,
     // It compares by index, so each new message would copy the others and render their rows.
     structuralSharing: false,
   });

@@ -1,3 +1,4 @@
+import { MessagesGate } from '../../components/messages/MessagesGate';
 import { AddGroupMembersScreen } from '../../screens/messages/AddGroupMembersScreen';
 import { ChatRoomScreen } from '../../screens/messages/ChatRoomScreen';
 import { GroupDetailsScreen } from '../../screens/messages/GroupDetailsScreen';
@@ -8,7 +9,7 @@ import { RenameGroupScreen } from '../../screens/messages/RenameGroupScreen';
 import { RootStack } from '../RootStack';
 
 export const messageScreens = (
-  <RootStack.Group>
+  <RootStack.Group screenLayout={({ children }) => <MessagesGate>{children}</MessagesGate>}>
     <RootStack.Screen name="Messages" component={MessagesScreen} />
     <RootStack.Screen name="ChatRoom" component={ChatRoomScreen} />
     <RootStack.Screen name="NewConversation" component={NewConversationScreen} />

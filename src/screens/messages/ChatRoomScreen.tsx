@@ -4,21 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { ChatHeader } from '../../components/messages/ChatHeader';
 import { ChatSkeleton } from '../../components/messages/ChatSkeleton';
 import { ChatView } from '../../components/messages/ChatView';
-import { MessagesInvitation } from '../../components/messages/MessagesInvitation';
 import { OfflineBanner } from '../../components/ui/OfflineBanner';
 import { QueryScreen } from '../../components/ui/QueryScreen';
 import { Screen } from '../../components/ui/Screen';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { useConversation } from '../../hooks/messages/useConversations';
 import { getErrorCode } from '../../services/api/errors';
-import { useCurrentUserId } from '../../stores/sessionStore';
 import type { ScreenProps } from '../../types/navigation';
 
 export function ChatRoomScreen({ route, navigation }: ScreenProps<'ChatRoom'>) {
-  const isGuest = useCurrentUserId() === null;
   const query = useConversation(route.params.conversationId);
 
-  if (isGuest) return <MessagesInvitation />;
   if (getErrorCode(query.error) === 'not_found') {
     return (
       <Screen title="Chat">

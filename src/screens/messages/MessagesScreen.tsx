@@ -4,8 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ConversationRow } from '../../components/messages/ConversationRow';
-import { MessagesInvitation } from '../../components/messages/MessagesInvitation';
+import { SwipeableConversationRow } from '../../components/messages/SwipeableConversationRow';
 import { IconButton } from '../../components/ui/IconButton';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
@@ -17,19 +16,16 @@ import { useLeaveConversation } from '../../hooks/messages/useConversationMutati
 import { useInbox, useInboxCounts } from '../../hooks/messages/useConversations';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { InboxSection } from '../../services/api/generated';
-import { useCurrentUserId } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 
 export function MessagesScreen() {
   const navigation = useNavigation();
-  const isGuest = useCurrentUserId() === null;
   const [section, setSection] = useState<InboxSection>('chats');
   const inbox = useInbox(section);
   const { requestCount } = useInboxCounts();
   const leaveConversation = useLeaveConversation();
   const guardWrite = useWriteGuard();
   const composeProps = guardWrite(() => navigation.navigate('NewConversation'));
-  if (isGuest) return <MessagesInvitation />;
 
   const emptyState =
     section === 'chats' ? (
@@ -73,10 +69,10 @@ export function MessagesScreen() {
           )
         }
         renderItem={({ item }) => (
-          <ConversationRow
+          <SwipeableConversationRow
             conversation={item}
-            onPress={() => navigation.navigate('ChatRoom', { conversationId: item.id })}
-            onLongPress={() => leaveConversation(item)}
+            onOpen={() => navigation.navigate('ChatRoom', { conversationId: item.id })}
+            onLeave={() => leaveConversation(item)}
           />
         )}
         rowGap={spacing.sm}

@@ -6,7 +6,6 @@ import { z } from 'zod';
 import { FormError } from '../../components/forms/FormError';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { GroupMemberPicker } from '../../components/messages/GroupMemberPicker';
-import { MessagesInvitation } from '../../components/messages/MessagesInvitation';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { useCreateConversation } from '../../hooks/messages/useConversationMutations';
@@ -44,7 +43,6 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
     if (conversationId) navigation.replace('ChatRoom', { conversationId });
   }, [conversationId, navigation]);
 
-  if (userId === null) return <MessagesInvitation />;
   return (
     <Screen
       title="New group"
@@ -64,7 +62,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
         {errorMessage && <FormError message={errorMessage} />}
       </View>
       <GroupMemberPicker
-        memberIds={[userId]}
+        memberIds={userId ? [userId] : []}
         selectedIds={members.field.value}
         onChange={members.field.onChange}
       />

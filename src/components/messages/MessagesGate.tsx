@@ -1,9 +1,12 @@
 import Mail from 'lucide-react-native/icons/mail';
+import type { PropsWithChildren } from 'react';
+import { useCurrentUserId } from '../../stores/sessionStore';
 import { SignInInvitation } from '../account/SignInInvitation';
 import { Screen } from '../ui/Screen';
 
-/** What a guest sees in place of a messaging screen. */
-export function MessagesInvitation() {
+/** Shows a guest the invitation to sign in instead of a messaging screen. */
+export function MessagesGate({ children }: PropsWithChildren) {
+  if (useCurrentUserId() !== null) return children;
   return (
     <Screen title="Messages">
       <SignInInvitation
