@@ -15,7 +15,12 @@ from celery.beat import Scheduler, Service
 
 from dev.adapters import BROKER_URL, create_dev_adapters
 from dev.application import create_dev_app
-from dev.databases import create_database_if_missing, create_temporary_database, get_database_name
+from dev.databases import (
+    create_database_if_missing,
+    create_temporary_database,
+    drop_database,
+    get_database_name,
+)
 from dev.preparation import prepare_data
 from dev.settings import DevSettings
 from fanchant.adapters import Adapters
@@ -40,11 +45,22 @@ def start_celery_threads(settings: DevSettings, adapters: Adapters) -> None:
     celery.send_task(ingest_due_sources.__name__)
 
 
+def prepare_database(settings: DevSettings, adapters: Adapters) -> None:
+    is_new = create_database_if_missing(settings.database_url)
+    try:
+        migrate_database(settings.database_url)
+        engine = create_unpooled_engine(settings.database_url)
+        asyncio.run(prepare_data(Runtime(settings, adapters, engine)))
+    except BaseException:
+        # The next start would take partial sample data for complete.
+        if is_new:
+            drop_database(settings.database_url)
+        raise
+
+
 def run_server(settings: DevSettings, media_directory: Path) -> None:
     adapters = create_dev_adapters(settings, media_directory)
-    migrate_database(settings.database_url)
-    engine = create_unpooled_engine(settings.database_url)
-    asyncio.run(prepare_data(Runtime(settings, adapters, engine)))
+    prepare_database(settings, adapters)
     start_celery_threads(settings, adapters)
     print(f"Fanchant dev server: {settings.public_url}", flush=True)
     uvicorn.run(
@@ -65,13 +81,12 @@ def main(
     configure_logging(logging.WARNING)
     settings = load_settings(DevSettings)
     settings.public_url = f"http://{settings.dev_host}:{settings.port}"
+    # The default action of SIGTERM would skip the cleanup of databases.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     if not temporary:
-        create_database_if_missing(settings.database_url)
         database_name = get_database_name(settings.database_url)
         run_server(settings, Path(tempfile.gettempdir(), "fanchant-media", database_name))
         return
-    # uvicorn raises SIGTERM again after its shutdown; the default action would skip the cleanup.
-    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     with (
         create_temporary_database(settings.database_url) as settings.database_url,
         tempfile.TemporaryDirectory() as media_directory,

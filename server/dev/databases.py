@@ -27,15 +27,16 @@ def get_database_name(database_url: str) -> str:
     return name
 
 
-def create_database_if_missing(database_url: str) -> None:
+def create_database_if_missing(database_url: str) -> bool:
+    """Return whether the database was created."""
     name = get_database_name(database_url)
     with connect_to_maintenance_database(database_url) as connection:
         exists_query = text("SELECT 1 FROM pg_database WHERE datname = :name")
-        if not connection.scalar(exists_query, {"name": name}):
-            identifier = connection.dialect.identifier_preparer.quote(name)
-            connection.execute(
-                text(f"CREATE DATABASE {identifier} TEMPLATE template0 ENCODING 'UTF8'")
-            )
+        if connection.scalar(exists_query, {"name": name}):
+            return False
+        identifier = connection.dialect.identifier_preparer.quote(name)
+        connection.execute(text(f"CREATE DATABASE {identifier} TEMPLATE template0 ENCODING 'UTF8'"))
+        return True
 
 
 def drop_database(database_url: str) -> None:

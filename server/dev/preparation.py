@@ -1,35 +1,50 @@
 """Brings a development database to the state that the dev server expects."""
 
-from importlib import import_module
-from importlib.util import find_spec
-
 from sqlalchemy import func
 from sqlmodel import SQLModel, col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dev.sample_data import (
+    accounts,
+    articles,
+    bookmarks,
+    content,
+    engagement,
+    events,
+    giveaways,
+    messages,
+    moderation,
+    music,
+    posts,
+    rankings,
+    relationships,
+    scores,
+    search,
+    trending_notes,
+)
 from dev.test_logins import DEV_ISSUER
 from fanchant.features.catalog.service import load_catalog
 from fanchant.models.users import User
 from fanchant.runtime import Runtime
 
 # In dependency order.
-SAMPLE_MODULE_NAMES = (
-    "accounts",
-    "relationships",
-    "content",
-    "posts",
-    "articles",
-    "giveaways",
-    "engagement",
-    "bookmarks",
-    "events",
-    "music",
-    "messages",
-    "moderation",
-    "scores",
-    "trending_notes",
-    "rankings",
-    "search",
+SAMPLE_LOADERS = (
+    accounts.load_samples,
+    relationships.load_samples,
+    content.load_samples,
+    posts.load_samples,
+    articles.load_samples,
+    giveaways.load_samples,
+    engagement.load_samples,
+    bookmarks.load_samples,
+    events.load_samples,
+    music.load_samples,
+    messages.load_samples,
+    moderation.load_samples,
+    scores.load_samples,
+    trending_notes.load_samples,
+    rankings.load_samples,
+    search.load_samples,
 )
 
 DEV_URL_PATTERN = "^http://[^/]+/dev/"
@@ -61,7 +76,5 @@ async def prepare_data(runtime: Runtime) -> None:
         await rewrite_media_origin(session, runtime.settings.public_url)
         if await session.scalar(select(User.id).limit(1)):
             return
-    for module_name in SAMPLE_MODULE_NAMES:
-        if find_spec(f"dev.sample_data.{module_name}"):
-            module = import_module(f"dev.sample_data.{module_name}")
-            await module.load_samples(runtime, runtime.adapters.get_now())
+    for load_samples in SAMPLE_LOADERS:
+        await load_samples(runtime, runtime.adapters.get_now())
