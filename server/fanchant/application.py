@@ -15,6 +15,7 @@ from fanchant.adapters import Adapters
 from fanchant.api.dependencies import require_editor
 from fanchant.api.error_responses import ErrorResponse, register_error_handlers
 from fanchant.api.input_limits import InputLimits
+from fanchant.api.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from fanchant.api.openapi import add_components
 from fanchant.database import create_pooled_engine
 from fanchant.features import import_feature_modules
@@ -55,11 +56,13 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         title="Fanchant",
         version=version("fanchant"),
         lifespan=run_lifespan,
-        max_body_size=MAXIMUM_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
     app.state.runtime = runtime
+    # The last one added is the outermost.
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAXIMUM_BODY_BYTES)
+    app.add_middleware(RequestLogMiddleware)
     app.add_middleware(CorrelationIdMiddleware)
     register_error_handlers(app)
     for module in import_feature_modules("routes"):

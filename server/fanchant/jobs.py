@@ -24,9 +24,11 @@ def queue_job(session: AsyncSession, function: JobFunction) -> None:
     run_after_commit(session, lambda adapters: adapters.job_queue.enqueue(function.__name__))
 
 
-async def run_job(runtime: Runtime, function: JobFunction) -> None:
-    """Run function, unless another worker is running it."""
+async def run_job(runtime: Runtime, function: JobFunction) -> bool:
+    """Run function and return True, unless another worker is running it."""
     lock = func.pg_try_advisory_xact_lock(func.hashtext(function.__name__))
     async with runtime.begin_transaction() as lock_session:
-        if await lock_session.scalar(select(lock)):
-            await function(runtime, runtime.adapters.get_now())
+        if not await lock_session.scalar(select(lock)):
+            return False
+        await function(runtime, runtime.adapters.get_now())
+        return True

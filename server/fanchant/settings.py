@@ -33,7 +33,8 @@ class Settings(CommandSettings):
     application_id: str = "app.fanchant"
     android_certificate_fingerprints: CommaSeparated = []
     apple_team_id: str | None = None
-    database_pool_size: int = 10
+    # Uploads hold up to three connections while they write to storage.
+    database_pool_size: int = Field(default=10, ge=4)
 
 
 class ProductionSettings(Settings):

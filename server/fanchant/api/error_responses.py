@@ -4,6 +4,7 @@ import math
 from http import HTTPStatus
 
 import structlog
+from asgi_correlation_id import correlation_id
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -53,11 +54,20 @@ async def handle_request_error(_request: Request, error: Exception) -> JSONRespo
 
 
 async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
-    body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
+    # The name of status 413 changed in Python 3.13.
+    name = "CONTENT_TOO_LARGE" if error.status_code == 413 else HTTPStatus(error.status_code).name
+    body = ErrorResponse(code=name.lower(), message=error.detail)
     return JSONResponse(body.model_dump(), error.status_code, error.headers)
+
+
+async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    """Starlette raises the error again after this response, and uvicorn logs it."""
+    body = ErrorResponse(code="internal_error", message=f"request_id={correlation_id.get()} failed")
+    return JSONResponse(body.model_dump(), 500)
 
 
 def register_error_handlers(app: FastAPI) -> None:
     for error_type in REQUEST_ERRORS:
         app.add_exception_handler(error_type, handle_request_error)
     app.exception_handler(HTTPException)(handle_http_exception)
+    app.add_exception_handler(Exception, handle_unexpected_error)

@@ -21,7 +21,7 @@ async def test_oversized_body_returns_413(editor_client):
 
     response = await editor_client.post("/editor/blocked-terms", json=body)
 
-    assert response.status_code == 413
+    assert (response.status_code, response.json()["code"]) == (413, "content_too_large")
 
 
 async def test_malformed_cursor_returns_422(editor_client):

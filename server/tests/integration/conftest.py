@@ -1,17 +1,20 @@
 """The production processes share the test database, so the usual fixtures arrange their rows."""
 
-import json
 import socket
 import sys
 from contextlib import ExitStack
 from datetime import UTC, datetime
+from functools import partial
 
 import boto3
 import httpx
 import pytest
+from redis import Redis
 
+from fanchant.adapters.job_queue import CeleryJobQueue
 from fanchant.adapters.storage import PUBLIC_PREFIX
 from fanchant.settings import ProductionSettings
+from tests.documentation import get_documented_bucket_policy, get_documented_command
 from tests.integration.processes import (
     HOST,
     ChildProcess,
@@ -22,17 +25,8 @@ from tests.integration.processes import (
 )
 
 BUCKET = "fanchant"
-BUCKET_POLICY = {
-    "Version": "2012-10-17",
-    "Statement": [
-        {
-            "Effect": "Allow",
-            "Principal": "*",
-            "Action": "s3:GetObject",
-            "Resource": f"arn:aws:s3:::{BUCKET}/{PUBLIC_PREFIX}*",
-        }
-    ],
-}
+# Each client would otherwise load the CA certificates again.
+CLIENT_OPTIONS = {"trust_env": False, "timeout": 60, "verify": httpx.create_ssl_context()}
 
 
 @pytest.fixture(scope="session")
@@ -52,14 +46,16 @@ def shared_s3_server(tmp_path_factory):
             aws_secret_access_key=server.secret_access_key,
         )
         client.create_bucket(Bucket=BUCKET)
-        client.put_bucket_policy(Bucket=BUCKET, Policy=json.dumps(BUCKET_POLICY))
+        client.put_bucket_policy(Bucket=BUCKET, Policy=get_documented_bucket_policy())
         yield server
 
 
 @pytest.fixture
 def redis_server(shared_redis_server):
-    """Runs at the start of each test, even if the previous one stopped it."""
+    """Runs and is empty at the start of each test, even if the previous one stopped it."""
     shared_redis_server.ensure_running()
+    with Redis.from_url(shared_redis_server.url) as client:
+        client.flushall()
     return shared_redis_server
 
 
@@ -77,7 +73,7 @@ def clock(clock):
 
 
 @pytest.fixture
-def mail_port():
+def closed_port():
     """A reserved port that refuses connections."""
     with socket.socket() as reservation:
         reservation.bind((HOST, 0))
@@ -85,8 +81,12 @@ def mail_port():
 
 
 @pytest.fixture
-def production_environment(settings, redis_server, s3_server, mail_port):
+def production_environment(settings, redis_server, s3_server, closed_port, tmp_path_factory):
     return {
+        # Where bytecode files are disabled, each process would compile every dependency.
+        "PYTHONDONTWRITEBYTECODE": "",
+        "PYTHONPYCACHEPREFIX": str(tmp_path_factory.getbasetemp() / "bytecode"),
+        "no_proxy": HOST,
         "DATABASE_URL": settings.database_url,
         "SESSION_SECRET": settings.session_secret.get_secret_value(),
         "PUBLIC_URL": "https://api.fanchant.example",
@@ -101,15 +101,16 @@ def production_environment(settings, redis_server, s3_server, mail_port):
         "S3_SECRET_ACCESS_KEY": s3_server.secret_access_key,
         "MEDIA_PUBLIC_URL": f"{s3_server.url}/{BUCKET}/{PUBLIC_PREFIX}",
         "MAIL_SERVER": HOST,
-        "MAIL_PORT": str(mail_port),
+        "MAIL_PORT": str(closed_port),
         "MAIL_FROM": "fanchant@example.com",
     }
 
 
 @pytest.fixture
 def production_settings(production_environment):
+    values = {name.lower(): value for name, value in production_environment.items()}
     return ProductionSettings(
-        **{name.lower(): value for name, value in production_environment.items()}
+        **{name: values[name] for name in values.keys() & ProductionSettings.model_fields}
     )
 
 
@@ -121,14 +122,18 @@ def running_processes(runtime):
 
 
 @pytest.fixture
-def start_api(running_processes, production_environment, tmp_path):
+def python_path():
+    return sys.executable
+
+
+@pytest.fixture
+def start_api(python_path, production_environment, running_processes, tmp_path):
     """Return a function that starts one more API process, and returns its HttpServer."""
 
     def start_api():
         port = find_free_port()
-        options = ["--host", HOST, "--port", port, "--ws", "websockets-sansio"]
         server = HttpServer(
-            [sys.executable, "-m", "uvicorn", "fanchant.main:app", *options],
+            [python_path, "-m", *get_documented_command("API"), "--host", HOST, "--port", port],
             port=port,
             health_path="/health",
             log_path=tmp_path / f"api-{port}.log",
@@ -140,25 +145,37 @@ def start_api(running_processes, production_environment, tmp_path):
 
 
 @pytest.fixture
-def start_worker(running_processes, production_environment, tmp_path):
-    """Return a function that starts a Celery worker, without beat."""
-
-    def start_worker():
-        options = ["--concurrency", 1, "--without-mingle", "--without-gossip"]
-        worker = ChildProcess(
-            [sys.executable, "-m", "celery", "--app", "fanchant.worker", "worker", *options],
-            log_path=tmp_path / "worker.log",
+def start_celery(python_path, production_environment, running_processes, tmp_path):
+    def start_celery(process_name):
+        process = ChildProcess(
+            [python_path, "-m", *get_documented_command(process_name)],
+            log_path=tmp_path / f"{process_name.lower()}.log",
             environment=production_environment,
         )
-        return running_processes.enter_context(worker)
+        return running_processes.enter_context(process)
 
-    return start_worker
+    return start_celery
+
+
+@pytest.fixture
+def start_worker(start_celery):
+    return partial(start_celery, "Worker")
+
+
+@pytest.fixture
+def start_beat(start_celery):
+    return partial(start_celery, "Beat")
+
+
+@pytest.fixture
+def queue_job(redis_server):
+    return lambda function: CeleryJobQueue(redis_server.url).enqueue(function.__name__)
 
 
 @pytest.fixture
 async def http_client():
     """A client without credentials, for storage URLs."""
-    async with httpx.AsyncClient(trust_env=False, timeout=60) as client:
+    async with httpx.AsyncClient(**CLIENT_OPTIONS) as client:
         yield client
 
 
@@ -170,10 +187,20 @@ async def create_api_client(create_token):
     async def create_api_client(api_server, user):
         headers = {"Authorization": f"Bearer {await create_token(user)}"}
         clients.append(
-            httpx.AsyncClient(base_url=api_server.url, headers=headers, trust_env=False, timeout=60)
+            httpx.AsyncClient(base_url=api_server.url, headers=headers, **CLIENT_OPTIONS)
         )
         return clients[-1]
 
     yield create_api_client
     for client in clients:
         await client.aclose()
+
+
+@pytest.fixture
+def api_server(start_api):
+    return start_api()
+
+
+@pytest.fixture
+async def api_client(api_server, create_api_client, fan):
+    return await create_api_client(api_server, fan)

@@ -1,17 +1,28 @@
 """Child processes that a test can stop and start again."""
 
+import json
 import os
+import re
 import shutil
+import signal
 import socket
 import subprocess
 import time
+from contextlib import contextmanager
+from functools import partial
+from pathlib import Path
 
 import httpx
 import pytest
 
+from tests.fixtures import sockets
+
 HOST = "127.0.0.1"
-START_TIMEOUT_SECONDS = 120
+WAIT_TIMEOUT_SECONDS = 120
 STOP_TIMEOUT_SECONDS = 15
+MEGABYTE = 1024 * 1024
+
+wait_until = partial(sockets.wait_until, timeout_seconds=WAIT_TIMEOUT_SECONDS)
 
 
 def find_free_port():
@@ -24,7 +35,7 @@ def find_program(name):
 
 
 class ChildProcess:
-    """Its output goes to log_path."""
+    """Its output goes to log_path, whose directory is its working directory."""
 
     def __init__(self, command, *, log_path, environment=None):
         self.command = [str(argument) for argument in command]
@@ -45,13 +56,13 @@ class ChildProcess:
     def start(self):
         with self.log_path.open("ab") as log:
             self.process = subprocess.Popen(
-                self.command, env=self.environment, stdout=log, stderr=log
+                self.command, cwd=self.log_path.parent, env=self.environment, stdout=log, stderr=log
             )
-        deadline = time.monotonic() + START_TIMEOUT_SECONDS
+        deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
         while not self.is_ready():
             if self.process.poll() is not None or time.monotonic() > deadline:
                 self.kill()
-                pytest.fail(f"command={self.command} did not start:\n{self.log_path.read_text()}")
+                pytest.fail(f"command={self.command} did not start:\n{self.read_log()}")
             time.sleep(0.05)
 
     def stop(self):
@@ -68,6 +79,32 @@ class ChildProcess:
     def ensure_running(self):
         if self.process.poll() is not None:
             self.start()
+
+    @contextmanager
+    def suspend(self):
+        """Keep the process's connections open, without answers."""
+        self.process.send_signal(signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            self.process.send_signal(signal.SIGCONT)
+
+    def read_log(self):
+        return self.log_path.read_text()
+
+    def find_records(self, **fields):
+        """Return the log records that have fields. Raises for a line that is not JSON."""
+        *complete_lines, _ = self.read_log().split("\n")
+        records = map(json.loads, complete_lines)
+        return [record for record in records if fields.items() <= record.items()]
+
+    async def wait_for_records(self, *, count=1, **fields):
+        await wait_until(lambda: len(self.find_records(**fields)) >= count)
+        return self.find_records(**fields)
+
+    def read_peak_memory_bytes(self):
+        status = Path(f"/proc/{self.process.pid}/status").read_text()
+        return int(re.search(r"VmHWM:\s+(\d+) kB", status)[1]) * 1024
 
 
 class RedisServer(ChildProcess):

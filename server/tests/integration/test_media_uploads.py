@@ -1,27 +1,14 @@
 import asyncio
 import random
-import re
 import sys
 from io import BytesIO
-from pathlib import Path
 
 import av
 import pytest
 from PIL import Image
 
+from tests.integration.processes import MEGABYTE
 from tests.media.requests import confirm_upload, create_upload, put_file
-
-MEGABYTE = 1024 * 1024
-
-
-@pytest.fixture
-def api_server(start_api):
-    return start_api()
-
-
-@pytest.fixture
-async def api_client(api_server, create_api_client, fan):
-    return await create_api_client(api_server, fan)
 
 
 def encode_large_video():
@@ -40,11 +27,6 @@ def encode_large_video():
             packet.pts = packet.dts = index
             container.mux(packet)
     return output.getvalue()
-
-
-def read_peak_memory_bytes(server):
-    status = Path(f"/proc/{server.process.pid}/status").read_text()
-    return int(re.search(r"VmHWM:\s+(\d+) kB", status)[1]) * 1024
 
 
 async def test_confirmed_image_is_served_at_the_public_url(api_client, http_client):
@@ -82,8 +64,8 @@ async def test_confirming_a_100_mb_video_adds_under_100_mb(api_server, api_clien
     video = await asyncio.to_thread(encode_large_video)
     upload = await create_upload(api_client, video, content_type="video/mp4")
     await put_file(http_client, upload, video, content_type="video/mp4")
-    initial_peak = read_peak_memory_bytes(api_server)
+    initial_peak = api_server.read_peak_memory_bytes()
 
     (await confirm_upload(api_client, upload)).raise_for_status()
 
-    assert read_peak_memory_bytes(api_server) - initial_peak < 100 * MEGABYTE
+    assert api_server.read_peak_memory_bytes() - initial_peak < 100 * MEGABYTE

@@ -1,51 +1,64 @@
-import asyncio
 from datetime import timedelta
 
 import pytest
 from sqlmodel import select
 
-from fanchant.adapters.job_queue import CeleryJobQueue
 from fanchant.features.posts.tasks import expire_post_uploads
 from fanchant.models.posts import Post, PostStatus
 from tests.factories import create_post
-from tests.integration.processes import START_TIMEOUT_SECONDS
+from tests.integration.connections import wait_for_blocked_query
 
 
 @pytest.fixture
-def run_job_on_stalled_post(session, fan, clock, redis_server):
-    """Return a function that queues a job through Redis, and returns the status that it sets."""
-
-    async def run_job_on_stalled_post():
-        post = await create_post(
-            session,
-            fan,
-            status=PostStatus.UPLOADING,
-            upload_active_at=clock.now - timedelta(hours=1),
-        )
-        await CeleryJobQueue(redis_server.url).enqueue(expire_post_uploads.__name__)
-        async with asyncio.timeout(START_TIMEOUT_SECONDS):
-            while True:
-                status = await session.scalar(select(Post.status).where(Post.id == post.id))
-                if status is not PostStatus.UPLOADING:
-                    return status
-                await asyncio.sleep(0.1)
-
-    return run_job_on_stalled_post
+def create_stalled_post(session, fan, clock):
+    return lambda: create_post(
+        session, fan, status=PostStatus.UPLOADING, upload_active_at=clock.now - timedelta(hours=1)
+    )
 
 
-async def test_worker_runs_a_queued_job(start_worker, run_job_on_stalled_post):
-    start_worker()
+async def get_status(session, post):
+    return await session.scalar(select(Post.status).where(Post.id == post.id))
 
-    assert await run_job_on_stalled_post() is PostStatus.FAILED
+
+async def test_worker_runs_a_queued_job(session, start_worker, queue_job, create_stalled_post):
+    post = await create_stalled_post()
+    worker = start_worker()
+
+    await queue_job(expire_post_uploads)
+    await worker.wait_for_records(event="job_finished")
+
+    assert await get_status(session, post) is PostStatus.FAILED
 
 
 async def test_worker_runs_jobs_after_redis_restarts(
-    start_worker, redis_server, run_job_on_stalled_post
+    session, start_worker, redis_server, queue_job, create_stalled_post
 ):
-    start_worker()
-    await run_job_on_stalled_post()
+    worker = start_worker()
+    await queue_job(expire_post_uploads)
+    await worker.wait_for_records(event="job_finished")
+    post = await create_stalled_post()
 
-    redis_server.stop()
+    redis_server.kill()
     redis_server.start()
+    await queue_job(expire_post_uploads)
+    await worker.wait_for_records(event="job_finished", count=2)
 
-    assert await run_job_on_stalled_post() is PostStatus.FAILED
+    assert await get_status(session, post) is PostStatus.FAILED
+
+
+async def test_job_queued_during_its_own_run_is_run_afterwards(
+    runtime, session, start_worker, queue_job, create_stalled_post
+):
+    first_post = await create_stalled_post()
+    worker = start_worker()
+
+    async with runtime.begin_transaction() as lock_session:
+        await lock_session.get(Post, first_post.id, with_for_update=True)
+        await queue_job(expire_post_uploads)
+        await wait_for_blocked_query(lock_session)
+        second_post = await create_stalled_post()
+        await queue_job(expire_post_uploads)
+        await worker.wait_for_records(event="job_skipped")
+    await worker.wait_for_records(event="job_finished", count=2)
+
+    assert await get_status(session, second_post) is PostStatus.FAILED
