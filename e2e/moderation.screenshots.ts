@@ -1,7 +1,7 @@
 import { callApi, openAsFan, pressButton, signInThroughApi } from './support/accounts';
 import { expect, test } from './support/capture';
-import { createReportedFan } from './support/moderation';
 import { openAsEditor, openEditorTool } from './support/editor';
+import { createReportedFan } from './support/moderation';
 import { failRequests, replyToRequests, stallRequests } from './support/network';
 import { openAsGuest } from './support/storage';
 

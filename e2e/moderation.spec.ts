@@ -1,6 +1,6 @@
 import { callApi, createFan, createUniqueHandle, openAsFan, pressButton } from './support/accounts';
-import { createReportedFan } from './support/moderation';
 import { openEditorTool } from './support/editor';
+import { createReportedFan } from './support/moderation';
 import { createPost } from './support/posts';
 import { expect, test } from './support/test';
 

@@ -6,7 +6,7 @@ import { useArticleMutations } from '../../../hooks/editor/useArticleMutations';
 import type { ArticleStatus, EditorArticleOutput } from '../../../services/api/generated';
 import { LIMITS } from '../../../services/api/limits';
 import type { Option } from '../../../types/options';
-import { DeleteRecordButton } from '../DeleteRecordButton';
+import { ArticleLayout } from '../../articles/ArticleLayout';
 import { FormArtistListField } from '../../forms/FormArtistField';
 import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormError } from '../../forms/FormError';
@@ -15,7 +15,7 @@ import { FormKstField } from '../../forms/FormKstField';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
 import { SegmentedTabs } from '../../ui/SegmentedTabs';
-import { ArticleLayout } from '../../articles/ArticleLayout';
+import { DeleteRecordButton } from '../DeleteRecordButton';
 import {
   articleFormSchema,
   type ArticleFormValues,

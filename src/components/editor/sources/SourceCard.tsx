@@ -4,8 +4,8 @@ import type { SourceOutput } from '../../../services/api/generated';
 import { spacing } from '../../../theme';
 import { ArtistAvatar } from '../../catalog/ArtistAvatar';
 import { SOURCE_TYPE_DISPLAY } from '../../content/SourceLine';
-import { EditorRecordCard } from '../EditorRecordCard';
 import { Text } from '../../ui/Text';
+import { EditorRecordCard } from '../EditorRecordCard';
 import { ItemThumbnail } from './ItemThumbnail';
 import { describeLastError, describeLastSuccess, SOURCE_STATUS_TAGS } from './sourceDisplay';
 

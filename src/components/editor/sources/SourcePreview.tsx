@@ -2,10 +2,10 @@ import { useArtists } from '../../../hooks/catalog/useArtistCatalog';
 import type { EntryPreviewOutput, SourcePreviewOutput } from '../../../services/api/generated';
 import { formatAge } from '../../../utils/dates';
 import { formatQuantity } from '../../../utils/numbers';
+import { MEDIA_KIND_LABELS } from '../../content/mediaKindLabels';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { ItemSummary } from './ItemSummary';
-import { MEDIA_KIND_LABELS } from './sourceDisplay';
 
 function EntryRow({ entry }: { entry: EntryPreviewOutput }) {
   const artistNames = useArtists(entry.artistIds).map(artist => artist.name);

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
+import { MEDIA_KIND_LABELS } from '../../../components/content/mediaKindLabels';
+import { FormAddressField } from '../../../components/editor/sources/FormAddressField';
+import { SOURCE_TYPE_OPTIONS } from '../../../components/editor/sources/sourceDisplay';
 import { FormArtistListField } from '../../../components/forms/FormArtistField';
 import { FormChoiceField } from '../../../components/forms/FormChoiceField';
 import { FormImageField } from '../../../components/forms/FormImageField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { FormAddressField } from '../../../components/editor/sources/FormAddressField';
-import { MEDIA_KIND_LABELS } from '../../../components/content/mediaKindLabels';
-import { SOURCE_TYPE_OPTIONS } from '../../../components/editor/sources/sourceDisplay';
 import { useLinkForm } from '../../../hooks/editor/useLinkForm';
 import { LIMITS } from '../../../services/api/limits';
 

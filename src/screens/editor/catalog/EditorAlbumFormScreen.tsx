@@ -1,10 +1,10 @@
 import { DeleteRecordButton } from '../../../components/editor/DeleteRecordButton';
+import { RecordLoader } from '../../../components/editor/RecordLoader';
+import { TrackListField } from '../../../components/editor/albums/TrackListField';
 import { FormChoiceField } from '../../../components/forms/FormChoiceField';
 import { FormImageField } from '../../../components/forms/FormImageField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { TrackListField } from '../../../components/editor/albums/TrackListField';
-import { RecordLoader } from '../../../components/editor/RecordLoader';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { useAlbumForm } from '../../../hooks/editor/useAlbumForm';
 import type { AlbumDetail } from '../../../services/api/generated';

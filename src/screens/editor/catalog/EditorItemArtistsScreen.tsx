@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
+import { ItemSummary } from '../../../components/editor/sources/ItemSummary';
 import { FormArtistListField } from '../../../components/forms/FormArtistField';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { ItemSummary } from '../../../components/editor/sources/ItemSummary';
 import { Card } from '../../../components/ui/Card';
 import { QueryScreen } from '../../../components/ui/QueryScreen';
 import { useContentItem } from '../../../hooks/content/useContentItem';

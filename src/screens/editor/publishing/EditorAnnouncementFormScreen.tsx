@@ -1,9 +1,9 @@
 import { DeleteRecordButton } from '../../../components/editor/DeleteRecordButton';
+import { RecordLoader } from '../../../components/editor/RecordLoader';
 import { FormArtistField } from '../../../components/forms/FormArtistField';
 import { FormKstField } from '../../../components/forms/FormKstField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { RecordLoader } from '../../../components/editor/RecordLoader';
 import { useAnnouncementForm } from '../../../hooks/editor/useAnnouncementForm';
 import type { AnnouncementOutput } from '../../../services/api/generated';
 import { getEditorAnnouncementOptions } from '../../../services/api/generated/@tanstack/react-query.gen';

@@ -1,5 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 import { DeleteRecordButton } from '../../../components/editor/DeleteRecordButton';
+import { RecordLoader } from '../../../components/editor/RecordLoader';
 import { EVENT_KIND_OPTIONS } from '../../../components/events/EventMarker';
 import { DateTimeFrame, TimeInput } from '../../../components/forms/DateTimeInputs';
 import { Field } from '../../../components/forms/Field';
@@ -10,7 +11,6 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormSwitchRow } from '../../../components/forms/FormSwitchRow';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { ListGroup } from '../../../components/ui/ListGroup';
-import { RecordLoader } from '../../../components/editor/RecordLoader';
 import { useEventForm } from '../../../hooks/editor/useEventForm';
 import type { EventOutput } from '../../../services/api/generated';
 import { getEditorEventOptions } from '../../../services/api/generated/@tanstack/react-query.gen';

@@ -1,8 +1,8 @@
 import { DeleteRecordButton } from '../../../components/editor/DeleteRecordButton';
 import { EditorRecordCard } from '../../../components/editor/EditorRecordCard';
-import { QueryScreen } from '../../../components/ui/QueryScreen';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { QueryScreen } from '../../../components/ui/QueryScreen';
 import { useContentItem } from '../../../hooks/content/useContentItem';
 import { useOpenContentItem } from '../../../hooks/content/useOpenContentItem';
 import { useTrendingNoteForm } from '../../../hooks/editor/useTrendingNoteForm';
