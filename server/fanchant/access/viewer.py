@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cache
+from functools import cache, lru_cache
 from typing import TypeAlias
 from uuid import UUID
 
@@ -62,6 +62,8 @@ def encode_session_token(user_session: UserSession, secret: SecretStr) -> str:
     return jwt.encode(claims, load_signing_key(secret), TOKEN_ALGORITHM)
 
 
+# The result depends only on the arguments: expiry and revocation are in the session's row.
+@lru_cache(maxsize=10_000)
 def decode_session_id(token: str, secret: SecretStr) -> UUID:
     try:
         claims = jwt.decode(token, load_signing_key(secret), [TOKEN_ALGORITHM])

@@ -1,4 +1,8 @@
-"""Parameters that routes declare. They are async so that FastAPI skips its thread pool."""
+"""Parameters that routes declare.
+
+They are async so that FastAPI skips its thread pool. They call get_runtime instead of declaring
+it, because FastAPI solves a dependency's own parameters again wherever it is declared.
+"""
 
 from collections.abc import AsyncIterator
 from datetime import datetime
@@ -30,14 +34,16 @@ async def get_runtime(request: Request) -> Runtime:
 AppRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def get_now(runtime: AppRuntime) -> datetime:
+async def get_now(request: Request) -> datetime:
+    runtime = await get_runtime(request)
     return runtime.adapters.get_now()
 
 
 Now = Annotated[datetime, Depends(get_now)]
 
 
-async def open_session(request: Request, runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
+async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
+    runtime = await get_runtime(request)
     is_read = request.method == "GET"
     async with runtime.open_read_session() if is_read else runtime.begin_transaction() as session:
         yield session
@@ -48,10 +54,11 @@ DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function"
 
 
 async def get_optional_viewer(
-    credentials: BearerCredentials, runtime: AppRuntime, session: DatabaseSession
+    request: Request, credentials: BearerCredentials, session: DatabaseSession
 ) -> Viewer | None:
     if credentials is None:
         return None
+    runtime = await get_runtime(request)
     session_id = decode_session_id(credentials.credentials, runtime.settings.session_secret)
     return await get_viewer(session, session_id=session_id, now=runtime.adapters.get_now())
 
@@ -67,12 +74,11 @@ async def get_optional_viewer_id(viewer: OptionalViewer) -> UUID | None:
 OptionalViewerId = Annotated[UUID | None, Depends(get_optional_viewer_id)]
 
 
-async def get_signed_in_viewer(
-    request: Request, runtime: AppRuntime, viewer: OptionalViewer
-) -> Viewer:
+async def get_signed_in_viewer(request: Request, viewer: OptionalViewer) -> Viewer:
     if viewer is None:
         raise UnauthenticatedError("the Authorization header has no bearer token")
     if request.method != "GET":
+        runtime = await get_runtime(request)
         await runtime.adapters.rate_limiter.enforce(WRITE_RATE_LIMIT, f"write:{viewer.user_id}")
     return viewer
 

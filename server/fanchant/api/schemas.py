@@ -3,7 +3,7 @@
 import unicodedata
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints
+from pydantic import AfterValidator, AliasGenerator, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
 from fanchant.text.graphemes import count_graphemes
@@ -14,8 +14,8 @@ MAXIMUM_BYTES_PER_GRAPHEME = 40
 
 class ApiOutput(BaseModel):
     model_config = ConfigDict(
-        alias_generator=to_camel,
-        validate_by_name=True,
+        # With validation aliases, each camelCase lookup on a row would raise and be caught.
+        alias_generator=AliasGenerator(serialization_alias=to_camel),
         serialize_by_alias=True,
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
