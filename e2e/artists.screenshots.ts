@@ -5,7 +5,6 @@ import { failRequests, replyToRequests, stallRequests } from './support/network'
 import { openAsGuest } from './support/storage';
 
 const ARTISTS_TAB_PATHS = /^\/(artists|songs|events|announcements)$/;
-const ALBUMS_PATH = /\/albums$/;
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 
@@ -87,18 +86,43 @@ for (const artistId of ['blackpink', 'jungkook', 'entertainment']) {
   });
 }
 
-test('albums while loading', async ({ page, capture }) => {
+test('artist page while loading', async ({ page, capture }) => {
+  await stallRequests(page, /^\/artists/);
+  await openAsGuest(page, '/artists/aespa');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('artist-loading');
+});
+
+test('artist page after a failure', async ({ page, capture }) => {
+  await failRequests(page, /^\/artists/);
+  await openAsGuest(page, '/artists/aespa');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('artist-failed');
+});
+
+test('artist page tabs while loading', async ({ page, capture }) => {
   await stallRequests(page, /^\/artists\/aespa/);
   await openAsGuest(page, '/artists/aespa?tab=albums');
   await expect(page.getByRole('tab', { name: 'Albums' })).toBeVisible();
   await capture('artist-albums-loading');
+
+  await page.getByRole('tab', { name: 'Open Chat' }).click();
+  await capture('artist-open-chat-loading');
 });
 
-test('albums after a failure', async ({ page, capture }) => {
-  await failRequests(page, ALBUMS_PATH);
+test('artist page tabs after a failure', async ({ page, capture }) => {
+  await failRequests(page, /\/(albums|open-chat)$/);
+  await replyToRequests(page, /\/music-videos$/);
   await openAsGuest(page, '/artists/stray-kids?tab=albums');
   await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
   await capture('artist-albums-failed');
+
+  await page.getByRole('tab', { name: 'Music Videos' }).click();
+  await capture('artist-music-videos-empty');
+
+  await page.getByRole('tab', { name: 'Open Chat' }).click();
+  await expect(page.getByText('Couldn’t load the chat')).toBeVisible();
+  await capture('artist-open-chat-failed');
 
   await page.context().setOffline(true);
   await page.getByRole('tab', { name: 'Feed' }).click();
@@ -114,6 +138,14 @@ test('album and music video', async ({ page, capture }) => {
   await page.getByRole('link', { name: 'Watch FANCY' }).click();
   await expect(page.getByRole('button', { name: 'Play FANCY' })).toBeVisible();
   await capture('music-video');
+});
+
+test('album while loading', async ({ page, capture }) => {
+  await stallRequests(page, /^\/albums\//);
+  await openAsGuest(page, '/artists/twice?tab=albums');
+  await page.getByRole('link', { name: 'FANCY YOU' }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('album-loading');
 });
 
 test('comeback countdown', async ({ page, capture }) => {

@@ -75,6 +75,17 @@ test('a follow on the Artist Page is saved to the account', async ({ page }) => 
     .toContain('day6');
 });
 
+test('the tabs stay in position when Open Chat closes', async ({ page }) => {
+  await openAsGuest(page, '/artists/twice?tab=chat');
+  const feedTab = page.getByRole('tab', { name: 'Feed' });
+  const { y: expectedY } = await feedTab.boundingBox();
+
+  await feedTab.click();
+
+  await expect(page.getByRole('article').first()).toBeInViewport();
+  expect((await feedTab.boundingBox()).y).toBe(expectedY);
+});
+
 test('a pinned tab opens at its first row', async ({ page }) => {
   const { items: albums } = await callApi(null, 'GET', '/artists/twice/albums');
   await openAsGuest(page, '/artists/twice');

@@ -1,8 +1,11 @@
 import { callApi, createFan, createUniqueHandle, openAsFan, pressButton } from './support/accounts';
 import { openEditorTool } from './support/editor';
+import { scrollUntilRendered } from './support/discover';
 import { pickSampleMedia } from './support/media';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';
+
+// A new score snapshot can reorder the items during a test, so no test relies on a position.
 
 async function openTrending(page) {
   await openAsGuest(page, '/discover');
@@ -15,8 +18,11 @@ test('a hashtag on Trending lists the items that have it', async ({ page }) => {
   const itemId = (await topCard.getAttribute('data-testid')).replace('trending-item-', '');
 
   await topCard.getByRole('link', { name: /^#/ }).first().click();
+  await page.waitForURL(/hashtags/);
 
-  await expect(page.getByTestId(`content-item-${itemId}`)).toBeVisible();
+  const resultCard = page.getByTestId(`content-item-${itemId}`);
+  await scrollUntilRendered(page, resultCard);
+  await expect(resultCard).toBeVisible();
 });
 
 test('Hashtag Results shows matching posts to a signed-in fan', async ({ page }) => {
@@ -70,5 +76,6 @@ test('an editor’s note appears on Trending', async ({ page, otherPage }) => {
 
   await expect(page.getByText('Note saved')).toBeVisible();
   await openTrending(otherPage);
+  await scrollUntilRendered(otherPage, otherPage.getByText(note));
   await expect(otherPage.getByText(note)).toBeVisible();
 });

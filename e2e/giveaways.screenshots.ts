@@ -2,7 +2,7 @@ import { callApi, createFan, openAsFan, signInThroughApi, pressButton } from './
 import { openEditorTool } from './support/editor';
 import { expect, test } from './support/capture';
 import { scrollToText } from './support/discover';
-import { failRequests, replyToRequests } from './support/network';
+import { failRequests, replyToRequests, stallRequests } from './support/network';
 import { openAsGuest } from './support/storage';
 
 async function findSampleGiveaway(title) {
@@ -32,6 +32,14 @@ test('closed giveaway', async ({ page, capture }) => {
   await openAsFan(page, await signInThroughApi('fan1'), `/giveaways/${id}`);
   await expect(page.getByText('Entries are closed')).toBeVisible();
   await capture('giveaway-closed');
+});
+
+test('giveaway while loading', async ({ page, capture }) => {
+  const { id } = await findSampleGiveaway('Signed vinyl and poster');
+  await stallRequests(page, /^\/giveaways/);
+  await openAsGuest(page, `/giveaways/${id}`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('giveaway-loading');
 });
 
 test('giveaway after a failure', async ({ page, capture }) => {

@@ -1,9 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { expect } from '@playwright/test';
 import { callApi, createUniqueHandle, signInThroughApi } from './accounts';
 
 const DAY_MS = 86_400_000;
 // Long enough to enter through the API on a busy computer.
 const SHORT_ENTRY_PERIOD_MS = 8_000;
+const SCROLL_STEP = 400;
+const ROW_RENDER_TIMEOUT_MS = 1_000;
 
 export async function createOpenGiveaway(entryPeriodMs = 9 * DAY_MS) {
   const editor = await signInThroughApi('editor');
@@ -34,4 +37,13 @@ export async function createDrawnGiveaway(entrants) {
 export function scrollToText(page, text) {
   const element = page.getByText(text, { exact: true }).filter({ visible: true });
   return element.evaluate(node => node.scrollIntoView());
+}
+
+/** Scrolls a recycling list until it renders the row that locator matches. */
+export async function scrollUntilRendered(page, locator) {
+  await page.getByRole('article').first().hover();
+  await expect(async () => {
+    if (!(await locator.isVisible())) await page.mouse.wheel(0, SCROLL_STEP);
+    await expect(locator).toBeVisible({ timeout: ROW_RENDER_TIMEOUT_MS });
+  }).toPass({ intervals: [0] });
 }

@@ -11,5 +11,6 @@ async def list_albums(client):
     return (await client.get("/artists/twice/albums")).raise_for_status().json()["items"]
 
 
-async def list_music_videos(client):
-    return (await client.get("/artists/twice/music-videos")).raise_for_status().json()["items"]
+async def list_music_videos(client, artist_id="twice"):
+    response = await client.get(f"/artists/{artist_id}/music-videos")
+    return response.raise_for_status().json()["items"]

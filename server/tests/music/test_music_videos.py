@@ -62,6 +62,30 @@ async def test_official_upload_is_listed_once_after_two_runs(guest_client, sessi
     assert [video["title"] for video in await list_music_videos(guest_client)] == ["FANCY"]
 
 
+@pytest.mark.parametrize(
+    ("title", "expected_artist_ids"),
+    [
+        ('NAYEON "POP!" M/V', ["nayeon"]),
+        ("Na Yeon - Think Twice (Official Video)", ["nayeon"]),
+        ('TWICE "FANCY" M/V', ["twice"]),
+        ('"FANCY" M/V', ["twice", "nayeon"]),
+    ],
+)
+async def test_video_belongs_to_the_tagged_artists_that_its_title_credits(
+    guest_client, session, runtime, title, expected_artist_ids
+):
+    item = await create_upload(session, title=title, artist_ids=["twice", "nayeon"])
+
+    await recognize_music_videos(runtime, NOW)
+
+    artist_ids = [
+        artist_id
+        for artist_id in item.artist_ids
+        if await list_music_videos(guest_client, artist_id)
+    ]
+    assert artist_ids == expected_artist_ids
+
+
 async def test_fan_upload_is_not_recognized(guest_client, session, runtime):
     await create_upload(session, source_type=SourceType.FAN)
 

@@ -40,6 +40,15 @@ async def test_one_typo_matches(artists, guest_client, query):
     assert await search_artist_names(guest_client, query) == ["Stray Kids"]
 
 
+@pytest.mark.parametrize("query", ["stray kids comeback", "Felix stray kids"])
+async def test_name_followed_by_other_words_matches(artists, guest_client, query):
+    assert await search_artist_names(guest_client, query) == ["Stray Kids"]
+
+
+async def test_part_of_a_name_followed_by_other_words_does_not_match(artists, guest_client):
+    assert await search_artist_names(guest_client, "stray cats") == []
+
+
 async def test_fandom_name_matches(artists, guest_client):
     assert await search_artist_names(guest_client, "swith") == ["STAYC"]
 

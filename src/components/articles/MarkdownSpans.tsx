@@ -1,6 +1,6 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { Text as NativeText } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useOpenHashtag } from '../../hooks/discover/useOpenHashtag';
 import { openInAppBrowser } from '../../services/links';
 import { fonts } from '../../theme';
 import type { MarkdownSpan } from '../../utils/markdown';
@@ -8,12 +8,12 @@ import type { MarkdownSpan } from '../../utils/markdown';
 /** Unlike ui/Text, the native component inherits the size and font of the enclosing block. */
 function Span({ text, isBold, isItalic, isStruck, url, hashtag }: MarkdownSpan) {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openHashtag = useOpenHashtag();
   const isLink = url !== undefined || hashtag !== undefined;
 
   function openLink() {
     if (url) openInAppBrowser(url);
-    else navigation.dispatch(StackActions.push('HashtagResults', { hashtag }));
+    else if (hashtag) openHashtag(hashtag);
   }
 
   return (

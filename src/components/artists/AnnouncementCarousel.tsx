@@ -8,6 +8,7 @@ import type { AnnouncementOutput } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
 import { getArtistTint } from '../../theme/artistColors';
 import { ArtistAvatar } from '../catalog/ArtistAvatar';
+import { HashtagText } from '../content/HashtagText';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
@@ -17,10 +18,11 @@ const PEEK_WIDTH = 24;
 
 interface AnnouncementCardProps {
   announcement: AnnouncementOutput;
-  maximumLineCount?: number;
+  /** A preview is cut short and has no links, because the whole card is one. */
+  isPreview?: boolean;
 }
 
-export function AnnouncementCard({ announcement, maximumLineCount }: AnnouncementCardProps) {
+export function AnnouncementCard({ announcement, isPreview }: AnnouncementCardProps) {
   const [artist] = useArtists([announcement.artistId]);
 
   if (!artist) return null;
@@ -35,7 +37,11 @@ export function AnnouncementCard({ announcement, maximumLineCount }: Announcemen
           <Icon icon={Pin} size={13} />
           <Text variant="overline">Pinned</Text>
         </View>
-        <Text numberOfLines={maximumLineCount}>{announcement.text}</Text>
+        {isPreview ? (
+          <Text numberOfLines={3}>{announcement.text}</Text>
+        ) : (
+          <HashtagText text={announcement.text} />
+        )}
       </View>
     </View>
   );
@@ -65,7 +71,7 @@ export function AnnouncementCarousel() {
           onPress={() => navigation.navigate('Artist', { artistId: announcement.artistId })}
           style={{ width: cardWidth }}
         >
-          <AnnouncementCard announcement={announcement} maximumLineCount={3} />
+          <AnnouncementCard announcement={announcement} isPreview />
         </Pressable>
       ))}
     </ScrollView>

@@ -54,7 +54,7 @@ export function ArtistHero({ artist }: { artist: ArtistDetail }) {
             K-dramas, actors, and every artist who doesn’t have a page yet.
           </Text>
         )}
-        {artist.members.length > 0 && <ArtistMembers artist={artist} />}
+        {artist.type === 'group' && <ArtistMembers artist={artist} />}
         <ArtistChips artistIds={artist.groupIds} />
         <View style={styles.row}>
           <ArtistFollowButton artist={artist} style={styles.flexible} />

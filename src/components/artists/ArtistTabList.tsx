@@ -9,6 +9,7 @@ import {
   useArtistTabRows,
 } from '../../hooks/artists/useArtistTabRows';
 import type { ArtistSummary } from '../../services/api/generated';
+import { invalidateOperations } from '../../services/api/queryCache';
 import { spacing } from '../../theme';
 import { ContentCardsSkeleton } from '../content/ContentCardsSkeleton';
 import { ContentItemCard, getContentCardType } from '../content/ContentItemCard';
@@ -47,9 +48,14 @@ export function ArtistTabList({ artist, tab, ...listProps }: ArtistTabListProps)
   const navigation = useNavigation();
   const query = useArtistTabRows(artist.id, tab);
 
+  function refresh() {
+    query.refresh();
+    void invalidateOperations('getArtist');
+  }
+
   return (
     <PagedList
-      query={query}
+      query={{ ...query, refresh }}
       renderItem={renderRow}
       getItemType={getRowType}
       rowGap={tab === 'feed' ? spacing.lg : spacing.md}

@@ -8,6 +8,7 @@ import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { CommentOutput } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
 import { formatAge } from '../../utils/dates';
+import { HashtagText } from '../content/HashtagText';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -71,7 +72,7 @@ export function CommentRow({
             {isPending ? 'Sending…' : formatAge(comment.createdAt)}
           </Text>
         </View>
-        <Text>{comment.text}</Text>
+        <HashtagText text={comment.text} />
         <Pressable
           aria-label={`Reply to @${author.handle}`}
           hitSlop={spacing.sm}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 import { Text } from '../ui/Text';
+import { HashtagText } from './HashtagText';
 
 export function EditorNote({ note }: { note: string }) {
   const styles = useStyles();
@@ -11,7 +12,7 @@ export function EditorNote({ note }: { note: string }) {
       <Text variant="overline" color="link">
         Editor’s note
       </Text>
-      <Text variant="quotation">{note}</Text>
+      <HashtagText variant="quotation" text={note} />
     </View>
   );
 }

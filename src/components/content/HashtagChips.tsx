@@ -1,6 +1,6 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useOpenHashtag } from '../../hooks/discover/useOpenHashtag';
 import { radii } from '../../theme';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 /** A wrapping row of chips that open Hashtag Results. */
 export function HashtagChips({ hashtags }: { hashtags: string[] }) {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openHashtag = useOpenHashtag();
 
   if (hashtags.length === 0) return null;
   return (
@@ -18,7 +18,7 @@ export function HashtagChips({ hashtags }: { hashtags: string[] }) {
           key={hashtag}
           role="link"
           hitSlop={{ top: 9, bottom: 9 }}
-          onPress={() => navigation.dispatch(StackActions.push('HashtagResults', { hashtag }))}
+          onPress={() => openHashtag(hashtag)}
           style={styles.chip}
         >
           <Text variant="label" color="link" numberOfLines={1}>{`#${hashtag}`}</Text>

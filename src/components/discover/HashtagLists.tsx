@@ -27,7 +27,10 @@ export function HashtagItemList({ hashtag }: { hashtag: string }) {
           icon={Hash}
           title="Nothing here yet"
           message={`No news, photos or videos have #${hashtag}. Try Fan posts, or search for it.`}
-          action={{ label: 'Search', onPress: () => navigation.navigate('Search') }}
+          action={{
+            label: 'Search',
+            onPress: () => navigation.navigate('Search', { initialText: hashtag }),
+          }}
         />
       }
     />

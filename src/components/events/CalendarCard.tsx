@@ -1,7 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
-import { isSameDay } from 'date-fns/isSameDay';
 import { isThisMonth } from 'date-fns/isThisMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -11,8 +10,6 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useFollowedArtistIds } from '../../hooks/account/useFollowedArtistIds';
 import { useEvents } from '../../hooks/events/useEvents';
-import type { EventOutput } from '../../services/api/generated';
-import { getEventStart } from '../../services/events/eventTimes';
 import { spacing } from '../../theme';
 import type { Option } from '../../types/options';
 import { Button } from '../ui/Button';
@@ -22,8 +19,8 @@ import { QueryView } from '../ui/QueryView';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
 import { RowsSkeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { DayAgenda } from './DayAgenda';
 import { EventMarkerLegend } from './EventMarker';
-import { EventRow } from './EventRow';
 import { MonthGrid } from './MonthGrid';
 
 type CalendarScope = 'followed' | 'all';
@@ -40,6 +37,10 @@ export function CalendarCard() {
   const [selectedDay, setSelectedDay] = useState(() => new Date());
   const month = startOfMonth(selectedDay);
   const query = useEvents(month, endOfMonth(month), scope === 'all' ? undefined : followedIds);
+
+  function selectMonth(firstDay: Date) {
+    setSelectedDay(isThisMonth(firstDay) ? new Date() : firstDay);
+  }
 
   return (
     <Card style={styles.card}>
@@ -58,12 +59,12 @@ export function CalendarCard() {
         <IconButton
           icon={ChevronLeft}
           label="Previous month"
-          onPress={() => setSelectedDay(addMonths(month, -1))}
+          onPress={() => selectMonth(addMonths(month, -1))}
         />
         <IconButton
           icon={ChevronRight}
           label="Next month"
-          onPress={() => setSelectedDay(addMonths(month, 1))}
+          onPress={() => selectMonth(addMonths(month, 1))}
         />
       </View>
       <SegmentedTabs
@@ -85,24 +86,11 @@ export function CalendarCard() {
           statusStyle={styles.status}
         >
           {events => (
-            <DayEvents
-              events={events.filter(event => isSameDay(getEventStart(event), selectedDay))}
-            />
+            <DayAgenda day={selectedDay} monthEvents={events} onSelectDay={setSelectedDay} />
           )}
         </QueryView>
       </View>
     </Card>
-  );
-}
-
-function DayEvents({ events }: { events: EventOutput[] }) {
-  const styles = useStyles();
-
-  if (events.length > 0) return events.map(event => <EventRow key={event.id} event={event} />);
-  return (
-    <Text color="textMuted" style={styles.status}>
-      Nothing on this day. Tap a marked date.
-    </Text>
   );
 }
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useImageFallback } from '../../hooks/content/useImageFallback';
 import { useOpenContentItem } from '../../hooks/content/useOpenContentItem';
 import type { ContentItemOutput } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
@@ -9,6 +10,7 @@ import { Text } from '../ui/Text';
 
 export function HeadlineRow({ item }: { item: ContentItemOutput }) {
   const openItem = useOpenContentItem();
+  const { url, onError } = useImageFallback(item.thumbUrl);
 
   return (
     <Pressable role="link" onPress={() => openItem(item)} style={styles.row}>
@@ -18,7 +20,7 @@ export function HeadlineRow({ item }: { item: ContentItemOutput }) {
           {item.title}
         </Text>
       </View>
-      {item.thumbUrl && <RemoteImage url={item.thumbUrl} style={styles.thumbnail} />}
+      {url && <RemoteImage url={url} autoplay={false} onError={onError} style={styles.thumbnail} />}
     </Pressable>
   );
 }

@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet } from 'react-native';
 import type { SearchResults } from '../../services/api/generated';
 import { spacing } from '../../theme';
+import { extractHashtags } from '../../utils/hashtags';
 import { HashtagChips } from '../content/HashtagChips';
 import { FollowButton } from '../profile/FollowButton';
 import { UserRow } from '../profile/UserRow';
@@ -22,12 +23,7 @@ interface ResultGroupsProps {
 
 /** The server suggests only recent items' hashtags, so a typed '#tag' is offered in any case. */
 function listHashtags(query: string, results: SearchResults): string[] {
-  const typedHashtags =
-    query
-      .toLowerCase()
-      .match(/^#([\p{L}\p{M}\p{N}_]+)$/u)
-      ?.slice(1) ?? [];
-  return [...new Set([...results.hashtags.map(match => match.hashtag), ...typedHashtags])];
+  return [...new Set([...results.hashtags.map(match => match.hashtag), ...extractHashtags(query)])];
 }
 
 export function ResultGroups({ query, results, onShowAllHeadlines }: ResultGroupsProps) {

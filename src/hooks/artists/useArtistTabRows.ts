@@ -14,8 +14,8 @@ import {
 import type { ArtistTab } from '../../types/navigation/artistRoutes';
 import { useEvents } from '../events/useEvents';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
+import { useSinglePageQuery } from '../useSinglePageQuery';
 import { usePinnedAnnouncements } from './usePinnedAnnouncements';
-import { useSinglePageQuery } from './useSinglePageQuery';
 
 export type ArtistListTab = Exclude<ArtistTab, 'chat'>;
 

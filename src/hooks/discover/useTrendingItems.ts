@@ -1,26 +1,22 @@
-import { listTrendingItems, listUnfilteredTrendingItems } from '../../services/api/generated';
+import { useQuery } from '@tanstack/react-query';
 import {
-  listTrendingItemsQueryKey,
-  listUnfilteredTrendingItemsQueryKey,
+  listTrendingItemsOptions,
+  listUnfilteredTrendingItemsOptions,
 } from '../../services/api/generated/@tanstack/react-query.gen';
 import { PERSISTED_QUERY_OPTIONS } from '../../services/api/queryClient';
-import { usePagedQuery } from '../usePagedQuery';
-
-// Trending is a single page without a cursor, so it has no generated infinite options.
+import { useSinglePageQuery } from '../useSinglePageQuery';
 
 export function useTrendingItems() {
-  return usePagedQuery({
+  const query = useQuery({
+    ...listTrendingItemsOptions(),
     ...PERSISTED_QUERY_OPTIONS,
-    queryKey: [...listTrendingItemsQueryKey(), 'paged'],
-    queryFn: async ({ signal }) => (await listTrendingItems({ signal, throwOnError: true })).data,
+    select: page => page.items,
   });
+  return useSinglePageQuery(query);
 }
 
 /** Trending without the editor's own mutes. */
 export function useUnfilteredTrendingItems() {
-  return usePagedQuery({
-    queryKey: [...listUnfilteredTrendingItemsQueryKey(), 'paged'],
-    queryFn: async ({ signal }) =>
-      (await listUnfilteredTrendingItems({ signal, throwOnError: true })).data,
-  });
+  const query = useQuery({ ...listUnfilteredTrendingItemsOptions(), select: page => page.items });
+  return useSinglePageQuery(query);
 }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { listPopularHashtagsOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { rankHotArtists } from '../artists/rankHotArtists';
 import { useArtistCatalog } from '../catalog/useArtistCatalog';
 
 const SUGGESTED_ARTIST_COUNT = 6;
@@ -11,10 +12,6 @@ export function useSearchSuggestions() {
     ...listPopularHashtagsOptions(),
     select: page => page.items.map(match => match.hashtag),
   });
-  const artists = catalog
-    .filter(artist => artist.type !== 'entertainment')
-    .sort((first, second) => second.hotScore - first.hotScore)
-    .slice(0, SUGGESTED_ARTIST_COUNT);
 
-  return { artists, hashtags };
+  return { artists: rankHotArtists(catalog, SUGGESTED_ARTIST_COUNT), hashtags };
 }

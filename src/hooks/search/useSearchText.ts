@@ -7,10 +7,10 @@ import { addRecentSearch } from '../../stores/recentSearchStore';
 const DEBOUNCE_DELAY_MS = 200;
 
 /** text is what the field shows. query is the trimmed text, once the typing pauses. */
-export function useSearchText() {
+export function useSearchText(initialText = '') {
   const navigation = useNavigation();
-  const [text, setText] = useState('');
-  const [query, setQuery] = useState('');
+  const [text, setText] = useState(initialText);
+  const [query, setQuery] = useState(initialText.trim());
   const scheduleQuery = useDebouncedCallback(setQuery, DEBOUNCE_DELAY_MS);
 
   // The screen loses focus when a result opens, which shows that the query was a finished one.

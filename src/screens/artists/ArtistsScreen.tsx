@@ -11,8 +11,8 @@ import { QueryView } from '../../components/ui/QueryView';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { useTheme } from '../../context/ThemeContext';
-import { rankHotArtists } from '../../hooks/artists/hotArtists';
-import { useRefresh } from '../../hooks/artists/useSinglePageQuery';
+import { rankHotArtists } from '../../hooks/artists/rankHotArtists';
+import { useRefresh } from '../../hooks/useRefresh';
 import { useArtistCatalog } from '../../hooks/catalog/useArtistCatalog';
 import { useSongChart } from '../../hooks/music/useSongChart';
 import { invalidateOperations } from '../../services/api/queryCache';
@@ -52,7 +52,12 @@ export function ArtistsScreen() {
           <AnnouncementCarousel />
           <View>
             <SeeAllTitle title="Hot Artists" screenName="HotArtists" />
-            <QueryView query={catalog} skeleton={<HotArtistsSkeleton />} statusStyle={styles.inset}>
+            <QueryView
+              query={catalog}
+              skeleton={<HotArtistsSkeleton />}
+              failureTitle="Couldn’t load artists"
+              statusStyle={styles.inset}
+            >
               {artists => <HotArtistCarousel artists={rankHotArtists(artists, HOT_ARTIST_COUNT)} />}
             </QueryView>
           </View>

@@ -4,7 +4,7 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
-import { useSinglePageQuery } from '../../hooks/artists/useSinglePageQuery';
+import { useSinglePageQuery } from '../../hooks/useSinglePageQuery';
 import { useSongChart } from '../../hooks/music/useSongChart';
 import { spacing } from '../../theme';
 

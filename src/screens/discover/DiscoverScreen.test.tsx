@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { apiMock, buildPage } from '../../../test/apiMock';
 import { buildContentItem } from '../../../test/factories/content';
 import { buildArticle } from '../../../test/factories/discover';
@@ -45,6 +46,16 @@ test('Trending numbers its items', async () => {
   await renderTrending([buildContentItem(), buildContentItem()]);
 
   expect(await screen.findByLabelText('Number 2')).toBeOnTheScreen();
+});
+
+test('a failed refresh of Trending is reported', async () => {
+  await renderTrending([buildContentItem()]);
+  await screen.findByLabelText('Number 1');
+  apiMock.onGet('/trending').networkError();
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText(/connection/)).toBeOnTheScreen();
 });
 
 test('a hashtag opens Hashtag Results', async () => {

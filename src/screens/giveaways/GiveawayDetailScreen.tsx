@@ -1,27 +1,24 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentCardsSkeleton } from '../../components/content/ContentCardsSkeleton';
+import { ShareLinkButton } from '../../components/engagement/ShareLinkButton';
 import { DrawCommitments } from '../../components/giveaways/DrawCommitments';
 import { EnterButton } from '../../components/giveaways/EnterButton';
 import { GiveawayRules } from '../../components/giveaways/GiveawayRules';
 import { GiveawaySummary } from '../../components/giveaways/GiveawaySummary';
 import { OwnTicketCard } from '../../components/giveaways/OwnTicketCard';
 import { WinnerList } from '../../components/giveaways/WinnerList';
-import { IconButton } from '../../components/ui/IconButton';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
-import { useAdapters } from '../../context/AdaptersContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useGiveaway } from '../../hooks/giveaways/useGiveaway';
 import { useNow } from '../../hooks/useNow';
 import type { GiveawayOutput } from '../../services/api/generated';
 import { getGiveawayStatus } from '../../services/giveaways/presentation';
-import { buildAppLink } from '../../services/links';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -60,20 +57,18 @@ function GiveawayContent({ giveaway }: { giveaway: GiveawayOutput }) {
 }
 
 export function GiveawayDetailScreen({ route }: ScreenProps<'GiveawayDetail'>) {
-  const { sharing } = useAdapters();
-  const query = useGiveaway(route.params.giveawayId);
-  const title = query.data?.title;
-  const url = buildAppLink(`giveaways/${route.params.giveawayId}`);
+  const { giveawayId } = route.params;
+  const query = useGiveaway(giveawayId);
 
   return (
     <Screen
       title="Giveaway"
       actions={
-        title !== undefined && (
-          <IconButton
-            icon={Share2}
+        query.data && (
+          <ShareLinkButton
             label="Share"
-            onPress={() => sharing.shareLink({ title, url })}
+            title={query.data.title}
+            path={`giveaways/${giveawayId}`}
           />
         )
       }

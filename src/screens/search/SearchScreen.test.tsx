@@ -67,6 +67,22 @@ test('a typed hashtag is offered without a match from the server', async () => {
   expect(await screen.findByRole('link', { name: '#보라해' })).toBeOnTheScreen();
 });
 
+test('a chart position is not offered as a hashtag', async () => {
+  await renderSearch();
+
+  typeQuery('#1');
+
+  expect(await screen.findByText('No results')).toBeOnTheScreen();
+});
+
+test('initialText is searched at once', async () => {
+  apiMock.onGet('/search').reply(200, NO_RESULTS);
+
+  await renderScreen(SearchScreen, { params: { initialText: 'encore' } });
+
+  expect(await screen.findByText(/Nothing matches “encore”/)).toBeOnTheScreen();
+});
+
 test('See all lists further headlines', async () => {
   await renderSearch({ items: [buildContentItem()], hasMoreItems: true });
   apiMock

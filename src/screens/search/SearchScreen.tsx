@@ -12,12 +12,13 @@ import { useSearchText } from '../../hooks/search/useSearchText';
 import { LIMITS } from '../../services/api/limits';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
+import type { ScreenProps } from '../../types/navigation';
 
-export function SearchScreen() {
+export function SearchScreen({ route }: ScreenProps<'Search'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isGuest = useCurrentUserId() === null;
-  const { text, query, changeText, submitText } = useSearchText();
+  const { text, query, changeText, submitText } = useSearchText(route.params?.initialText);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -25,7 +26,7 @@ export function SearchScreen() {
         <BackButton />
         <View style={styles.field}>
           <SearchField
-            autoFocus
+            autoFocus={!route.params?.initialText}
             label="Search Fanchant"
             placeholder={isGuest ? 'Artists, news, #hashtags' : 'Artists, news, #tags, fans'}
             maxLength={LIMITS.searchQueryLength}

@@ -22,7 +22,7 @@ export type DrawerRoutes = {
 type ShellRoutes = {
   Main: NavigatorScreenParams<DrawerRoutes> | undefined;
   Notifications: undefined;
-  Search: undefined;
+  Search: { initialText: string } | undefined;
 };
 
 export type RootRoutes = ShellRoutes &

@@ -1,7 +1,10 @@
-"""Recognizes a music video, and its song, by the title of an official upload."""
+"""Recognizes a music video, its song and its artists, by the title of an official upload."""
 
 import re
+from itertools import combinations
 
+from fanchant.features.music.song_names import normalize_name
+from fanchant.models.artists import Artist
 from fanchant.text.quotations import find_quoted_phrases
 
 MUSIC_VIDEO_LABEL_PATTERN = re.compile(
@@ -30,3 +33,23 @@ def find_song_title(video_title: str) -> str | None:
         return quoted_title
     unlabelled = EMPTY_BRACKETS_PATTERN.sub("", MUSIC_VIDEO_LABEL_PATTERN.sub("", video_title))
     return ARTIST_SEPARATOR_PATTERN.split(unlabelled, maxsplit=1)[-1].strip(" _-|") or None
+
+
+def is_artist_named(artist: Artist, text: str) -> bool:
+    """Compare whole words without the spaces between them, so that "Jung Kook" names Jungkook."""
+    words = normalize_name(text).split()
+    phrases = {"".join(words[start:end]) for start, end in combinations(range(len(words) + 1), 2)}
+    names = [artist.name, artist.korean_name, *artist.aliases]
+    return any(normalize_name(name).replace(" ", "") in phrases for name in names)
+
+
+def select_credited_artists(
+    tagged_artists: list[Artist], *, video_title: str, song_title: str
+) -> list[Artist]:
+    """Return the artists that video_title names outside its song, or else all tagged_artists.
+
+    A soloist's upload is also tagged with their group, but the song is not the group's.
+    """
+    credit = video_title.replace(song_title, "", 1)
+    named_artists = [artist for artist in tagged_artists if is_artist_named(artist, credit)]
+    return named_artists or tagged_artists

@@ -1,4 +1,6 @@
+from collections.abc import Sequence
 from datetime import datetime, timedelta
+from typing import Any
 from urllib.parse import urlsplit
 from uuid import UUID
 
@@ -14,7 +16,7 @@ from fanchant.database import select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.artists.service import IS_ARTIST_LISTED, require_artists
 from fanchant.features.music.schemas import MusicVideoOutput
-from fanchant.features.music.video_titles import find_song_title
+from fanchant.features.music.video_titles import find_song_title, select_credited_artists
 from fanchant.models.artists import Artist
 from fanchant.models.content import ContentItem, MediaKind
 from fanchant.models.music import MusicVideo
@@ -66,6 +68,25 @@ def get_external_id(item: ContentItem) -> str:
     return urlsplit(item.embed_url).path.rpartition("/")[2]
 
 
+def build_video_rows(item: ContentItem, artists: Sequence[Artist]) -> list[dict[str, Any]]:
+    """Return one music_videos row per credited artist, or none when item is another video."""
+    song_title = find_song_title(item.title)
+    if song_title is None:
+        return []
+    credited_artists = select_credited_artists(
+        [artist for artist in artists if artist.id in item.artist_ids],
+        video_title=item.title,
+        song_title=song_title,
+    )
+    fields = {
+        "external_id": get_external_id(item),
+        "content_item_id": item.id,
+        "title": song_title,
+        **item.model_dump(include={"url", "thumb_url", "media_url", "embed_url", "published_at"}),
+    }
+    return [{**fields, "artist_id": artist.id} for artist in credited_artists]
+
+
 async def store_recognized_videos(session: AsyncSession, *, now: datetime) -> None:
     """Add the music videos among recent official uploads. A catalog video gains its item."""
     uploads = await session.exec(
@@ -76,20 +97,8 @@ async def store_recognized_videos(session: AsyncSession, *, now: datetime) -> No
             IS_CONTENT_ITEM_VISIBLE,
         )
     )
-    videos = [
-        {
-            "artist_id": artist_id,
-            "external_id": get_external_id(item),
-            "content_item_id": item.id,
-            "title": song_title,
-            **item.model_dump(
-                include={"url", "thumb_url", "media_url", "embed_url", "published_at"}
-            ),
-        }
-        for item in uploads
-        if (song_title := find_song_title(item.title))
-        for artist_id in item.artist_ids
-    ]
+    artists = (await session.exec(select(Artist))).all()
+    videos = [video for item in uploads for video in build_video_rows(item, artists)]
     if not videos:
         return
     statement = insert(MusicVideo)

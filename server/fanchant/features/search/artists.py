@@ -1,7 +1,7 @@
 from collections.abc import Collection, Iterator
 from typing import Any
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import ColumnElement, any_, bindparam
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import col, delete, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -98,15 +98,23 @@ NAME_STATEMENT = select_artist_matches(HAS_KEY_PREFIX)
 TYPO_STATEMENT = select_artist_matches(
     col(ArtistSearchKey.typo_variants).bool_op("&&")(bindparam("variants", type_=STRING_ARRAY))
 )
+WHOLE_NAME_STATEMENT = select_artist_matches(
+    col(ArtistSearchKey.key) == any_(bindparam("keys", type_=STRING_ARRAY))
+)
 
 
 async def search_artists(session: AsyncSession, query: str) -> list[ArtistMatch]:
-    """Match the start of a name. Allow one typo only when that finds nothing."""
-    key = build_search_key(split_search_words(query))
+    """Match the start of a name, else a name with one typo, else a name that starts query."""
+    words = split_search_words(query)
+    key = build_search_key(words)
     if not key:
         return []
     rows = (await session.exec(NAME_STATEMENT, params={"key": key})).all()
     if not rows and len(key) >= MINIMUM_TYPO_KEY_LENGTH:
         params = {"key": key, "variants": list_typo_variants(key)}
         rows = (await session.exec(TYPO_STATEMENT, params=params)).all()
+    if not rows and len(words) > 1:
+        # The first words of "twice comeback" or "stray kids felix" are a name.
+        keys = [build_search_key(words[:word_count]) for word_count in range(1, len(words))]
+        rows = (await session.exec(WHOLE_NAME_STATEMENT, params={"key": key, "keys": keys})).all()
     return [ArtistMatch.model_validate(row) for row in rows]
