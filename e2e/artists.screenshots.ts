@@ -1,6 +1,6 @@
 import { openAsFan, signInThroughApi } from './support/accounts';
-import { openEditorTool } from './support/editor';
 import { expect, test } from './support/capture';
+import { openEditorTool } from './support/editor';
 import { failRequests, replyToRequests, stallRequests } from './support/network';
 import { openAsGuest } from './support/storage';
 
@@ -71,7 +71,7 @@ test('artist page', async ({ page, capture }) => {
   await capture('artist-albums');
 
   await page.mouse.wheel(0, 600);
-  for (const name of ['Music Videos', 'Events', 'Open Chat']) {
+  for (const name of ['Videos', 'Events', 'Open Chat']) {
     await page.getByRole('tab', { name }).click();
     await capture(`artist-${name.toLowerCase().replace(' ', '-')}`);
   }
@@ -117,8 +117,8 @@ test('artist page tabs after a failure', async ({ page, capture }) => {
   await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
   await capture('artist-albums-failed');
 
-  await page.getByRole('tab', { name: 'Music Videos' }).click();
-  await capture('artist-music-videos-empty');
+  await page.getByRole('tab', { name: 'Videos' }).click();
+  await capture('artist-videos-empty');
 
   await page.getByRole('tab', { name: 'Open Chat' }).click();
   await expect(page.getByText('Couldn’t load the chat')).toBeVisible();

@@ -1,6 +1,6 @@
 import { callApi, createFan, createUniqueHandle, openAsFan, pressButton } from './support/accounts';
-import { openEditorTool } from './support/editor';
 import { scrollUntilRendered } from './support/discover';
+import { openEditorTool } from './support/editor';
 import { pickSampleMedia } from './support/media';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';

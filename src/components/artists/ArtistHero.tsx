@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import type { ArtistDetail } from '../../services/api/generated';
-import { mediaColors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatQuantity } from '../../utils/numbers';
 import { ArtistAvatar } from '../catalog/ArtistAvatar';
 import { ArtistChips } from '../catalog/ArtistChips';
@@ -31,7 +31,6 @@ export function ArtistHero({ artist }: { artist: ArtistDetail }) {
     <View style={{ paddingTop: cardTop }}>
       <View style={[styles.banner, { height: cardTop + BANNER_OVERLAP }]}>
         <StageArtwork url={artist.bannerUrl} artistId={artist.id} style={StyleSheet.absoluteFill} />
-        <LinearGradient colors={[mediaColors.scrim, mediaColors.clearScrim]} style={styles.fade} />
         <LinearGradient
           colors={[`${colors.background}00`, colors.background]}
           style={styles.fade}
@@ -72,7 +71,7 @@ const styles = StyleSheet.create({
     // Reaches through the list's side padding.
     left: -spacing.lg,
     right: -spacing.lg,
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
   },
   fade: { height: BANNER_OVERLAP },
   card: { gap: spacing.md },

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../theme';
 import type { ArtistTab } from '../../types/navigation/artistRoutes';
 import type { Option, SelectionProps } from '../../types/options';
@@ -12,13 +12,22 @@ const TAB_OPTIONS: Option<ArtistTab>[] = [
   { value: 'chat', label: 'Open Chat' },
 ];
 
+/** A narrower window would scroll a whole tab out of sight. */
+const FULL_LABELS_MINIMUM_WIDTH = 375;
+const NARROW_TAB_OPTIONS = TAB_OPTIONS.map(option =>
+  option.value === 'videos' ? { ...option, label: 'Videos' } : option,
+);
+
 /** A link may carry any text as its tab. */
 export function parseArtistTab(text: string | undefined): ArtistTab {
   return TAB_OPTIONS.find(option => option.value === text)?.value ?? 'feed';
 }
 
 export function ArtistTabs(props: Omit<SelectionProps<ArtistTab>, 'options'>) {
-  return <SegmentedTabs {...props} options={TAB_OPTIONS} style={styles.tabs} />;
+  const isNarrow = useWindowDimensions().width < FULL_LABELS_MINIMUM_WIDTH;
+  const options = isNarrow ? NARROW_TAB_OPTIONS : TAB_OPTIONS;
+
+  return <SegmentedTabs {...props} options={options} style={styles.tabs} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,17 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import {
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
-import type { ArtistListTab, ArtistTabRow } from '../../hooks/artists/useArtistTabRows';
+import type { ArtistTabRow } from '../../hooks/artists/useArtistTabRows';
 import type { ArtistDetail } from '../../services/api/generated';
 import { spacing } from '../../theme';
 import type { ArtistTab } from '../../types/navigation/artistRoutes';
+import { OpenChat } from '../messages/OpenChat';
 import { TOP_BAR_HEIGHT } from '../shell/FloatingTopBar';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { ArtistHero, BANNER_HEIGHT } from './ArtistHero';
@@ -21,11 +17,14 @@ import { ArtistTopBar } from './ArtistTopBar';
 
 interface CollapsingArtistPageProps {
   artist: ArtistDetail;
-  tab: ArtistListTab;
+  tab: ArtistTab;
   onChangeTab: (tab: ArtistTab) => void;
 }
 
-/** The hero scrolls away with the list, and the tabs then stay pinned under the top bar. */
+/**
+ * The hero scrolls away with the list, and the tabs then stay pinned under the top bar. Open Chat
+ * covers the list instead of replacing it, so that the tabs stay pinned when the chat closes.
+ */
 export function CollapsingArtistPage({ artist, tab, onChangeTab }: CollapsingArtistPageProps) {
   const styles = useStyles();
   const list = useRef<FlashListRef<ArtistTabRow>>(null);
@@ -33,64 +32,76 @@ export function CollapsingArtistPage({ artist, tab, onChangeTab }: CollapsingArt
   const windowHeight = useWindowDimensions().height;
   const [heroHeight, setHeroHeight] = useState(windowHeight);
   const [tabsHeight, setTabsHeight] = useState(0);
-  const [isBarOpaque, setIsBarOpaque] = useState(false);
-  const [areTabsPinned, setAreTabsPinned] = useState(false);
+  const [isPastBanner, setIsPastBanner] = useState(false);
+  const [isPastHero, setIsPastHero] = useState(false);
   const pinningOffset = Math.floor(heroHeight - barBottom);
+  const isChatOpen = tab === 'chat';
+  const areTabsPinned = isPastHero || isChatOpen;
 
-  function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const offset = Math.round(nativeEvent.contentOffset.y);
-    setIsBarOpaque(offset >= BANNER_HEIGHT - TOP_BAR_HEIGHT);
-    setAreTabsPinned(offset >= pinningOffset);
+  function trackOffset(offset: number) {
+    setIsPastBanner(offset >= BANNER_HEIGHT - TOP_BAR_HEIGHT);
+    setIsPastHero(offset >= pinningOffset);
   }
 
   function changePinnedTab(nextTab: ArtistTab) {
     list.current?.scrollToOffset({ offset: pinningOffset, animated: false });
+    // The scroll event arrives a frame later.
+    trackOffset(pinningOffset);
     onChangeTab(nextTab);
   }
 
   return (
-    <>
-      <View style={styles.overlay}>
-        <ArtistTopBar artist={artist} isOpaque={isBarOpaque} />
+    <View style={styles.page}>
+      <View style={[styles.overlay, isChatOpen && styles.chatOverlay]}>
+        <ArtistTopBar artist={artist} isOpaque={isPastBanner || isChatOpen} />
         {areTabsPinned && (
           <View style={styles.pinnedTabs}>
             <ArtistTabs value={tab} onChange={changePinnedTab} />
           </View>
         )}
         <OfflineBanner />
+        {isChatOpen && <OpenChat artistId={artist.id} />}
       </View>
-      <ArtistTabList
-        artist={artist}
-        tab={tab}
-        listRef={list}
-        onScroll={trackScroll}
-        scrollEventThrottle={16}
-        progressViewOffset={barBottom}
-        // The minimum height keeps the tabs pinned when a short tab replaces a long one.
-        contentContainerStyle={{ paddingTop: 0, minHeight: windowHeight + pinningOffset }}
-        header={
-          <>
-            <View
-              onLayout={({ nativeEvent }) => setHeroHeight(nativeEvent.layout.height || heroHeight)}
-              style={styles.hero}
-            >
-              <ArtistHero artist={artist} />
-            </View>
-            <View
-              onLayout={({ nativeEvent }) => setTabsHeight(nativeEvent.layout.height || tabsHeight)}
-              style={{ minHeight: tabsHeight }}
-            >
-              {!areTabsPinned && <ArtistTabs value={tab} onChange={onChangeTab} />}
-            </View>
-          </>
-        }
-      />
-    </>
+      <View aria-hidden={isChatOpen} style={styles.page}>
+        <ArtistTabList
+          artist={artist}
+          tab={isChatOpen ? 'feed' : tab}
+          listRef={list}
+          onScroll={({ nativeEvent }) => trackOffset(Math.round(nativeEvent.contentOffset.y))}
+          scrollEventThrottle={16}
+          progressViewOffset={barBottom}
+          // The minimum height keeps the tabs pinned when a short tab replaces a long one.
+          contentContainerStyle={{ paddingTop: 0, minHeight: windowHeight + pinningOffset }}
+          header={
+            <>
+              <View
+                onLayout={({ nativeEvent }) =>
+                  setHeroHeight(nativeEvent.layout.height || heroHeight)
+                }
+                style={styles.hero}
+              >
+                <ArtistHero artist={artist} />
+              </View>
+              <View
+                onLayout={({ nativeEvent }) =>
+                  setTabsHeight(nativeEvent.layout.height || tabsHeight)
+                }
+                style={{ minHeight: tabsHeight }}
+              >
+                {!isPastHero && <ArtistTabs value={tab} onChange={onChangeTab} />}
+              </View>
+            </>
+          }
+        />
+      </View>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.background },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  chatOverlay: { bottom: 0, backgroundColor: colors.background },
   pinnedTabs: { paddingHorizontal: spacing.lg, backgroundColor: colors.background },
   hero: { paddingBottom: spacing.md },
 }));

@@ -1,24 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import Share2 from 'lucide-react-native/icons/share-2';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAdapters } from '../../context/AdaptersContext';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { buildAppLink } from '../../services/links';
-import { showErrorToast } from '../../services/toasts';
-import { spacing } from '../../theme';
+import { mediaColors, spacing } from '../../theme';
+import { ShareLinkButton, type ShareLinkButtonProps } from '../engagement/ShareLinkButton';
 import { BackButton } from '../ui/BackButton';
-import { IconButton, type IconButtonProps } from '../ui/IconButton';
+import type { IconButtonProps } from '../ui/IconButton';
 
 export const TOP_BAR_HEIGHT = 52;
 
 interface FloatingTopBarProps extends PropsWithChildren {
   /** False while the buttons float over the screen's picture, which hides children. */
   isOpaque: boolean;
-  share: { label: string; title: string; path: string };
+  share: ShareLinkButtonProps;
   renderMenuButton?: (variant: IconButtonProps['variant']) => ReactNode;
 }
 
@@ -31,33 +29,25 @@ export function FloatingTopBar({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const { sharing } = useAdapters();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isOpaque ? 1 : 0, { duration: 150 }),
   }));
   const variant = isOpaque ? 'plain' : 'overlay';
 
-  function shareLink() {
-    sharing
-      .shareLink({ title: share.title, url: buildAppLink(share.path) })
-      .catch(() => showErrorToast('Couldn’t share that link'));
-  }
-
   return (
     <View style={[styles.bar, { height: insets.top + TOP_BAR_HEIGHT, paddingTop: insets.top }]}>
       {isFocused && !isOpaque && <StatusBar style="light" />}
+      {/* Keeps the light status bar readable over a pale picture, and during a pull-to-refresh. */}
+      <LinearGradient
+        colors={[mediaColors.strongScrim, mediaColors.clearScrim]}
+        style={StyleSheet.absoluteFill}
+      />
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
       <BackButton variant={variant} />
       <Animated.View aria-hidden={!isOpaque} style={[styles.title, fadeStyle]}>
         {children}
       </Animated.View>
-      <IconButton
-        variant={variant}
-        icon={Share2}
-        iconSize={20}
-        label={share.label}
-        onPress={shareLink}
-      />
+      <ShareLinkButton {...share} variant={variant} />
       {renderMenuButton?.(variant)}
     </View>
   );

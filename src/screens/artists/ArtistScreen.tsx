@@ -1,44 +1,24 @@
-import { View } from 'react-native';
-import { ArtistTabs, parseArtistTab } from '../../components/artists/ArtistTabs';
-import { ArtistTopBar } from '../../components/artists/ArtistTopBar';
+import { ArtistPageSkeleton } from '../../components/artists/ArtistPageSkeleton';
+import { parseArtistTab } from '../../components/artists/ArtistTabs';
 import { CollapsingArtistPage } from '../../components/artists/CollapsingArtistPage';
-import { ContentCardsSkeleton } from '../../components/content/ContentCardsSkeleton';
-import { OpenChat } from '../../components/messages/OpenChat';
 import { QueryScreen } from '../../components/ui/QueryScreen';
-import { createThemedStyles } from '../../context/ThemeContext';
 import { useArtistDetail } from '../../hooks/artists/useArtistDetail';
-import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
-import type { ArtistTab } from '../../types/navigation/artistRoutes';
 
 export function ArtistScreen({ navigation, route }: ScreenProps<'Artist'>) {
-  const styles = useStyles();
   const query = useArtistDetail(route.params.artistId);
-  const tab = parseArtistTab(route.params.tab);
-  const changeTab = (nextTab: ArtistTab) => navigation.setParams({ tab: nextTab });
 
   return (
-    <QueryScreen title="Artist" query={query} skeleton={<ContentCardsSkeleton />}>
+    <QueryScreen title="Artist" query={query} skeleton={<ArtistPageSkeleton />}>
       {artist => (
-        <View style={styles.screen}>
-          {tab === 'chat' ? (
-            <>
-              <ArtistTopBar artist={artist} isOpaque />
-              <View style={styles.tabs}>
-                <ArtistTabs value={tab} onChange={changeTab} />
-              </View>
-              <OpenChat artistId={artist.id} />
-            </>
-          ) : (
-            <CollapsingArtistPage artist={artist} tab={tab} onChangeTab={changeTab} />
-          )}
-        </View>
+        <CollapsingArtistPage
+          // A link to another artist reuses the screen, and must start at the top.
+          key={artist.id}
+          artist={artist}
+          tab={parseArtistTab(route.params.tab)}
+          onChangeTab={tab => navigation.setParams({ tab })}
+        />
       )}
     </QueryScreen>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  tabs: { paddingHorizontal: spacing.lg },
-}));

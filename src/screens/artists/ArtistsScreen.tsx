@@ -12,9 +12,9 @@ import { SectionTitle } from '../../components/ui/SectionTitle';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { useTheme } from '../../context/ThemeContext';
 import { rankHotArtists } from '../../hooks/artists/rankHotArtists';
-import { useRefresh } from '../../hooks/useRefresh';
 import { useArtistCatalog } from '../../hooks/catalog/useArtistCatalog';
 import { useSongChart } from '../../hooks/music/useSongChart';
+import { useRefresh } from '../../hooks/useRefresh';
 import { invalidateOperations } from '../../services/api/queryCache';
 import { spacing } from '../../theme';
 

@@ -9,8 +9,8 @@ import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { Text } from '../../components/ui/Text';
 import { rankHotArtists } from '../../hooks/artists/rankHotArtists';
-import { useSinglePageQuery } from '../../hooks/useSinglePageQuery';
 import { useArtistCatalog } from '../../hooks/catalog/useArtistCatalog';
+import { useSinglePageQuery } from '../../hooks/useSinglePageQuery';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 

@@ -4,8 +4,8 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
-import { useSinglePageQuery } from '../../hooks/useSinglePageQuery';
 import { useSongChart } from '../../hooks/music/useSongChart';
+import { useSinglePageQuery } from '../../hooks/useSinglePageQuery';
 import { spacing } from '../../theme';
 
 export function SongsScreen() {

@@ -19,9 +19,9 @@ export function getEventStart(event: EventOutput): Date {
 export function formatEventTime(startsAt: string): string {
   const localTime = format(startsAt, 'h:mm a');
   const koreanTime = format(parseTime(convertToKst(startsAt).time), 'h:mm a');
-  return localTime === koreanTime
-    ? `${koreanTime} KST`
-    : `${localTime} your time · ${koreanTime} KST`;
+  // No-break spaces keep the second part on one line.
+  const koreanPart = `${koreanTime} KST`.replaceAll(' ', '\u00A0');
+  return localTime === koreanTime ? koreanPart : `${localTime} your time · ${koreanPart}`;
 }
 
 /** Returns the first comeback of the coming week, or else one that came out today. */
