@@ -162,6 +162,22 @@ test('sign-out revokes the session', async ({ page }) => {
   await expect(callApi(fan, 'GET', '/me')).rejects.toThrow('401');
 });
 
+test('the next account on the phone sees none of the previous likes', async ({ page }) => {
+  await openAsFan(page, await createFan());
+  const firstCard = page.getByRole('article').first();
+  await pressButton(firstCard, /^Like,/);
+  await openDrawerRow(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+
+  await openDrawerRow(page, 'Sign in');
+  await signInThroughPicker(page, 'New account');
+  await completeHandleStep(page);
+
+  await expect(firstCard).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Unlike,/ })).toHaveCount(0);
+});
+
 test('a deleted account has no profile', async ({ page }) => {
   const [fan, otherFan] = await Promise.all([createFan(), createFan()]);
   await openAsFan(page, fan, '/settings');

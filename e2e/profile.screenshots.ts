@@ -54,6 +54,15 @@ test('profile of a new fan', async ({ page, capture }) => {
   await pressButton(page, '0 Following');
   await expect(page.getByText('Not following anyone yet')).toBeVisible();
   await capture('following-empty');
+
+  await failRequests(page, /\/followers$/);
+  await page.getByRole('tab', { name: 'Followers' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('followers-failed');
+
+  await stallRequests(page, /\/followers$/);
+  await pressButton(page, 'Retry');
+  await capture('followers-loading');
 });
 
 test('profile while loading', async ({ page, capture }) => {

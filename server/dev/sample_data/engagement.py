@@ -23,7 +23,7 @@ from fanchant.models.posts import Post, PostStatus
 from fanchant.models.relationships import Follow
 from fanchant.runtime import Runtime
 
-LIKED_ITEM_COUNT = 9
+LIKED_ARTIST_IDS = ("aespa", "bts", "iu", "seventeen", "stray-kids", "twice")
 LOGIN_USER_IDS = [get_sample_user_id(handle) for handle in ("purple_hour", "nova_jay")]
 # The first is a mutual follow of both logins.
 ACTOR_IDS = [get_sample_user_id(handle) for handle in ("my_winter", "carat_cam", "candy_bong")]
@@ -77,15 +77,17 @@ async def add_video_activity(session: AsyncSession, user_id: UUID, now: datetime
     await create_thread(session, reference, comments, now - timedelta(minutes=50))
 
 
-async def fill_liked_grid(session: AsyncSession, user_id: UUID, now: datetime) -> None:
+async def like_artist_items(
+    session: AsyncSession, user_id: UUID, artist_id: str, now: datetime
+) -> None:
     items = await session.exec(
         select(ContentItem)
         .where(
-            any_(col(ContentItem.artist_ids)) == "aespa",
+            any_(col(ContentItem.artist_ids)) == artist_id,
             ContentItem.published_at < now - timedelta(hours=6),
         )
         .order_by(col(ContentItem.published_at).desc())
-        .limit(LIKED_ITEM_COUNT)
+        .limit(2)
     )
     for item in items.all():
         reference = TargetInput(target_type=TargetType.CONTENT, target_id=item.id)
@@ -117,7 +119,8 @@ async def load_samples(runtime: Runtime, now: datetime) -> None:
             await add_follow_notifications(session, user_id)
             await mark_notifications_read(session, user_id)
             await add_video_activity(session, user_id, now)
-            await fill_liked_grid(session, user_id, now)
+            for artist_id in LIKED_ARTIST_IDS:
+                await like_artist_items(session, user_id, artist_id, now)
             own_posts = [post for post in posts if post.author_id == user_id]
             for post in sorted(own_posts, key=lambda post: post.created_at)[-1:]:
                 await add_post_activity(session, post, now)

@@ -21,7 +21,9 @@ interface HandleFieldProps extends Pick<TextFieldProps, 'value' | 'error' | 'onC
 
 /** A text field that checks the handle's availability as the user types. */
 export function HandleField({ currentHandle, error, ...props }: HandleFieldProps) {
-  const validHandle = handleSchema.safeParse(props.value).data ?? null;
+  const { data: validHandle = null, error: parseError } = handleSchema.safeParse(props.value);
+  // Every handle is too short at first, so that error waits for the form's validation.
+  const typingError = parseError?.issues.find(issue => issue.code !== 'too_small')?.message;
   const status = useHandleStatus(validHandle === currentHandle ? null : validHandle);
 
   return (
@@ -30,7 +32,7 @@ export function HandleField({ currentHandle, error, ...props }: HandleFieldProps
         label="Handle"
         placeholder="your_handle"
         hint={`${LIMITS.handleMinimumLength}–${LIMITS.handleLength} lowercase letters, numbers or underscores`}
-        error={error ?? (status && ERROR_BY_STATUS[status])}
+        error={error ?? typingError ?? (status && ERROR_BY_STATUS[status])}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useArtists } from '../../hooks/catalog/useArtistCatalog';
 import type { ProfileOutput } from '../../services/api/generated';
-import { brandColors, fonts, mediaColors, spacing } from '../../theme';
+import { brandColors, fonts, mediaColors } from '../../theme';
 import { RemoteImage } from '../ui/RemoteImage';
 import { Text } from '../ui/Text';
 
@@ -41,11 +41,6 @@ export function ProfileBanner({ profile }: { profile: ProfileOutput }) {
       ) : (
         <ArtistGradient artistIds={profile.followedArtistIds} />
       )}
-      {/* Keeps the status bar readable. */}
-      <LinearGradient
-        colors={[mediaColors.scrim, mediaColors.clearScrim]}
-        style={{ height: insets.top + spacing.xxxl }}
-      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { AccountGate } from '../../components/account/AccountGate';
 import { ArticleScreen } from '../../screens/discover/ArticleScreen';
 import { ArticlesScreen } from '../../screens/discover/ArticlesScreen';
 import { HashtagResultsScreen } from '../../screens/discover/HashtagResultsScreen';
@@ -15,6 +16,10 @@ export const discoverScreens = (
     <RootStack.Screen name="GiveawayDetail" component={GiveawayDetailScreen} />
     <RootStack.Screen name="HashtagResults" component={HashtagResultsScreen} />
     <RootStack.Screen name="PastWinners" component={PastWinnersScreen} />
-    <RootStack.Screen name="PrizeClaim" component={PrizeClaimScreen} />
+    <RootStack.Screen
+      name="PrizeClaim"
+      component={PrizeClaimScreen}
+      layout={({ children }) => <AccountGate>{children}</AccountGate>}
+    />
   </RootStack.Group>
 );

@@ -37,8 +37,8 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('a handle with other characters is explained', async () => {
-  await submitHandle('once!');
+test('a handle with other characters is explained while typing', async () => {
+  await typeHandle('once!');
 
   expect(screen.getByText('Use only letters a–z, numbers and underscores')).toBeOnTheScreen();
 });

@@ -22,9 +22,9 @@ import { COMPACT_FONT_SCALE, mediaColors, radii, spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
 const BENEFITS = [
-  { icon: Heart, text: 'Like, comment and post your moments' },
+  { icon: Heart, text: 'Like, comment and post' },
   { icon: MessagesSquare, text: 'Chat with fans of your artists' },
-  { icon: Gift, text: 'Enter weekly signed album giveaways' },
+  { icon: Gift, text: 'Enter to win signed albums' },
 ];
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {

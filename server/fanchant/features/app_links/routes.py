@@ -62,7 +62,7 @@ async def get_apple_association(runtime: AppRuntime) -> JSONResponse:
 async def get_shared_link_page(path: str) -> HTMLResponse:
     return render_page(
         title="A fan shared this with you",
-        message="See it in Fanchant, the app for K-pop fans on iPhone and Android.",
+        message="See it in the K-pop fan app for iPhone and Android.",
         app_path=path,
     )
 
