@@ -73,13 +73,10 @@ test('composer and upload', async ({ page, capture }) => {
   await capture('community-upload-stopped-offline');
 });
 
-test('composer when empty, invalid and with a video', async ({ page, capture }) => {
+test('composer when empty, with a video, offline and invalid', async ({ page, capture }) => {
   await openAsFan(page, await createFan());
   await page.getByRole('button', { name: 'Create post' }).click();
   await capture('composer-empty');
-
-  await page.getByRole('button', { name: 'Post', exact: true }).click();
-  await capture('composer-invalid');
 
   await pickSampleMedia(page.getByRole('button', { name: 'Add a video' }), 'stage_2.mp4');
   await expect(page.locator('video')).toBeVisible();
@@ -87,6 +84,10 @@ test('composer when empty, invalid and with a video', async ({ page, capture }) 
 
   await page.context().setOffline(true);
   await capture('composer-offline');
+
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await capture('composer-invalid');
 });
 
 test('a rejected upload', async ({ page, capture }) => {

@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOpenProfile } from '../../hooks/profile/useOpenProfile';
 import type { PostOutput } from '../../services/api/generated';
 import { openPostOptions } from '../../stores/postOptionsStore';
@@ -12,13 +12,19 @@ import { IconButton } from '../ui/IconButton';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
+// Below this window width per unit of font scale, Follow hides the handle. The menu has it too.
+const FOLLOW_BUTTON_BREAKPOINT = 300;
+
 export function PostByline({ post }: { post: PostOutput }) {
   const openProfile = useOpenProfile();
+  const { width, fontScale } = useWindowDimensions();
   const { author } = post;
   const age = formatAge(post.createdAt);
   // Once shown, the button stays for this post, so that a tap on it can be undone.
   const [followablePostId, setFollowablePostId] = useState(author.isFollowing ? null : post.id);
   if (!author.isFollowing && followablePostId !== post.id) setFollowablePostId(post.id);
+  const hasFollowButton =
+    followablePostId === post.id && width / fontScale >= FOLLOW_BUTTON_BREAKPOINT;
 
   return (
     <View style={styles.row}>
@@ -31,7 +37,7 @@ export function PostByline({ post }: { post: PostOutput }) {
           </Text>
         </View>
       </Pressable>
-      {followablePostId === post.id && <FollowButton user={author} variant="outline" />}
+      {hasFollowButton && <FollowButton user={author} variant="outline" />}
       <IconButton icon={Ellipsis} label="Post options" onPress={() => openPostOptions(post)} />
     </View>
   );

@@ -60,11 +60,13 @@ export function ComposerScreen() {
   if (userId) return <ComposerForm key={userId} userId={userId} />;
   return (
     <Screen title={TITLE}>
-      <SignInInvitation
-        icon={ImagePlus}
-        title="Sign in to post"
-        message="Your draft will be here when you’re back."
-      />
+      <ScreenScrollView>
+        <SignInInvitation
+          icon={ImagePlus}
+          title="Sign in to post"
+          message="Your draft will be here when you’re back."
+        />
+      </ScreenScrollView>
     </Screen>
   );
 }

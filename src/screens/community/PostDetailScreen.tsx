@@ -8,6 +8,7 @@ import { PostStatusMessage } from '../../components/community/PostStatusMessage'
 import { PostsSkeleton } from '../../components/community/PostsSkeleton';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
+import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
 import { useOpenCommunity } from '../../hooks/community/useOpenCommunity';
 import { usePost } from '../../hooks/community/usePost';
 import type { PostOutput } from '../../services/api/generated';
@@ -21,7 +22,11 @@ function PostWithComments({ postId, mediaIndex, commentId }: RootRoutes['PostDet
   function renderPost(post: PostOutput) {
     if (post.status !== 'live') {
       const action = { label: 'Go to Community', onPress: openCommunity };
-      return <PostStatusMessage status={post.status} action={action} />;
+      return (
+        <ScreenScrollView>
+          <PostStatusMessage status={post.status} action={action} />
+        </ScreenScrollView>
+      );
     }
     return (
       <CommentThreads
@@ -53,11 +58,13 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>) {
   return (
     <Screen title="Post">
       {isGuest ? (
-        <SignInInvitation
-          icon={Images}
-          title="Sign in to see this post"
-          message="Fans share their posts with other members of Fanchant."
-        />
+        <ScreenScrollView>
+          <SignInInvitation
+            icon={Images}
+            title="Sign in to see this post"
+            message="Fans share their posts with other members of Fanchant."
+          />
+        </ScreenScrollView>
       ) : (
         <PostWithComments key={route.params.postId} {...route.params} />
       )}
