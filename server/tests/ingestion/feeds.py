@@ -16,6 +16,7 @@ PUBLIC_ADDRESS = "93.184.215.14"
 NAMESPACES = (
     'xmlns:media="http://search.yahoo.com/mrss/" '
     'xmlns:content="http://purl.org/rss/1.0/modules/content/" '
+    'xmlns:feedburner="http://rssnamespace.org/feedburner/ext/1.0" '
     'xmlns:slash="http://purl.org/rss/1.0/modules/slash/"'
 )
 

@@ -25,13 +25,17 @@ def parse_published_at(date_text, **source_fields):
         "2027-01-08T18:00:00+09:00",
         "Fri Jan 08 2027 18:00:00 GMT+0900",
         "금, 08 Jan 2027 18:00:00 +0900",
+        "금, 08 1월 2027 18:00:00 +0900",
     ],
 )
 def test_date_with_a_zone_is_converted_to_utc(date_text):
     assert parse_published_at(date_text, time_zone="Europe/Paris") == NINE_UTC
 
 
-@pytest.mark.parametrize("date_text", ["2027.01.08 18:00:00", "2027-01-08 18:00", "20270108180000"])
+@pytest.mark.parametrize(
+    "date_text",
+    ["2027.01.08 18:00:00", "2027-01-08 18:00", "20270108180000", "2027년 1월 8일 오후 6:00"],
+)
 def test_date_without_a_zone_uses_the_source_time_zone(date_text):
     assert parse_published_at(date_text, time_zone="Asia/Seoul") == NINE_UTC
 
@@ -90,6 +94,12 @@ def test_summary_omits_scripts_and_the_blog_footer():
     assert parse_item(build_item(body=body)).summary == "Tickets are out."
 
 
+def test_summary_omits_the_forum_footer():
+    body = "Tickets are out. submitted by <a>/u/twice_fan</a><br/><a>[link]</a> <a>[comments]</a>"
+
+    assert parse_item(build_item(body=body)).summary == "Tickets are out."
+
+
 def test_summary_is_never_the_whole_article():
     assert len(parse_item(build_item(body="word " * 2_000)).summary) <= 280
 
@@ -114,6 +124,14 @@ def test_unusable_entry_is_skipped(item):
 
 def test_relative_link_resolves_against_the_feed():
     assert parse_item(build_item(link="/2027/tour")).url == "https://news.example/2027/tour"
+
+
+def test_original_link_is_preferred_to_the_feed_proxy_link():
+    element = "<feedburner:origLink>https://news.example/tour</feedburner:origLink>"
+
+    entry = parse_item(build_item(element, link="https://proxy.example/~r/1"))
+
+    assert entry.url == "https://news.example/tour"
 
 
 def test_alternate_link_is_preferred_to_the_comments_link():

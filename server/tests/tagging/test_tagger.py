@@ -72,6 +72,8 @@ def test_common_word_without_enough_evidence_is_ignored(tagger, title):
         ("A day out with TWICE", ["twice"]),
         ("Meet tripleS", ["triples"]),
         ("Meet &TEAM", ["and-team"]),
+        ("오늘의 TWICE", ["twice"]),
+        ("TWICEが来日", ["twice"]),
     ],
 )
 def test_common_word_matches_in_its_stylized_casing(tagger, title, expected):
@@ -102,6 +104,7 @@ def test_common_word_matches_with_supporting_context(tagger, title, expected):
         "AOA's Jimin releases a single",
         "Jin Se Yeon joins idol drama",
         "Jennie Garth opens up about her divorce",
+        "Lisa Kudrow announces a comeback",
         "Suga says he will not run in the election",
         "Zico joins football hall of fame",
         "IU basketball signs a guard",
@@ -120,6 +123,15 @@ def test_namesake_in_another_group_tags_only_that_group(tagger):
 
 def test_name_of_members_in_several_groups_is_ignored(tagger):
     assert tagger.detect_artist_ids("Yujin announces solo debut") == []
+
+
+@pytest.mark.parametrize("title", ["NCT's Johnny visits Chicago", "NCT 쟈니, 시카고 방문"])
+def test_parent_group_confirms_the_member_of_its_unit(tagger, title):
+    assert tagger.detect_artist_ids(title) == ["nct-127"]
+
+
+def test_sub_unit_tags_its_group(tagger):
+    assert tagger.detect_artist_ids("MISAMO visit Osaka") == ["twice"]
 
 
 def test_member_tags_the_group(tagger):

@@ -39,6 +39,13 @@ IGNORED_TEXT_PATTERN = re.compile(r"^[^\d,]+,|(?:GMT|UTC)(?=[+-]\d)")
 # Without -0000, which parsedate_to_datetime reads as no zone.
 RFC_822_DATE_PATTERN = re.compile(r"\w{3}, \d\d \w{3} \d{4} [\d:]{8} (?:GMT|(?!-0000)[+-]\d{4})")
 DOTTED_DATE_PATTERN = re.compile(r"^(\d{4})\.(\d\d)\.(\d\d)")
+# Korean forms, and their replacements that dateutil reads.
+KOREAN_DATE_REWRITES = (
+    (re.compile(r"(\d{4})년 ?(\d\d?)월 ?(\d\d?)일"), r"\1-\2-\3"),
+    (re.compile(r"(\d\d?) (\d\d?)월 (\d{4})"), r"\3-\2-\1"),
+    (re.compile(r"오전 ?([\d:]+)"), r"\1 AM"),
+    (re.compile(r"오후 ?([\d:]+)"), r"\1 PM"),
+)
 
 
 def get_named_zone(name: str | None, offset_seconds: int | None) -> tzinfo | None:
@@ -55,6 +62,8 @@ def parse_local_date(text: str) -> datetime:
         return datetime.fromisoformat(DOTTED_DATE_PATTERN.sub(r"\1-\2-\3", text))
     except ValueError:
         date_text = IGNORED_TEXT_PATTERN.sub("", text)
+        for pattern, replacement in KOREAN_DATE_REWRITES:
+            date_text = pattern.sub(replacement, date_text)
         return parser.parse(date_text, default=DEFAULT_FIELDS, tzinfos=get_named_zone)
 
 

@@ -64,8 +64,10 @@ def find_page_url(entry: FeedParserDict, base_url: str) -> str | None:
     links = entry.get("links", [])
     pages = [link.get("href") for link in links if link.get("rel") == "alternate"]
     enclosures = [link.get("href") for link in links if link.get("rel") == "enclosure"]
+    # A feed proxy replaces the link with a redirect, which de-duplication would not recognize.
+    original_link = entry.get("feedburner_origlink")
     # entry.link falls back to a permalink guid. A podcast episode may have only its file.
-    references = (*pages, entry.get("link"), *enclosures)
+    references = (original_link, *pages, entry.get("link"), *enclosures)
     return resolve_web_url(next(filter(None, references), None), base_url)
 
 

@@ -22,6 +22,7 @@ CONTROL_CHARACTER_PATTERN = re.compile("[\x00-\x1f\x7f\ud800-\udfff\u200b\ufeff]
 URL_PATTERN = re.compile(r"https?://\S+")
 BOILERPLATE_PATTERN = re.compile(
     r"^.{1,60} posted a (?:photo|video):|The post .{1,300} (?:appeared first|first appeared) on .*$"
+    r"|submitted by .{1,80} \[link\] \[comments\]$"
 )
 READ_MORE_PATTERN = re.compile(
     r" ?(?:\[(?:…|\.\.\.)\]|(?:…|\.\.\.) ?(?:Continue reading|Read more)).*$"

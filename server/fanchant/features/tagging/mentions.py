@@ -9,6 +9,7 @@ from fanchant.features.tagging.phrases import PhraseMatch, TokenizedText
 ROLE_SCORE = 3
 STYLIZED_CASING_SCORE = 3
 LOWER_CASE_SCORE = -2
+SURNAME_SCORE = -3
 POSITION_SCORE = 1
 
 CLAUSE_BOUNDARY_PATTERN = re.compile(r"[\n:;|\]#]|\.\.|[.!?] ")
@@ -18,6 +19,7 @@ OUTLET_SEPARATORS = {" - ", " – ", " — ", " | "}
 CREDIT_SEPARATORS = (" - ", " – ", " (", " '", ' "', " ‘", " “")
 LIST_SEPARATORS = {",", "·", "&", "+", "×", "/", "♥"}
 LIST_CONJUNCTIONS = {"and", "x", "with", "feat", "ft", "featuring"}
+VERB_AND_ADVERB_SUFFIXES = ("s", "ed", "ing", "ly")
 
 
 class Mention:
@@ -61,7 +63,7 @@ class Mention:
         if spelling != self.name.spelling or spelling in (spelling.title(), spelling.lower()):
             return False
         is_outlet = self.separator_before in OUTLET_SEPARATORS and self.end == len(self.text.words)
-        is_all_capitals = self.text.text.isupper() and len(self.text.words) > len(self.words)
+        is_all_capitals = self.text.is_all_capitals() and len(self.text.words) > len(self.words)
         return not (is_outlet or is_all_capitals or self.ambiguity <= Ambiguity.SHARED)
 
     def starts_clause(self) -> bool:
@@ -102,16 +104,42 @@ class Mention:
         )
         return ends_full_name or "-" in (self.separator_before, self.separator_after)
 
-    def follows_unknown_group(self) -> bool:
-        """As in "AOA's Jimin". In "NCT's Taeyong", the word is a part of the group's name."""
-        group_index = self.start - 2
-        if group_index < 0 or not self.follows_word({"s"}) or self.ambiguity is Ambiguity.UNIQUE:
-            return False
-        word = self.text.get_word(group_index)
+    def precedes_surname(self) -> bool:
+        """As in 'Lisa Kudrow announces', where an uncommon word comes before the verb."""
+        word = self.text.get_word(self.end)
         return (
-            self.text.get_spelling(group_index, group_index + 1).isupper()
-            and word not in VOCABULARY.context.kpop
-            and not any(word in group_id for group_id in self.performer.group_ids)
+            self.performer.is_person
+            and self.separator_after == " "
+            and self.text.get_spelling(self.end, self.end + 1).istitle()
+            and self.text.get_word(self.end + 1) in VOCABULARY.context.verbs
+            and not (word.endswith(VERB_AND_ADVERB_SUFFIXES) or are_common_words([word]))
+            and word not in VOCABULARY.context.surnames
+        )
+
+    def find_preceding_acronym(self) -> str | None:
+        """Return 'nct' for "NCT's Johnny" and for 'NCT Johnny'."""
+        index = self.start - 2 if self.follows_word({"s"}) else self.start - 1
+        if index < 0 or self.separator_before != " ":
+            return None
+        is_acronym = self.text.get_spelling(index, index + 1).isupper()
+        return self.text.get_word(index) if is_acronym else None
+
+    def follows_parent_group(self) -> bool:
+        """As in "NCT's Johnny", where the acronym begins the name of his group, NCT 127."""
+        acronym = self.find_preceding_acronym()
+        if acronym is None or are_common_words([acronym]):
+            return False
+        return any(group_id.startswith(f"{acronym}-") for group_id in self.performer.group_ids)
+
+    def follows_unknown_group(self) -> bool:
+        """As in "AOA's Jimin"."""
+        acronym = self.find_preceding_acronym()
+        return (
+            acronym is not None
+            and self.follows_word({"s"})
+            and self.ambiguity is not Ambiguity.UNIQUE
+            and acronym not in VOCABULARY.context.kpop
+            and not self.follows_parent_group()
         )
 
     def directly_precedes(self, other: "Mention") -> bool:
@@ -136,6 +164,7 @@ class Mention:
             ROLE_SCORE * self.follows_word(VOCABULARY.context.roles)
             + STYLIZED_CASING_SCORE * self.has_stylized_casing()
             + LOWER_CASE_SCORE * self.is_lower_cased()
+            + SURNAME_SCORE * self.precedes_surname()
             + POSITION_SCORE * self.starts_clause()
             + POSITION_SCORE * self.is_subject()
         )

@@ -9,8 +9,10 @@ from fanchant.catalog.vocabulary import VOCABULARY
 
 ValueT = TypeVar("ValueT")
 
+HANGUL = "가-힣"
+KANA_AND_HAN = "ぁ-ゖァ-ヺー一-鿿"
 # A change of script ends a word, so 'BTS가' is two words. '&' is a word for the sake of '&TEAM'.
-WORD_PATTERN = re.compile(r"([가-힣]+|[^\W_가-힣]+|&(?=\w))")
+WORD_PATTERN = re.compile(rf"([{HANGUL}]+|[{KANA_AND_HAN}]+|[^\W_{HANGUL}{KANA_AND_HAN}]+|&(?=\w))")
 # What may stand between two words of one phrase, as in "(G)I-DLE" and "Girls' Generation".
 PHRASE_SEPARATORS = {"", " ", "-", "‐", "_", ".", ". ", ")", ") ", "' ", "! ", "/"}
 MAXIMUM_PARTICLE_LENGTH = max(map(len, VOCABULARY.context.particles))
@@ -24,6 +26,10 @@ class TokenizedText:
         self.parts: list[str] = WORD_PATTERN.split(self.text)
         self.separators = self.parts[::2]
         self.words = [word.lower() for word in self.parts[1::2]]
+
+    def is_all_capitals(self) -> bool:
+        """Unlike str.isupper, this is false for a text with Hangul or other caseless letters."""
+        return all(character.isupper() for character in self.text if character.isalpha())
 
     def get_word(self, index: int) -> str:
         """Return '' when index is outside the text."""

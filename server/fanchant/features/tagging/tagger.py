@@ -58,6 +58,7 @@ def has_enough_evidence(mention: Mention, mentions: Sequence[Mention], context_s
     score = mention.compute_wording_score() + context_score
     return (
         score >= mention.ambiguity
+        or mention.follows_parent_group()
         or has_adjacent_related_name(mention, mentions)
         or is_named_in_both_scripts(mention, mentions)
     )
