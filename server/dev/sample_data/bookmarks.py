@@ -30,6 +30,7 @@ async def load_samples(runtime: Runtime, now: datetime) -> None:
         post_id = await session.scalar(select(Post.id).where(Post.author_id != user_id).limit(1))
         session.add(Bookmark(user_id=user_id, post_id=post_id, created_at=now - timedelta(hours=1)))
 
-        await update_preference(session, user_id, FeedPreferenceInput(groups_stories=True))
+        preference = FeedPreferenceInput(groups_stories=True, official_only_artist_ids=["iu"])
+        await update_preference(session, user_id, preference)
         mute = MuteWordInput(word="setlist spoilers", duration=MuteDuration.WEEK)
         await mute_word(session, user_id, mute, now=now)

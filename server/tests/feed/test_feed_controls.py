@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from fanchant.features.feed_controls.purge import purge_user_rows
+from fanchant.models.content import MediaKind
 from fanchant.models.feed_controls import Mute
 from fanchant.models.sources import Source, SourceType
 from tests.factories import count_rows, create_content_item, insert_row
@@ -32,6 +33,20 @@ async def story(session, source):
     await create_content_item(session, title="second", story_id=story_id)
 
 
+@pytest.fixture
+async def story_with_official_photo(session):
+    story_id = uuid4()
+    earlier = NOW - timedelta(hours=1)
+    await create_content_item(session, title="report", story_id=story_id, published_at=earlier)
+    await create_content_item(
+        session,
+        title="poster",
+        story_id=story_id,
+        source_type=SourceType.OFFICIAL,
+        media_kind=MediaKind.PHOTO,
+    )
+
+
 @pytest.mark.parametrize(
     ("word", "title"),
     [
@@ -40,6 +55,7 @@ async def story(session, source):
         ("f(x)", "f(x) reunite"),
         ("girls' day", "Girls’ Day return"),
         ("world  tour", "The world tour"),
+        ("#spoilers", "Setlist spoilers ahead"),
     ],
 )
 async def test_muted_word_hides_the_item(fan_client, session, word, title):
@@ -147,6 +163,22 @@ async def test_grouped_story_survives_muting_its_first_source(fan_client, source
     await mute_target(fan_client, sourceId=str(source.id))
 
     assert get_titles(await get_feed_page(fan_client)) == ["second"]
+
+
+@pytest.mark.usefixtures("story_with_official_photo")
+async def test_grouped_story_shows_its_official_item_under_official_only(fan_client):
+    preference = {"groupsStories": True, "officialOnlyArtistIds": ["twice"]}
+
+    await fan_client.patch("/feed-controls", json=preference)
+
+    assert get_titles(await get_feed_page(fan_client)) == ["poster"]
+
+
+@pytest.mark.usefixtures("story_with_official_photo")
+async def test_grouped_story_shows_its_first_item_of_the_filtered_kind(fan_client):
+    await fan_client.patch("/feed-controls", json={"groupsStories": True})
+
+    assert get_titles(await get_feed_page(fan_client, kind="photo")) == ["poster"]
 
 
 async def test_purge_deletes_the_mutes(fan_client, fan, session):

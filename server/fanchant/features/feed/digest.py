@@ -19,44 +19,57 @@ from fanchant.models.content import ContentArtistLink, ContentItem
 from fanchant.models.sources import SourceType
 
 ITEMS_PER_ARTIST = 3
-# More than ITEMS_PER_ARTIST, because repeats of a story are dropped afterwards.
+# More than ITEMS_PER_ARTIST, because stories that an earlier artist shows are dropped afterwards.
 CANDIDATES_PER_ARTIST = 10
 MAXIMUM_PERIOD = timedelta(days=7)
 
+STORY_KEY = func.coalesce(ContentItem.story_id, ContentItem.id)
+RANKING = (
+    (col(ContentItem.source_type) == SourceType.OFFICIAL).desc(),
+    LATEST_TREND_SCORE.desc(),
+    col(ContentItem.published_at).desc(),
+)
 
-def select_digest_candidates() -> ColumnSelect:
-    ranking = (
-        (col(ContentItem.source_type) == SourceType.OFFICIAL).desc(),
-        LATEST_TREND_SCORE.desc(),
-        col(ContentItem.published_at).desc(),
-    )
-    new_items = (
+
+def select_new_items() -> ColumnSelect:
+    """Select each artist's items after the parameter since, ranked per artist and per story."""
+    artist_id = FEED_ARTISTS.c.id
+    rank_in_artist = func.row_number().over(partition_by=artist_id, order_by=RANKING)
+    rank_in_story = func.row_number().over(partition_by=(artist_id, STORY_KEY), order_by=RANKING)
+    return (
         select_columns(
             ContentArtistLink.artist_id,
             ContentArtistLink.item_id,
-            func.row_number().over(partition_by=FEED_ARTISTS.c.id, order_by=ranking).label("rank"),
-            func.count().over(partition_by=FEED_ARTISTS.c.id).label("new_item_count"),
+            rank_in_artist.label("rank_in_artist"),
+            rank_in_story.label("rank_in_story"),
+            func.count().over(partition_by=artist_id).label("new_item_count"),
         )
-        .join_from(
-            FEED_ARTISTS, ContentArtistLink, FEED_ARTISTS.c.id == ContentArtistLink.artist_id
-        )
+        .join_from(FEED_ARTISTS, ContentArtistLink, artist_id == ContentArtistLink.artist_id)
         .join(ContentItem)
         .where(
             col(ContentArtistLink.published_at) > bindparam("since"),
             is_unmuted(VIEWER_ID, NOW),
-            is_allowed_for_artist(VIEWER_ID, FEED_ARTISTS.c.id),
+            is_allowed_for_artist(VIEWER_ID, artist_id),
         )
-        .subquery("new_items")
     )
-    story_key = func.coalesce(ContentItem.story_id, ContentItem.id).label("story_key")
+
+
+def select_digest_candidates() -> ColumnSelect:
+    items = select_new_items().subquery("new_items")
+    rank = func.row_number().over(partition_by=items.c.artist_id, order_by=items.c.rank_in_artist)
+    stories = (
+        select_columns(*items.c, rank.label("rank"))
+        .where(items.c.rank_in_story == 1)
+        .subquery("stories")
+    )
     return (
         select_content_items(
-            VIEWER_ID, new_items.c.artist_id, new_items.c.new_item_count, story_key
+            VIEWER_ID, stories.c.artist_id, stories.c.new_item_count, STORY_KEY.label("story_key")
         )
-        .join_from(ContentItem, new_items, new_items.c.item_id == ContentItem.id)
-        .where(new_items.c.rank <= CANDIDATES_PER_ARTIST)
+        .join_from(ContentItem, stories, stories.c.item_id == ContentItem.id)
+        .where(stories.c.rank <= CANDIDATES_PER_ARTIST)
         # Quiet artists come first, because the feed buries them.
-        .order_by(new_items.c.new_item_count, new_items.c.artist_id, new_items.c.rank)
+        .order_by(stories.c.new_item_count, stories.c.artist_id, stories.c.rank)
     )
 
 

@@ -11,6 +11,7 @@ from typing import Any, TypedDict
 from uuid import UUID
 
 from sqlalchemy import (
+    ColumnElement,
     DateTime,
     Integer,
     Subquery,
@@ -34,6 +35,7 @@ from fanchant.features.feed_controls.conditions import (
     is_story_repeat,
     is_unmuted,
 )
+from fanchant.features.stories.queries import StoryItem
 from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.content import ContentArtistLink, ContentItem
 from fanchant.models.relationships import ArtistFollow
@@ -90,8 +92,9 @@ def merge_artists(artist_rows: ColumnSelect, row_count: int) -> ColumnSelect:
     return select_columns(*first_rows.c).join_from(FEED_ARTISTS, first_rows, true())
 
 
-def filter_rows(index_rows: ColumnSelect) -> ColumnSelect:
+def filter_rows(index_rows: ColumnSelect, *story_conditions: ColumnElement[bool]) -> ColumnSelect:
     rows = index_rows.subquery()
+    is_story_item_allowed = is_allowed_for_artist(VIEWER_ID, rows.c.artist_id, StoryItem)
     return (
         select_columns(rows.c.sort_key, rows.c.item_id)
         .join(ContentItem, col(ContentItem.id) == rows.c.item_id)
@@ -101,7 +104,7 @@ def filter_rows(index_rows: ColumnSelect) -> ColumnSelect:
             rows.c.artist_id == any_(col(ContentItem.artist_ids)),
             is_allowed_for_artist(VIEWER_ID, rows.c.artist_id),
             is_unmuted(VIEWER_ID, NOW),
-            ~is_story_repeat(VIEWER_ID, NOW),
+            ~is_story_repeat(VIEWER_ID, NOW, is_story_item_allowed, *story_conditions),
         )
     )
 
@@ -121,8 +124,12 @@ def select_index_rows(
 
 
 def build_statements(
-    index_rows: ColumnSelect, select_items: Callable[[Subquery], ColumnSelect]
+    index_rows: ColumnSelect,
+    select_items: Callable[[Subquery], ColumnSelect],
+    *story_conditions: ColumnElement[bool],
 ) -> FeedStatements:
+    """story_conditions repeat the filters of index_rows on StoryItem."""
+
     def select_page(filtered_rows: ColumnSelect) -> ColumnSelect:
         page = take_first_rows(filtered_rows.distinct(), ROW_COUNT).subquery("page")
         return (
@@ -133,8 +140,10 @@ def build_statements(
 
     candidates = take_first_rows(merge_artists(index_rows, CANDIDATE_COUNT), CANDIDATE_COUNT)
     return FeedStatements(
-        bounded=select_page(filter_rows(candidates)),
-        exhaustive=select_page(merge_artists(filter_rows(index_rows), ROW_COUNT)),
+        bounded=select_page(filter_rows(candidates, *story_conditions)),
+        exhaustive=select_page(
+            merge_artists(filter_rows(index_rows, *story_conditions), ROW_COUNT)
+        ),
     )
 
 
@@ -155,6 +164,7 @@ ALL_ITEMS_STATEMENTS = build_statements(LINK_ROWS, select_recent_items)
 MEDIA_KIND_STATEMENTS = build_statements(
     LINK_ROWS.where(col(ContentArtistLink.media_kind) == bindparam("media_kind")),
     select_recent_items,
+    col(StoryItem.media_kind) == bindparam("media_kind"),
 )
 POPULAR_STATEMENTS = build_statements(
     SNAPSHOT_ROWS.where(ScoreSnapshot.generation == GENERATION), select_popular_items

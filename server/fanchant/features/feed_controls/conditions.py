@@ -35,19 +35,25 @@ def is_unmuted(
 
 
 def is_allowed_for_artist(
-    viewer_id: UserIdExpression, artist_id: SQLColumnExpression[str]
+    viewer_id: UserIdExpression,
+    artist_id: SQLColumnExpression[str],
+    item: type[ContentItem] = ContentItem,
 ) -> ColumnElement[bool]:
     official_only_ids = select(func.unnest(FeedPreference.official_only_artist_ids)).where(
         col(FeedPreference.user_id) == viewer_id
     )
-    return or_(
-        col(ContentItem.source_type) == SourceType.OFFICIAL, artist_id.not_in(official_only_ids)
-    )
+    return or_(col(item.source_type) == SourceType.OFFICIAL, artist_id.not_in(official_only_ids))
 
 
-def is_story_repeat(viewer_id: UserIdExpression, now: TimeExpression) -> ColumnElement[bool]:
-    """Match a story's later items, for a viewer who groups stories and sees an earlier one."""
+def is_story_repeat(
+    viewer_id: UserIdExpression, now: TimeExpression, *conditions: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    """Match a story's later items, for a viewer who groups stories and sees an earlier one.
+
+    conditions are the list's own filters, written on StoryItem.
+    """
     groups_stories = exists().where(
         col(FeedPreference.user_id) == viewer_id, col(FeedPreference.groups_stories)
     )
-    return and_(groups_stories, ~is_first_item_of_story(is_unmuted(viewer_id, now, StoryItem)))
+    is_first = is_first_item_of_story(is_unmuted(viewer_id, now, StoryItem), *conditions)
+    return and_(groups_stories, ~is_first)
