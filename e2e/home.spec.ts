@@ -1,3 +1,4 @@
+import { API_URL } from './support/addresses';
 import { restartOffline } from './support/network';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';
@@ -72,6 +73,33 @@ test('onboarding requires an artist', async ({ page }) => {
   await page.goto('/');
 
   await expect(page.getByRole('button', { name: 'Continue as guest' })).toBeDisabled();
+});
+
+test('a link opens its item on a fresh install', async ({ page, request }) => {
+  const [item] = (await (await request.get(`${API_URL}/feed?artists=iu&kind=gif`)).json()).items;
+
+  await page.goto(`/content/${item.id}`);
+
+  await expect(page.getByRole('heading', { name: item.title })).toBeVisible();
+});
+
+test('Back from a link on a fresh install leads through onboarding to Home', async ({ page }) => {
+  await page.goto('/artists/twice');
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'TWICE', exact: true }).click();
+  await page.getByRole('button', { name: 'Continue as guest' }).click();
+
+  await expect(page.getByRole('tab', { name: 'All', selected: true })).toBeVisible();
+});
+
+test('a link to a tab on a fresh install opens it after onboarding', async ({ page }) => {
+  await page.goto('/artists');
+
+  await page.getByRole('checkbox', { name: 'TWICE', exact: true }).click();
+  await page.getByRole('button', { name: 'Continue as guest' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Hot Artists' })).toBeVisible();
 });
 
 test('scrolling loads the next page', async ({ page }) => {

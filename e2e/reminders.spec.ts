@@ -50,5 +50,5 @@ test('Home counts down to a followed artist’s comeback', async ({ page }) => {
 
   await openAsGuest(page, '/', ['sunmi']);
 
-  await expect(page.getByRole('link', { name: 'Comeback countdown' })).toContainText(event.title);
+  await expect(page.getByRole('link', { name: /Out in \d+d/ })).toContainText(event.title);
 });

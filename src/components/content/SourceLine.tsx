@@ -32,21 +32,19 @@ export function SourceLine({ item }: { item: ContentItemOutput }) {
         <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
           {item.sourceName}
         </Text>
+        <Text variant="caption" color="textMuted">{`· ${formatAge(item.publishedAt)}`}</Text>
       </View>
-      <Text variant="caption" color="textMuted">
-        {`· ${formatAge(item.publishedAt)}`}
-        {item.additionalSourceCount > 0 && (
-          <Text variant="label" color="link">
-            {` · +${formatQuantity(item.additionalSourceCount, 'source')}`}
-          </Text>
-        )}
-      </Text>
+      {item.additionalSourceCount > 0 && (
+        <Text variant="label" color="link">
+          {`+${formatQuantity(item.additionalSourceCount, 'source')}`}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  source: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  source: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
 });

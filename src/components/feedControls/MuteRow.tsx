@@ -1,9 +1,9 @@
+import { format } from 'date-fns/format';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import WholeWord from 'lucide-react-native/icons/whole-word';
 import { useDeleteMute } from '../../hooks/feedControls/useFeedControls';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { MuteOutput } from '../../services/api/generated';
-import { formatDateTime } from '../../utils/dates';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 
@@ -15,7 +15,9 @@ export function MuteRow({ mute }: { mute: MuteOutput }) {
     <ListRow
       icon={mute.sourceId ? Newspaper : WholeWord}
       label={mute.label}
-      description={mute.expiresAt ? `Until ${formatDateTime(mute.expiresAt)}` : 'Until you unmute'}
+      description={
+        mute.expiresAt ? `Until ${format(mute.expiresAt, 'MMM d, h:mm a')}` : 'Until you unmute'
+      }
       accessory={
         <Button
           label="Unmute"

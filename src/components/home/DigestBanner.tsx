@@ -12,6 +12,8 @@ import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
+const AVATAR_OVERLAP = 14;
+
 export function DigestBanner({ since, style }: { since: string; style: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -26,7 +28,7 @@ export function DigestBanner({ since, style }: { since: string; style: StyleProp
         <View style={styles.avatars}>
           {artists.map(artist => (
             <View key={artist.id} style={styles.avatarRing}>
-              <ArtistAvatar artist={artist} size={32} />
+              <ArtistAvatar artist={artist} size={30} />
             </View>
           ))}
         </View>
@@ -43,10 +45,10 @@ export function DigestBanner({ since, style }: { since: string; style: StyleProp
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.md },
-  avatars: { flexDirection: 'row', paddingLeft: 10 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 10 },
+  avatars: { flexDirection: 'row', paddingLeft: AVATAR_OVERLAP },
   avatarRing: {
-    marginLeft: -10,
+    marginLeft: -AVATAR_OVERLAP,
     padding: 2,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,

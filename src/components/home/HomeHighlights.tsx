@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { useAbsenceStore } from '../../stores/absenceStore';
-import { openShareCard } from '../../stores/shareCardStore';
 import { spacing } from '../../theme';
 import { ComebackCountdown } from '../events/ComebackCountdown';
 import { DigestBanner } from './DigestBanner';
@@ -12,11 +11,11 @@ export function HomeHighlights() {
   return (
     <>
       {digestSince && <DigestBanner since={digestSince} style={styles.highlight} />}
-      <ComebackCountdown onShare={event => openShareCard({ event })} style={styles.highlight} />
+      <ComebackCountdown style={styles.highlight} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  highlight: { marginBottom: spacing.lg },
+  highlight: { marginBottom: spacing.md },
 });

@@ -3,15 +3,15 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useArtists } from '../../hooks/catalog/useArtistCatalog';
+import { useArtistGradient } from '../../hooks/catalog/useArtistGradient';
 import { useShareAsImage } from '../../hooks/shareCards/useShareAsImage';
 import { type ShareCardSubject, useShareCardStore } from '../../stores/shareCardStore';
-import { brandColors, mediaColors, radii, spacing } from '../../theme';
-import { getArtistGradient } from '../../theme/artistColors';
-import { CountdownArtwork } from '../events/CountdownArtwork';
+import { mediaColors, radii, spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Wordmark } from '../ui/Wordmark';
+import { CountdownArtwork } from './CountdownArtwork';
 import { PostArtwork } from './PostArtwork';
 
 /** Previews and shares the image that openShareCard asked for. */
@@ -35,17 +35,14 @@ function BrandedImage({ subject }: { subject: ShareCardSubject }) {
   const [artist] = useArtists(
     'event' in subject ? [subject.event.artistId] : subject.post.artistIds,
   );
+  const gradient = useArtistGradient(artist?.id);
 
   return (
     <View style={styles.content}>
       <View style={styles.preview}>
         {/* Android removes a view that only lays out children, which could then not be captured. */}
         <View ref={image} collapsable={false}>
-          <LinearGradient
-            colors={artist ? getArtistGradient(artist) : brandColors.iconTileGradient}
-            locations={[0, 0.75]}
-            style={styles.frame}
-          >
+          <LinearGradient colors={gradient} locations={[0, 0.75]} style={styles.frame}>
             {'event' in subject ? (
               <CountdownArtwork event={subject.event} />
             ) : (
@@ -53,7 +50,7 @@ function BrandedImage({ subject }: { subject: ShareCardSubject }) {
             )}
             <View style={styles.footer}>
               <Wordmark variant="heading" style={styles.footerText} />
-              <Text variant="overline" numberOfLines={1} style={styles.footerText}>
+              <Text variant="labelStrong" numberOfLines={1} style={styles.footerText}>
                 {artist?.name}
               </Text>
             </View>

@@ -30,7 +30,7 @@ export function PostArtwork({ post }: { post: PostOutput }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   artwork: { overflow: 'hidden', borderRadius: radii.xl, backgroundColor: colors.surface },
-  image: { aspectRatio: 5 / 4 },
+  image: { aspectRatio: 4 / 3 },
   body: { gap: spacing.sm, padding: spacing.lg },
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

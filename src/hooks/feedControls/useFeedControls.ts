@@ -1,10 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { FeedControlsOutput } from '../../services/api/generated';
+import { type FeedControlsOutput, updateFeedControls } from '../../services/api/generated';
 import {
   createMuteMutation,
   deleteMuteMutation,
   getFeedControlsOptions,
-  updateFeedControlsMutation,
 } from '../../services/api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '../../services/api/queryCache';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../../services/api/queryClient';
@@ -29,18 +28,19 @@ function storeControls(controls: FeedControlsOutput): void {
 
 /** Returns a function that applies changes at once, and restores the stored ones on failure. */
 export function useUpdateFeedPreferences(): (changes: Partial<FeedPreferences>) => void {
+  const { queryKey } = getFeedControlsOptions();
   const { mutate } = useMutation({
-    ...updateFeedControlsMutation(),
     scope: { id: 'feedPreferences' },
+    mutationFn: (changes: Partial<FeedPreferences>) => updateFeedControls({ body: changes }),
+    onMutate(changes) {
+      const previous = queryClient.getQueryData(queryKey);
+      queryClient.setQueryData(queryKey, previous && { ...previous, ...changes });
+      return previous;
+    },
+    onError: (_error, _changes, previous) => queryClient.setQueryData(queryKey, previous),
     onSuccess: reloadFeeds,
   });
-
-  return changes => {
-    const { queryKey } = getFeedControlsOptions();
-    const previous = queryClient.getQueryData(queryKey);
-    queryClient.setQueryData(queryKey, previous && { ...previous, ...changes });
-    mutate({ body: changes }, { onError: () => queryClient.setQueryData(queryKey, previous) });
-  };
+  return mutate;
 }
 
 export function useCreateMute({ hasInlineError = false } = {}) {

@@ -13,6 +13,18 @@ export function mergeOfflineItems(
   return [...loadedItems, ...olderItems].slice(0, OFFLINE_ITEM_COUNT);
 }
 
+/** Drops the stored items that feedItems, an unfiltered feed, skips: an editor has hidden them. */
+export function dropUnlistedItems(
+  storedItems: ContentItemOutput[],
+  feedItems: ContentItemOutput[],
+): ContentItemOutput[] {
+  const listedIds = new Set(feedItems.map(item => item.id));
+  const oldestTime = Math.min(...feedItems.map(item => Date.parse(item.publishedAt)));
+  return storedItems.filter(
+    item => listedIds.has(item.id) || Date.parse(item.publishedAt) <= oldestTime,
+  );
+}
+
 /** Applies the server's feed rules to the stored items. */
 export function selectOfflineItems(
   storedItems: ContentItemOutput[],

@@ -8,7 +8,7 @@ import { useFollowedArtistIds } from '../account/useFollowedArtistIds';
 import { applyFeedControls } from '../feedControls/applyFeedControls';
 import { useFeedControls } from '../feedControls/useFeedControls';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
-import { mergeOfflineItems, selectOfflineItems } from './offlineItems';
+import { dropUnlistedItems, mergeOfflineItems, selectOfflineItems } from './offlineItems';
 
 const OFFLINE_ITEMS_KEY = ['offlineFeedItems'];
 
@@ -32,9 +32,12 @@ export function useHomeItems(filter: FeedFilter): PagedQuery<ContentItemOutput> 
   useEffect(() => {
     if (feed.items.length === 0) return;
     queryClient.setQueryData<ContentItemOutput[]>(OFFLINE_ITEMS_KEY, (items = []) =>
-      mergeOfflineItems(items, feed.items),
+      mergeOfflineItems(
+        filter === 'all' ? dropUnlistedItems(items, feed.items) : items,
+        feed.items,
+      ),
     );
-  }, [feed.items]);
+  }, [feed.items, filter]);
 
   if (feed.status === 'loaded') return feed;
   const items = selectOfflineItems(storedItems, artistIds ?? [], filter);

@@ -4,8 +4,8 @@ import { ContentCardsSkeleton } from '../../components/content/ContentCardsSkele
 import { ContentDetailCard } from '../../components/content/ContentDetailCard';
 import { ContentItemMenu } from '../../components/content/ContentItemMenu';
 import { StoryCoverage } from '../../components/content/StoryCoverage';
-import { EditorItemMenu } from '../../components/editor/sources/EditorItemMenu';
 import { MEDIA_KIND_LABELS } from '../../components/content/mediaKindLabels';
+import { EditorItemMenu } from '../../components/editor/sources/EditorItemMenu';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { useContentItem } from '../../hooks/content/useContentItem';

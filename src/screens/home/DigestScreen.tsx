@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useEffect } from 'react';
@@ -15,6 +16,15 @@ import { useDigest } from '../../hooks/home/useDigest';
 import { markDigestRead } from '../../stores/absenceStore';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
+
+/** The server limits the digest to this many days. */
+const MAXIMUM_DAY_COUNT = 7;
+
+function formatPeriod(since: string): string {
+  return differenceInCalendarDays(new Date(), since) < MAXIMUM_DAY_COUNT
+    ? `since ${format(since, 'EEEE, h:mm a')}`
+    : 'in the past week';
+}
 
 export function DigestScreen({ navigation, route }: ScreenProps<'Digest'>) {
   const { since } = route.params;
@@ -39,7 +49,7 @@ export function DigestScreen({ navigation, route }: ScreenProps<'Digest'>) {
             )}
             ListHeaderComponent={
               <Text color="textMuted" style={styles.introduction}>
-                {`The best from each of your artists since ${format(since, 'EEEE, h:mm a')}.`}
+                {`The best from each of your artists ${formatPeriod(since)}.`}
               </Text>
             }
             ListFooterComponent={

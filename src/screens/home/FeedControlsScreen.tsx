@@ -57,7 +57,7 @@ function ControlGroups({ controls }: { controls: FeedControlsOutput }) {
         <SwitchRow
           icon={Layers}
           label="Show each story once"
-          description="One card on Home and Trending when several outlets cover the same news"
+          description="When several outlets cover the same news"
           isOn={groupsStories}
           {...guardWrite(() => updatePreferences({ groupsStories: !groupsStories }))}
         />

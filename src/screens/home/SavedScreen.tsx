@@ -32,7 +32,7 @@ export function SavedScreen({ navigation }: ScreenProps<'Saved'>) {
       {isGuest ? (
         <SignInInvitation
           icon={Bookmark}
-          title="Keep your favourites"
+          title="Keep your favorites"
           message="Sign in to save stories and posts. Only you can see them."
         />
       ) : (
