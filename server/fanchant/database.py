@@ -4,7 +4,8 @@ from typing import Any, TypeAlias
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, Engine, NullPool, create_engine, make_url
+from sqlalchemy import URL, Engine, NullPool, create_engine, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import ArgumentError, OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.sql.expression import Select
@@ -12,6 +13,9 @@ from sqlmodel.sql.expression import Select
 ColumnSelect: TypeAlias = Select[*tuple[Any, ...]]
 
 CONNECT_ARGUMENTS = {"connect_timeout": 5}
+# JIT compilation takes longer than any request's query. The default page cost is that of a spinning
+# disk, for which the planner sorts all of a fan's rows rather than read a page in index order.
+PLANNER_SETTINGS = "SET jit = off; SET random_page_cost = 1.1"
 
 
 def select_columns(*columns: Any) -> ColumnSelect:
@@ -23,25 +27,30 @@ def build_psycopg_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_pooled_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
-    return create_async_engine(
+def configure_planner(connection: DBAPIConnection, _pool_entry: object) -> None:
+    connection.cursor().execute(PLANNER_SETTINGS)
+    connection.commit()
+
+
+def create_configured_engine(database_url: str, **pool_options: Any) -> AsyncEngine:
+    engine = create_async_engine(
         build_psycopg_url(database_url),
-        pool_size=pool_size,
-        max_overflow=0,
         connect_args=CONNECT_ARGUMENTS,
         # Parameters contain message text, which must not reach the logs.
         hide_parameters=True,
+        **pool_options,
     )
+    event.listen(engine.sync_engine, "connect", configure_planner)
+    return engine
+
+
+def create_pooled_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
+    return create_configured_engine(database_url, pool_size=pool_size, max_overflow=0)
 
 
 def create_unpooled_engine(database_url: str) -> AsyncEngine:
     """Create an engine for one asyncio.run call; pooled connections would outlive its loop."""
-    return create_async_engine(
-        build_psycopg_url(database_url),
-        poolclass=NullPool,
-        connect_args=CONNECT_ARGUMENTS,
-        hide_parameters=True,
-    )
+    return create_configured_engine(database_url, poolclass=NullPool)
 
 
 def create_sync_engine(database_url: str) -> Engine:

@@ -10,10 +10,12 @@ from fanchant.models.relationships import Block
 
 
 def has_blocked(blocker_id: UserIdExpression, blocked_id: UserIdExpression) -> ColumnElement[bool]:
+    # IS TRUE keeps the planner from making this a join, which compares each row with every block.
     return (
         exists()
         .where(col(Block.blocker_id) == blocker_id, col(Block.blocked_id) == blocked_id)
         .correlate_except(Block)
+        .is_(True)
     )
 
 

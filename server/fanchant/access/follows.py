@@ -12,6 +12,7 @@ MatchingFollow = aliased(Follow, name="matching_follow")
 def is_following(
     follower_id: UserIdExpression, followee_id: UserIdExpression
 ) -> ColumnElement[bool]:
+    # IS TRUE keeps the planner from making this a join, which reads every follow before a LIMIT.
     return (
         exists()
         .where(
@@ -19,6 +20,7 @@ def is_following(
             col(MatchingFollow.followee_id) == followee_id,
         )
         .correlate_except(MatchingFollow)
+        .is_(True)
     )
 
 

@@ -2,10 +2,11 @@
 
 import base64
 from collections.abc import Callable, Mapping, Sequence
+from functools import lru_cache
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import StringConstraints, TypeAdapter
-from sqlalchemy import Label, SQLColumnExpression, tuple_
+from sqlalchemy import Label, SQLColumnExpression, bindparam, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.api.schemas import ApiOutput
@@ -52,11 +53,15 @@ class SortOrder:
         self.columns = columns
         self.codec = CursorCodec(key_type)
         self.is_ascending = is_ascending
+        self.cursor_parameters = [
+            bindparam(f"cursor_{index}", type_=column.label(None).type)
+            for index, column in enumerate(columns)
+        ]
 
-    def apply(self, statement: ColumnSelect, cursor: str | None) -> ColumnSelect:
-        """Order statement, start it after cursor, and append the sort key to its columns."""
-        if cursor:
-            key, last_key = tuple_(*self.columns), self.codec.decode(cursor)
+    def apply(self, statement: ColumnSelect, *, has_cursor: bool) -> ColumnSelect:
+        """Order statement, start it after the cursor, and append the sort key to its columns."""
+        if has_cursor:
+            key, last_key = tuple_(*self.columns), tuple_(*self.cursor_parameters)
             statement = statement.where(key > last_key if self.is_ascending else key < last_key)
         ordering = [column.asc() if self.is_ascending else column.desc() for column in self.columns]
         key_columns: list[Label[Any]] = [column.label(None) for column in self.columns]
@@ -65,6 +70,18 @@ class SortOrder:
 
     def build_cursor(self, row: tuple[Any, ...]) -> str:
         return self.codec.encode(row[-len(self.columns) :])
+
+    def build_cursor_params(self, cursor: str) -> dict[str, Any]:
+        names = [parameter.key for parameter in self.cursor_parameters]
+        return dict(zip(names, self.codec.decode(cursor), strict=True))
+
+
+# SQLAlchemy traverses each new statement for its cache key, which takes longer than the query.
+@lru_cache(maxsize=256)
+def build_page_statement(
+    statement: ColumnSelect, order: SortOrder, *, has_cursor: bool, page_size: int
+) -> ColumnSelect:
+    return order.apply(statement, has_cursor=has_cursor).limit(page_size + 1)
 
 
 def build_page(
@@ -91,7 +108,11 @@ async def fetch_page(
     params: Mapping[str, Any] | None = None,
     page_size: int = PAGE_SIZE,
 ) -> Page[ItemT]:
-    result = await session.exec(order.apply(statement, cursor).limit(page_size + 1), params=params)
+    page_statement = build_page_statement(
+        statement, order, has_cursor=bool(cursor), page_size=page_size
+    )
+    cursor_params = order.build_cursor_params(cursor) if cursor else {}
+    result = await session.exec(page_statement, params={**(params or {}), **cursor_params})
     return build_page(
         result.all(), build_item=build_item, build_cursor=order.build_cursor, page_size=page_size
     )

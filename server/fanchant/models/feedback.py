@@ -7,7 +7,10 @@ from sqlmodel import Field, SQLModel
 
 class Feedback(SQLModel, table=True):
     __tablename__ = "feedback"
-    __table_args__ = (Index(None, "created_at", postgresql_where=column("mailed_at").is_(None)),)
+    __table_args__ = (
+        Index(None, "created_at", postgresql_where=column("mailed_at").is_(None)),
+        Index(None, "created_at", "id"),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     # Null after the account is purged.

@@ -24,7 +24,7 @@ class Post(SQLModel, table=True):
         UniqueConstraint("author_id", "client_post_id"),
         require_non_negative("like_count"),
         require_non_negative("comment_count"),
-        Index(None, "author_id", "created_at", "id"),
+        Index(None, "author_id", "created_at", "id", postgresql_include=["status"]),
         Index(None, "created_at", "id"),
         Index(None, "hashtags", postgresql_using="gin"),
     )

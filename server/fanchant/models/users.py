@@ -35,6 +35,9 @@ class User(SQLModel, table=True):
             postgresql_where=text("deleted_at IS NOT NULL AND purged_at IS NULL"),
         ),
         Index(
+            "ix_users_suspended", "handle", postgresql_where=text("suspension_reason IS NOT NULL")
+        ),
+        Index(
             "ix_users_handle_trigrams",
             "handle",
             postgresql_using="gin",

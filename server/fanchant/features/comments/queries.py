@@ -9,6 +9,7 @@ from sqlmodel import col, select
 from fanchant.access.comments import is_comment_visible
 from fanchant.database import select_columns
 from fanchant.features.comments.schemas import CommentOutput
+from fanchant.features.targets.schemas import TargetInput
 from fanchant.features.user_summaries.queries import bundle_user_summary
 from fanchant.features.user_summaries.schemas import UserSummary
 from fanchant.models.comments import Comment
@@ -44,17 +45,34 @@ ROOT_COMMENTS_STATEMENT = COMMENTS_STATEMENT.where(
     col(Comment.parent_id).is_(None), or_(IS_VISIBLE, REPLY_COUNT > 0)
 )
 
+ROOT_COMMENTS_BY_TARGET_TYPE = {
+    TargetType.CONTENT: ROOT_COMMENTS_STATEMENT.where(
+        col(Comment.content_item_id) == bindparam("target_id")
+    ),
+    TargetType.POST: ROOT_COMMENTS_STATEMENT.where(col(Comment.post_id) == bindparam("target_id")),
+}
+COMMENT_STATEMENT = COMMENTS_STATEMENT.where(col(Comment.id) == bindparam("comment_id"))
+# Skips REPLY_COUNT, which reads every reply.
+TARGET_STATEMENT = select_columns(Comment.content_item_id, Comment.post_id).where(
+    col(Comment.id) == bindparam("comment_id")
+)
 REPLIES_STATEMENT = COMMENTS_STATEMENT.where(
     col(Comment.parent_id) == bindparam("root_id"), IS_VISIBLE
 )
 
 
+def build_target_reference(row: Any) -> TargetInput:
+    target_type = TargetType.POST if row.post_id else TargetType.CONTENT
+    return TargetInput(target_type=target_type, target_id=row.post_id or row.content_item_id)
+
+
 def build_comment(row: Any) -> CommentOutput:
     author = UserSummary.model_validate(row.author) if row.is_visible else None
+    target = build_target_reference(row)
     return CommentOutput(
         id=row.id,
-        target_type=TargetType.POST if row.post_id else TargetType.CONTENT,
-        target_id=row.post_id or row.content_item_id,
+        target_type=target.target_type,
+        target_id=target.target_id,
         parent_id=row.parent_id,
         author_id=author.id if author else None,
         author=author,

@@ -1,21 +1,25 @@
 """Reads comments."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.api.pagination import Page, SortOrder, fetch_page
+from fanchant.database import ColumnSelect
 from fanchant.errors import NotFoundError
 from fanchant.features.comments.queries import (
-    COMMENTS_STATEMENT,
+    COMMENT_STATEMENT,
     REPLIES_STATEMENT,
-    ROOT_COMMENTS_STATEMENT,
+    ROOT_COMMENTS_BY_TARGET_TYPE,
+    TARGET_STATEMENT,
     build_comment,
+    build_target_reference,
 )
 from fanchant.features.comments.schemas import CommentContext, CommentOutput
-from fanchant.features.targets.schemas import TargetInput, TargetPageInput
+from fanchant.features.targets.schemas import TargetPageInput
 from fanchant.features.targets.service import get_visible_target
 from fanchant.models.comments import Comment
 
@@ -24,20 +28,24 @@ NEWEST_FIRST = SortOrder(SORT_COLUMNS, tuple[datetime, UUID])
 OLDEST_FIRST = SortOrder(SORT_COLUMNS, tuple[datetime, UUID], is_ascending=True)
 
 
+async def get_comment_row(
+    session: AsyncSession, statement: ColumnSelect, comment_id: UUID, *, viewer_id: UUID | None
+) -> Any:
+    """Return the row that statement selects for a comment on a visible target."""
+    params = {"comment_id": comment_id, "viewer_id": viewer_id}
+    row = (await session.exec(statement, params=params)).first()
+    if row is None:
+        raise NotFoundError(f"comment_id={comment_id} does not exist")
+    await get_visible_target(session, build_target_reference(row), viewer_id=viewer_id)
+    return row
+
+
 async def get_comment(
     session: AsyncSession, comment_id: UUID, *, viewer_id: UUID | None
 ) -> CommentOutput:
     """Return a comment on a visible target, or its placeholder."""
-    result = await session.exec(
-        COMMENTS_STATEMENT.where(Comment.id == comment_id), params={"viewer_id": viewer_id}
-    )
-    row = result.first()
-    if row is None:
-        raise NotFoundError(f"comment_id={comment_id} does not exist")
-    comment = build_comment(row)
-    reference = TargetInput(target_type=comment.target_type, target_id=comment.target_id)
-    await get_visible_target(session, reference, viewer_id=viewer_id)
-    return comment
+    row = await get_comment_row(session, COMMENT_STATEMENT, comment_id, viewer_id=viewer_id)
+    return build_comment(row)
 
 
 async def get_visible_comment(
@@ -65,23 +73,23 @@ async def list_root_comments(
     target = await get_visible_target(session, query, viewer_id=viewer_id)
     return await fetch_page(
         session,
-        ROOT_COMMENTS_STATEMENT.where(target.match_rows(Comment)),
+        ROOT_COMMENTS_BY_TARGET_TYPE[target.type],
         order=NEWEST_FIRST,
         cursor=query.cursor,
         build_item=build_comment,
-        params={"viewer_id": viewer_id},
+        params={"viewer_id": viewer_id, "target_id": target.id},
     )
 
 
 async def list_replies(
     session: AsyncSession, root_id: UUID, *, viewer_id: UUID | None, cursor: str | None
 ) -> Page[CommentOutput]:
-    root = await get_comment(session, root_id, viewer_id=viewer_id)
+    await get_comment_row(session, TARGET_STATEMENT, root_id, viewer_id=viewer_id)
     return await fetch_page(
         session,
         REPLIES_STATEMENT,
         order=OLDEST_FIRST,
         cursor=cursor,
         build_item=build_comment,
-        params={"viewer_id": viewer_id, "root_id": root.id},
+        params={"viewer_id": viewer_id, "root_id": root_id},
     )

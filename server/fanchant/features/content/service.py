@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func
 from sqlmodel import col, delete, insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,14 +12,18 @@ from fanchant.features.content.queries import select_content_items
 from fanchant.features.content.schemas import ContentItemOutput
 from fanchant.models.content import ContentArtistLink, ContentItem
 
+ITEMS_STATEMENT = select_content_items(bindparam("viewer_id")).where(
+    col(ContentItem.id) == any_(bindparam("item_ids", type_=ARRAY(Uuid)))
+)
+
 
 async def get_content_items(
     session: AsyncSession, item_ids: Collection[UUID], *, viewer_id: UUID | None
 ) -> dict[UUID, ContentItemOutput]:
     """Map each visible item of item_ids to its output."""
-    statement = select_content_items(viewer_id).where(col(ContentItem.id).in_(item_ids))
-    items = [ContentItemOutput.model_validate(row) for row in await session.exec(statement)]
-    return {item.id: item for item in items}
+    params = {"viewer_id": viewer_id, "item_ids": list(item_ids)}
+    rows = await session.exec(ITEMS_STATEMENT, params=params)
+    return {item.id: item for item in map(ContentItemOutput.model_validate, rows)}
 
 
 async def get_content_item(

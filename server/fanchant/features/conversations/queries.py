@@ -37,15 +37,13 @@ def select_badge_count(statement: ColumnSelect) -> ScalarSelect[int]:
     return select(func.count()).select_from(rows).scalar_subquery()
 
 
+UNREAD_MESSAGES = select_columns(Message.id).where(
+    IS_IN_HISTORY,
+    col(Message.sequence_number) > ConversationMember.last_read_sequence_number,
+    col(Message.sender_id) != VIEWER_ID,
+)
 UNREAD_COUNT = select_badge_count(
-    select_columns(Message.id)
-    .where(
-        IS_IN_HISTORY,
-        col(Message.sequence_number) > ConversationMember.last_read_sequence_number,
-        col(Message.sender_id) != VIEWER_ID,
-    )
-    .order_by(col(Message.sequence_number))
-    .correlate(ConversationMember)
+    UNREAD_MESSAGES.order_by(col(Message.sequence_number)).correlate(ConversationMember)
 )
 
 LastMessage = aliased(
@@ -136,15 +134,14 @@ MEMBERS_STATEMENT = (
 )
 
 COUNTS_STATEMENT = select_columns(
-    select(func.least(func.coalesce(func.sum(UNREAD_COUNT), 0), MAXIMUM_BADGE_COUNT))
-    .select_from(ConversationMember)
-    .where(
-        IS_OWN_ROW,
-        ~col(ConversationMember.is_request),
-        col(ConversationMember.last_received_sequence_number)
-        > ConversationMember.last_read_sequence_number,
-    )
-    .label("unread_count"),
+    select_badge_count(
+        UNREAD_MESSAGES.where(
+            IS_OWN_ROW,
+            ~col(ConversationMember.is_request),
+            col(ConversationMember.last_received_sequence_number)
+            > ConversationMember.last_read_sequence_number,
+        )
+    ).label("unread_count"),
     select_badge_count(
         select_columns(ConversationMember.conversation_id).where(
             IS_OWN_ROW, IS_LISTED, col(ConversationMember.is_request)

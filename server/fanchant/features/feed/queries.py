@@ -43,7 +43,7 @@ from fanchant.models.scores import ScoreSnapshot
 
 # The extra row shows that another page exists.
 ROW_COUNT = PAGE_SIZE + 1
-CANDIDATE_COUNT = 32
+CANDIDATE_COUNT = 48
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 NOW = bindparam("now", type_=DateTime(timezone=True))

@@ -1,20 +1,35 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.users import IS_USER_VISIBLE
-from fanchant.api.pagination import Page
+from fanchant.api.pagination import Page, SortOrder, fetch_page
+from fanchant.database import select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.likes.errors import LikedGridPrivateError
 from fanchant.features.likes.schemas import LikeState
 from fanchant.features.notifications.service import notify_like, retract_like_notification
+from fanchant.features.targets.queries import (
+    TARGET_PREVIEW,
+    VISIBLE_TARGET_ID,
+    join_visible_targets,
+)
 from fanchant.features.targets.schemas import TargetInput, TargetPreview
-from fanchant.features.targets.service import change_counter, get_visible_target, list_user_targets
+from fanchant.features.targets.service import change_counter, get_visible_target
 from fanchant.models.likes import Like
 from fanchant.models.users import User
+
+NEWEST_FIRST = SortOrder([col(Like.created_at), col(Like.id)], tuple[datetime, UUID])
+LIKED_TARGETS_STATEMENT = join_visible_targets(
+    select_columns(TARGET_PREVIEW).select_from(Like),
+    content_item_id=col(Like.content_item_id),
+    post_id=col(Like.post_id),
+    viewer_id=bindparam("viewer_id"),
+).where(col(Like.user_id) == bindparam("user_id"), VISIBLE_TARGET_ID.is_not(None))
 
 
 async def create_like(
@@ -61,6 +76,11 @@ async def list_user_likes(
         raise NotFoundError(f"user_id={user_id} does not exist or is deleted")
     if not is_public and user_id != viewer_id:
         raise LikedGridPrivateError(f"user_id={user_id} has is_liked_grid_public=False")
-    return await list_user_targets(
-        session, Like, user_id=user_id, viewer_id=viewer_id, cursor=cursor
+    return await fetch_page(
+        session,
+        LIKED_TARGETS_STATEMENT,
+        order=NEWEST_FIRST,
+        cursor=cursor,
+        build_item=lambda row: TargetPreview.model_validate(row.target),
+        params={"user_id": user_id, "viewer_id": viewer_id},
     )

@@ -3,6 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,6 +20,7 @@ from fanchant.models.notifications import Notification, NotificationType
 NEWEST_FIRST = SortOrder(
     [col(Notification.created_at), col(Notification.id)], tuple[datetime, UUID]
 )
+ONE_TYPE_STATEMENT = NOTIFICATIONS_STATEMENT.where(col(Notification.type) == bindparam("type"))
 
 
 async def list_notifications(
@@ -28,16 +30,13 @@ async def list_notifications(
     notification_type: NotificationType | None,
     cursor: str | None,
 ) -> Page[NotificationOutput]:
-    statement = NOTIFICATIONS_STATEMENT
-    if notification_type:
-        statement = statement.where(Notification.type == notification_type)
     return await fetch_page(
         session,
-        statement,
+        ONE_TYPE_STATEMENT if notification_type else NOTIFICATIONS_STATEMENT,
         order=NEWEST_FIRST,
         cursor=cursor,
         build_item=build_notification,
-        params={"viewer_id": user_id},
+        params={"viewer_id": user_id, "type": notification_type},
     )
 
 

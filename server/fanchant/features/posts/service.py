@@ -2,7 +2,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -24,6 +24,9 @@ from fanchant.text.hashtags import extract_hashtags, normalize_hashtags
 POST_STATEMENT = select_post_columns(bindparam("viewer_id")).where(
     col(Post.id) == bindparam("post_id"), is_post_detail_visible(bindparam("viewer_id"))
 )
+POSTS_STATEMENT = VISIBLE_POSTS.where(
+    col(Post.id) == any_(bindparam("post_ids", type_=ARRAY(Uuid)))
+)
 
 
 async def get_post(session: AsyncSession, post_id: UUID, *, viewer_id: UUID) -> PostOutput:
@@ -38,8 +41,8 @@ async def get_posts(
     session: AsyncSession, post_ids: Collection[UUID], *, viewer_id: UUID
 ) -> dict[UUID, PostOutput]:
     """Map each live, visible post of post_ids to its output."""
-    statement = VISIBLE_POSTS.where(col(Post.id).in_(post_ids))
-    rows = await session.exec(statement, params={"viewer_id": viewer_id})
+    params = {"viewer_id": viewer_id, "post_ids": list(post_ids)}
+    rows = await session.exec(POSTS_STATEMENT, params=params)
     return {post.id: post for post in map(PostOutput.model_validate, rows)}
 
 

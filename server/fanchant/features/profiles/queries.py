@@ -9,7 +9,7 @@ from sqlmodel import col, select
 from fanchant.access.blocks import has_blocked
 from fanchant.access.follows import is_following
 from fanchant.access.posts import is_post_visible
-from fanchant.access.users import IS_USER_VISIBLE
+from fanchant.access.users import IS_USER_VISIBLE, UNPURGED_USER_IDS
 from fanchant.database import select_columns
 from fanchant.features.artist_follows.queries import FOLLOWED_ARTIST_IDS
 from fanchant.models.posts import Post
@@ -20,7 +20,7 @@ VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id")
 USER_ID: BindParameter[UUID] = bindparam("user_id")
 
 IS_FAN_LISTED = IS_USER_VISIBLE & ~has_blocked(VIEWER_ID, col(User.id))
-IS_PROFILE_POST = (col(Post.author_id) == USER_ID) & is_post_visible(VIEWER_ID)
+IS_PROFILE_POST = (col(Post.author_id) == USER_ID) & is_post_visible(VIEWER_ID, USER_ID)
 
 FAN_SUMMARY_COLUMNS = (
     User.id,
@@ -37,8 +37,11 @@ def select_follow_count(*, owner: Mapped[UUID], listed_fan: Mapped[UUID]) -> Sca
     """Count the follows whose owner column is user_id and whose listed_fan column is listed."""
     return (
         select(func.count())
-        .join_from(Follow, User, listed_fan == User.id)
-        .where(owner == USER_ID, IS_FAN_LISTED)
+        .where(
+            owner == USER_ID,
+            listed_fan.not_in(UNPURGED_USER_IDS),
+            ~has_blocked(VIEWER_ID, listed_fan),
+        )
         .correlate(None)
         .scalar_subquery()
     )

@@ -1,16 +1,14 @@
 from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import datetime
 from typing import Literal, TypeAlias
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, bindparam, func
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
 from fanchant.access.posts import is_post_visible
-from fanchant.api.pagination import Page, SortOrder, fetch_page
 from fanchant.database import select_columns
 from fanchant.errors import NotFoundError, UnauthenticatedError
 from fanchant.features.targets.queries import (
@@ -30,6 +28,13 @@ from fanchant.models.recommendations import Recommendation
 
 TargetedTable: TypeAlias = type[Bookmark | Comment | Like | Notification | Recommendation]
 CounterName: TypeAlias = Literal["like_count", "comment_count"]
+
+ITEM_ID_STATEMENT = select(ContentItem.id).where(
+    col(ContentItem.id) == bindparam("target_id"), IS_CONTENT_ITEM_VISIBLE
+)
+AUTHOR_ID_STATEMENT = select(Post.author_id).where(
+    col(Post.id) == bindparam("target_id"), is_post_visible(bindparam("viewer_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -57,17 +62,15 @@ async def get_visible_target(
     session: AsyncSession, reference: TargetInput, *, viewer_id: UUID | None
 ) -> Target:
     target_id = reference.target_id
+    params = {"target_id": target_id, "viewer_id": viewer_id}
     if reference.target_type is TargetType.CONTENT:
-        item = select(ContentItem.id).where(ContentItem.id == target_id, IS_CONTENT_ITEM_VISIBLE)
-        if await session.scalar(item) is None:
+        if await session.scalar(ITEM_ID_STATEMENT, params) is None:
             raise NotFoundError(f"item_id={target_id} does not exist or is hidden")
         return Target(TargetType.CONTENT, target_id)
 
     if viewer_id is None:
         raise UnauthenticatedError(f"post_id={target_id} is not visible to guests")
-    author_id = await session.scalar(
-        select(Post.author_id).where(Post.id == target_id, is_post_visible(viewer_id))
-    )
+    author_id = await session.scalar(AUTHOR_ID_STATEMENT, params)
     if author_id is None:
         raise NotFoundError(f"post_id={target_id} is not visible to viewer_id={viewer_id}")
     return Target(TargetType.POST, target_id, author_id)
@@ -86,30 +89,6 @@ async def get_target_previews(
     )
     rows = await session.exec(statement.where(VISIBLE_TARGET_ID.is_not(None)))
     return {target.id: TargetPreview.model_validate(target) for (target,) in rows}
-
-
-async def list_user_targets(
-    session: AsyncSession,
-    table: type[Bookmark | Like],
-    *,
-    user_id: UUID,
-    viewer_id: UUID,
-    cursor: str | None,
-) -> Page[TargetPreview]:
-    """List the targets that user_id saved or liked, most recent first."""
-    statement = join_visible_targets(
-        select_columns(TARGET_PREVIEW).select_from(table),
-        content_item_id=col(table.content_item_id),
-        post_id=col(table.post_id),
-        viewer_id=viewer_id,
-    )
-    return await fetch_page(
-        session,
-        statement.where(table.user_id == user_id, VISIBLE_TARGET_ID.is_not(None)),
-        order=SortOrder([col(table.created_at), col(table.id)], tuple[datetime, UUID]),
-        cursor=cursor,
-        build_item=lambda row: TargetPreview.model_validate(row.target),
-    )
 
 
 async def change_counter(

@@ -196,6 +196,13 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
+    op.create_index(
+        "ix_users_suspended",
+        "users",
+        ["handle"],
+        unique=False,
+        postgresql_where=sa.text("suspension_reason IS NOT NULL"),
+    )
     op.create_table(
         "albums",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -420,6 +427,9 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("mailed_at IS NULL"),
     )
+    op.create_index(
+        op.f("ix_feedback_created_at_id"), "feedback", ["created_at", "id"], unique=False
+    )
     op.create_index(op.f("ix_feedback_user_id"), "feedback", ["user_id"], unique=False)
     op.create_table(
         "follows",
@@ -545,6 +555,7 @@ def upgrade() -> None:
         "posts",
         ["author_id", "created_at", "id"],
         unique=False,
+        postgresql_include=["status"],
     )
     op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
     op.create_index(
