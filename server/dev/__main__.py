@@ -7,6 +7,7 @@ import sys
 import tempfile
 import threading
 from pathlib import Path
+from types import FrameType
 from typing import Annotated
 
 import typer
@@ -31,6 +32,12 @@ from fanchant.logs import configure_logging
 from fanchant.runtime import Runtime
 from fanchant.scheduler import create_celery
 from fanchant.settings import load_settings
+
+
+class GracefulServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        # npm repeats the terminal's SIGINT, which uvicorn would take as a demand to abort.
+        self.should_exit = True
 
 
 def start_celery_threads(settings: DevSettings, adapters: Adapters) -> None:
@@ -63,7 +70,7 @@ def run_server(settings: DevSettings, media_directory: Path) -> None:
     prepare_database(settings, adapters)
     start_celery_threads(settings, adapters)
     print(f"Fanchant dev server: {settings.public_url}", flush=True)
-    uvicorn.run(
+    config = uvicorn.Config(
         create_dev_app(create_app(settings, adapters), media_directory),
         host=settings.dev_host,
         port=settings.port,
@@ -71,6 +78,7 @@ def run_server(settings: DevSettings, media_directory: Path) -> None:
         log_config=None,
         timeout_graceful_shutdown=2,
     )
+    GracefulServer(config).run()
 
 
 def main(
