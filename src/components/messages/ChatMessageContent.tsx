@@ -43,7 +43,7 @@ interface ChatMessageContentProps {
 /** The quote, attachment and text inside a bubble. */
 export function ChatMessageContent({ message, isOwn }: ChatMessageContentProps) {
   const styles = useStyles();
-  const attachmentWidth = Math.min(useWindowDimensions().width * 0.58, 320);
+  const attachmentWidth = Math.min(useWindowDimensions().width * 0.62, 320);
   const { replyTo, image, text } = message;
   const sharedTarget = isAcknowledged(message) ? message.sharedTarget : null;
   const placeholder = getAttachmentPlaceholder(message);
@@ -67,7 +67,7 @@ export function ChatMessageContent({ message, isOwn }: ChatMessageContentProps) 
       {sharedTarget && (
         <View style={styles.sharedTarget}>
           {tint}
-          <TargetThumbnail target={sharedTarget} size={64} />
+          <TargetThumbnail target={sharedTarget} size={56} />
           <View style={styles.sharedText}>
             <Text variant="small" color={color} numberOfLines={1}>
               {sharedTarget.byline}

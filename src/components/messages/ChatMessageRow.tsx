@@ -1,3 +1,5 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
@@ -5,9 +7,10 @@ import { useOpenTarget } from '../../hooks/engagement/useOpenTarget';
 import type { TimelineRow } from '../../hooks/messages/timeline';
 import { useOpenProfile } from '../../hooks/profile/useOpenProfile';
 import type { UserSummary } from '../../services/api/generated';
-import { type ChatMessage, isAcknowledged } from '../../stores/outboxStore';
+import { type ChatMessage, isAcknowledged, type OutboxEntry } from '../../stores/outboxStore';
 import { spacing } from '../../theme';
 import { Avatar } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { ChatBubble } from './ChatBubble';
@@ -37,6 +40,18 @@ function SenderAvatar({ sender }: { sender: UserSummary }) {
     >
       {avatar}
     </Pressable>
+  );
+}
+
+function OutboxIcon({ entry }: { entry: OutboxEntry }) {
+  return (
+    <View style={useStyles().outboxIcon}>
+      {entry.errorCode ? (
+        <Icon icon={CircleAlert} color="danger" />
+      ) : (
+        <Icon icon={Clock} size={16} color="textMuted" />
+      )}
+    </View>
   );
 }
 
@@ -84,6 +99,7 @@ export const ChatMessageRow = memo(function ChatMessageRow({
               {row.endsRun && <SenderAvatar sender={labeledSender} />}
             </View>
           )}
+          {!isAcknowledged(message) && <OutboxIcon entry={message} />}
           <Pressable
             accessibilityActions={[{ name: 'longpress', label: 'Message options' }]}
             onAccessibilityAction={() => onOpenMenu(message)}
@@ -115,5 +131,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   ownLine: { justifyContent: 'flex-end' },
   avatarSlot: { width: AVATAR_SIZE },
+  outboxIcon: { alignSelf: 'center' },
   bubble: { maxWidth: '80%' },
 }));

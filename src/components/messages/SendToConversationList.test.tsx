@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { apiMock, buildPage } from '../../../test/apiMock';
 import { buildConversation, CONVERSATION_ID } from '../../../test/factories/messages';
@@ -28,7 +29,7 @@ test('two taps queue the target once', async () => {
 
 test('the tiles keep their order when a send reorders the inbox', async () => {
   const [first, second, third] = ['First', 'Second', 'Third'].map(name =>
-    buildConversation({ id: name, kind: 'group', peer: null, name }),
+    buildConversation({ id: randomUUID(), kind: 'group', peer: null, name }),
   );
   await renderList(first, second);
   fireEvent.press(await screen.findByRole('button', { name: 'Send to Second' }));

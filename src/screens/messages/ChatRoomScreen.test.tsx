@@ -11,6 +11,7 @@ import {
   PEER,
   VIEWER,
 } from '../../../test/factories/messages';
+import { buildMedia } from '../../../test/factories/posts';
 import { buildUserSummary } from '../../../test/factories/userSummaries';
 import { renderScreen } from '../../../test/renderScreen';
 import { signInAsFan } from '../../../test/session';
@@ -256,20 +257,20 @@ test('the Android back button closes the menu', async () => {
 });
 
 test('an image whose URL has expired loads from a newly signed URL', async () => {
-  const buildImageMessage = url =>
+  const buildImageMessage = thumbUrl =>
     buildMessage(1, {
       imageKey: 'photo',
-      image: { key: 'photo', url, thumbUrl: url, width: 800, height: 600, isAnimated: false },
+      image: buildMedia({ key: 'photo', thumbUrl }),
     });
-  const renewedMessage = buildImageMessage('https://media.test/renewed');
+  const renewedMessage = buildImageMessage('https://media.example/renewed');
   apiMock.onGet(`${HISTORY_PATH}/${renewedMessage.id}`).reply(200, renewedMessage);
-  await renderRoom([buildImageMessage('https://media.test/expired')]);
+  await renderRoom([buildImageMessage('https://media.example/expired')]);
 
   fireEvent(screen.getByLabelText('Photo'), 'error', { nativeEvent: { error: 'HTTP 403' } });
 
   await waitFor(() =>
     expect(screen.getByLabelText('Photo').props.source).toMatchObject([
-      { uri: 'https://media.test/renewed' },
+      { uri: 'https://media.example/renewed' },
     ]),
   );
 });

@@ -36,6 +36,10 @@ function GroupDetails({ group, onLeave }: { group: ConversationDetail; onLeave: 
   const removeMember = useRemoveGroupMember(conversationId);
   const isAdmin = adminId === useCurrentUserId();
   const name = getConversationTitle(group);
+  const members = [
+    ...group.members.filter(({ user }) => user.id === adminId),
+    ...group.members.filter(({ user }) => user.id !== adminId),
+  ];
 
   function renderAccessory(user: UserSummary) {
     if (user.id === adminId) return <StatusTag label="Admin" icon={Crown} color="link" />;
@@ -85,7 +89,7 @@ function GroupDetails({ group, onLeave }: { group: ConversationDetail; onLeave: 
         />
       </ListGroup>
       <ListGroup title={formatQuantity(memberIds.length, 'member')}>
-        {group.members.map(({ user }) => (
+        {members.map(({ user }) => (
           <UserRow
             key={user.id}
             user={user}

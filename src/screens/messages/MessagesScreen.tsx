@@ -78,6 +78,7 @@ export function MessagesScreen() {
         rowGap={spacing.sm}
         skeleton={<RowsSkeleton />}
         emptyState={emptyState}
+        failureTitle="Couldn’t load your chats"
       />
     </Screen>
   );
