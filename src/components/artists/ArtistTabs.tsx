@@ -13,7 +13,7 @@ const TAB_OPTIONS: Option<ArtistTab>[] = [
 ];
 
 /** A narrower window would scroll a whole tab out of sight. */
-const FULL_LABELS_MINIMUM_WIDTH = 375;
+const FULL_LABELS_MINIMUM_WIDTH = 360;
 const NARROW_TAB_OPTIONS = TAB_OPTIONS.map(option =>
   option.value === 'videos' ? { ...option, label: 'Videos' } : option,
 );
@@ -31,5 +31,5 @@ export function ArtistTabs(props: Omit<SelectionProps<ArtistTab>, 'options'>) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginBottom: spacing.md },
+  tabs: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });

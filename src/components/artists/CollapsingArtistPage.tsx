@@ -50,16 +50,23 @@ export function CollapsingArtistPage({ artist, tab, onChangeTab }: CollapsingArt
     onChangeTab(nextTab);
   }
 
+  function renderTabs(onChange: (tab: ArtistTab) => void) {
+    return (
+      <View
+        onLayout={({ nativeEvent }) => setTabsHeight(nativeEvent.layout.height || tabsHeight)}
+        style={styles.tabs}
+      >
+        <OfflineBanner />
+        <ArtistTabs value={tab} onChange={onChange} />
+      </View>
+    );
+  }
+
   return (
     <View style={styles.page}>
       <View style={[styles.overlay, isChatOpen && styles.chatOverlay]}>
         <ArtistTopBar artist={artist} isOpaque={isPastBanner || isChatOpen} />
-        {areTabsPinned && (
-          <View style={styles.pinnedTabs}>
-            <ArtistTabs value={tab} onChange={changePinnedTab} />
-          </View>
-        )}
-        <OfflineBanner />
+        {areTabsPinned && renderTabs(changePinnedTab)}
         {isChatOpen && <OpenChat artistId={artist.id} />}
       </View>
       <View aria-hidden={isChatOpen} style={styles.page}>
@@ -82,13 +89,8 @@ export function CollapsingArtistPage({ artist, tab, onChangeTab }: CollapsingArt
               >
                 <ArtistHero artist={artist} />
               </View>
-              <View
-                onLayout={({ nativeEvent }) =>
-                  setTabsHeight(nativeEvent.layout.height || tabsHeight)
-                }
-                style={{ minHeight: tabsHeight }}
-              >
-                {!isPastHero && <ArtistTabs value={tab} onChange={onChangeTab} />}
+              <View style={[styles.inlineTabs, areTabsPinned && { height: tabsHeight }]}>
+                {!areTabsPinned && renderTabs(onChangeTab)}
               </View>
             </>
           }
@@ -102,6 +104,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   chatOverlay: { bottom: 0, backgroundColor: colors.background },
-  pinnedTabs: { paddingHorizontal: spacing.lg, backgroundColor: colors.background },
+  tabs: { backgroundColor: colors.background },
+  // Reaches through the list's side padding.
+  inlineTabs: { marginHorizontal: -spacing.lg },
   hero: { paddingBottom: spacing.md },
 }));

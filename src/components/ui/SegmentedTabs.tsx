@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 36,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderRadius: radii.md,
   },
   selected: { backgroundColor: colors.primary },
