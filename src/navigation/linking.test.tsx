@@ -1,6 +1,6 @@
+import { setTimeout as resolveAfter } from 'node:timers/promises';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, renderAsync, waitFor } from '@testing-library/react-native';
-import { setTimeout as resolveAfter } from 'node:timers/promises';
 import { Linking } from 'react-native';
 import { buildAppLink } from '../services/links';
 import { RootStack } from './RootStack';

@@ -10,6 +10,7 @@ import { SearchField } from '../../components/ui/SearchField';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { StatusMessage } from '../../components/ui/StatusMessage';
+import { useOpenCommunity } from '../../hooks/community/useOpenCommunity';
 import { useFollowList } from '../../hooks/profile/useFollowList';
 import { LIMITS } from '../../services/api/limits';
 import { spacing } from '../../theme';
@@ -26,6 +27,7 @@ export function ProfileFollowsScreen({ navigation, route }: ScreenProps<'Profile
   const { userId, handle, kind } = route.params;
   const [searchText, setSearchText] = useState('');
   const fans = useFollowList(userId, kind, searchText);
+  const openCommunity = useOpenCommunity();
 
   const emptyState = searchText ? (
     <StatusMessage icon={SearchX} title="No matching fans" message="Try a shorter handle." />
@@ -34,12 +36,7 @@ export function ProfileFollowsScreen({ navigation, route }: ScreenProps<'Profile
       icon={UsersRound}
       title={kind === 'followers' ? 'No followers yet' : 'Not following anyone yet'}
       message="Fans find each other through their posts in Community."
-      action={{
-        label: 'Open Community',
-        variant: 'outline',
-        onPress: () =>
-          navigation.popTo('Main', { screen: 'Tabs', params: { screen: 'Community' } }),
-      }}
+      action={{ label: 'Open Community', variant: 'outline', onPress: openCommunity }}
     />
   );
 
