@@ -31,6 +31,7 @@ export function EditorListScreen<Item extends { id: string }, Tab extends string
   return (
     <Screen
       title={title}
+      offlineMessage="Offline – reconnect to make changes"
       actions={
         action && (
           <Button

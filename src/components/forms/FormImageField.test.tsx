@@ -1,12 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { apiMock } from '../../../test/apiMock';
+import { buildMedia } from '../../../test/factories/posts';
 import { renderScreen } from '../../../test/renderScreen';
 import { signInAsFan } from '../../../test/session';
 import { FormImageField } from './FormImageField';
 import { FormScreen } from './FormScreen';
 
-const cover = { key: 'editorial/cover.jpg', url: 'https://media.example/cover.jpg' };
+const media = buildMedia();
+const cover = { key: media.key, url: media.url };
 const saveCover = jest.fn();
 
 function CoverForm() {
@@ -20,8 +22,8 @@ function CoverForm() {
 
 async function startUpload(transferStatus) {
   signInAsFan({ role: 'editor' });
-  apiMock.onPost('/uploads').reply(201, { key: cover.key, uploadUrl: cover.url });
-  apiMock.onPost(/confirm$/).reply(200, cover);
+  apiMock.onPost('/media/uploads').reply(201, { key: cover.key, uploadUrl: cover.url });
+  apiMock.onPost(/confirm$/).reply(200, media);
   const { mediaFiles } = (await renderScreen(CoverForm)).adapters;
   mediaFiles.pickFiles.mockResolvedValue([
     { name: 'cover.jpg', contentType: 'image/jpeg', byteCount: 1 },

@@ -55,7 +55,7 @@ export function EditorOverviewScreen() {
   const userQuery = useCurrentUserQuery();
 
   return (
-    <Screen title="Editor mode">
+    <Screen title="Editor mode" offlineMessage="Offline – reconnect to make changes">
       {isGuest ? (
         <EditorsOnlyMessage />
       ) : (

@@ -35,7 +35,10 @@ function AuditEntryCard({ entry }: { entry: AuditEntryOutput }) {
         <Text variant="bodyStrong">{describeAuditAction(entry.action)}</Text>
         {entry.targetLabel !== '' && <Text>{entry.targetLabel}</Text>}
         <Text variant="caption" color="textMuted">
-          {`${formatUserName(entry.editor)} · ${formatDateTime(entry.createdAt)}`}
+          {`By ${formatUserName(entry.editor)}`}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {formatDateTime(entry.createdAt)}
         </Text>
       </View>
     </Card>

@@ -16,7 +16,7 @@ export function EditorAnnouncementFormScreen({ route }: ScreenProps<'EditorAnnou
   if (!announcementId) return <AnnouncementForm />;
   return (
     <RecordLoader
-      title="Edit announcement"
+      title="Announcement"
       queryOptions={getEditorAnnouncementOptions({ path: { id: announcementId } })}
     >
       {announcement => <AnnouncementForm announcement={announcement} />}
@@ -29,7 +29,7 @@ function AnnouncementForm({ announcement }: { announcement?: AnnouncementOutput 
 
   return (
     <FormScreen
-      title={announcement ? 'Edit announcement' : 'New announcement'}
+      title="Announcement"
       submitLabel={announcement ? 'Save' : 'Pin'}
       form={form}
       onSubmit={saveAnnouncement}
