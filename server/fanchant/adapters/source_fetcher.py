@@ -3,6 +3,7 @@
 import asyncio
 import socket
 import time
+import zlib
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from ipaddress import IPv6Address, ip_address
@@ -22,8 +23,8 @@ REQUEST_HEADERS = {
     "Accept": "application/atom+xml, application/rss+xml, application/xml;q=0.9, */*;q=0.8",
     "Accept-Encoding": "gzip",
 }
-# With any other encoding, one chunk can expand to gigabytes before its size is checked.
 ACCEPTED_ENCODINGS = {"identity", "gzip"}
+GZIP_WINDOW_BITS = zlib.MAX_WBITS | 16
 
 HostResolver = Callable[[str], Awaitable[list[str]]]
 
@@ -89,6 +90,25 @@ def is_public_address(address_text: str) -> bool:
     return address.is_global and not address.is_multicast and not address.is_reserved
 
 
+async def read_content(response: httpx.Response) -> bytes:
+    # With the header, httpx would decompress each chunk whole, to 1,000 times its size.
+    encoding = response.headers.pop("Content-Encoding", "identity").lower()
+    if encoding not in ACCEPTED_ENCODINGS:
+        raise SourceResponseError(f"the response has Content-Encoding={encoding!r}")
+    decompressor = zlib.decompressobj(GZIP_WINDOW_BITS)
+    content = bytearray()
+    async for chunk in response.aiter_bytes():
+        if encoding == "gzip":
+            chunk = decompressor.decompress(chunk, MAXIMUM_DOCUMENT_BYTES + 1)
+        content += chunk
+        if len(content) > MAXIMUM_DOCUMENT_BYTES:
+            raise SourceTooLargeError(f"the document exceeds {MAXIMUM_DOCUMENT_BYTES} bytes")
+        # The decompressor would keep whatever follows the compressed data.
+        if decompressor.eof:
+            break
+    return bytes(content)
+
+
 async def read_document(url: httpx.URL, response: httpx.Response) -> SourceDocument:
     if response.status_code == httpx.codes.NOT_MODIFIED:
         return SourceDocument(str(url), b"", is_modified=False)
@@ -96,17 +116,9 @@ async def read_document(url: httpx.URL, response: httpx.Response) -> SourceDocum
         raise SourceNotFoundError(f"host={url.host} returned status={response.status_code}")
     if not response.is_success:
         raise SourceResponseError(f"host={url.host} returned status={response.status_code}")
-    encoding = response.headers.get("Content-Encoding", "identity").lower()
-    if encoding not in ACCEPTED_ENCODINGS:
-        raise SourceResponseError(f"host={url.host} returned Content-Encoding={encoding!r}")
-    content = bytearray()
-    async for chunk in response.aiter_bytes():
-        content += chunk
-        if len(content) > MAXIMUM_DOCUMENT_BYTES:
-            raise SourceTooLargeError(f"the document exceeds {MAXIMUM_DOCUMENT_BYTES} bytes")
     return SourceDocument(
         url=str(url),
-        content=bytes(content),
+        content=await read_content(response),
         content_type=response.headers.get("Content-Type", SourceDocument.content_type),
         etag=response.headers.get("ETag"),
         last_modified=response.headers.get("Last-Modified"),
@@ -141,7 +153,7 @@ class HttpSourceFetcher:
             return await self.follow_redirects(httpx.URL(url), headers)
         except (TimeoutError, httpx.TimeoutException) as error:
             raise SourceTimeoutError(f"no response in {self.timeout_seconds} seconds") from error
-        except (OSError, UnicodeError, httpx.HTTPError, httpx.InvalidURL) as error:
+        except (OSError, UnicodeError, zlib.error, httpx.HTTPError, httpx.InvalidURL) as error:
             raise SourceUnreachableError(f"the request failed with {error!r}") from error
 
     async def follow_redirects(self, url: httpx.URL, headers: dict[str, str]) -> SourceDocument:

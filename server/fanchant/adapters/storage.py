@@ -1,11 +1,11 @@
 """Object storage. Only objects under PUBLIC_PREFIX can be read without a signed URL."""
 
 import asyncio
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import Callable, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from pathlib import Path
-from typing import Protocol
+from typing import ParamSpec, Protocol
 
 import boto3
 from boto3.exceptions import Boto3Error
@@ -24,6 +24,10 @@ PRIVATE_CACHE_CONTROL = "private, max-age=3600"
 
 # Parallel transfers buffer several parts in memory.
 TRANSFER_CONFIG = TransferConfig(use_threads=False)
+# A storage that does not answer must not occupy the default executor, which sign-in needs.
+S3_EXECUTOR = ThreadPoolExecutor(max_workers=8, thread_name_prefix="s3")
+
+ParametersT = ParamSpec("ParametersT")
 
 
 class MissingObjectError(Exception):
@@ -52,10 +56,11 @@ class MediaStorage(Protocol):
         """Delete the objects. A missing object is not an error."""
 
 
-@contextmanager
-def convert_s3_errors() -> Iterator[None]:
+async def call_s3(
+    operation: Callable[ParametersT, object], *args: ParametersT.args, **kwargs: ParametersT.kwargs
+) -> None:
     try:
-        yield
+        await asyncio.wrap_future(S3_EXECUTOR.submit(operation, *args, **kwargs))
     except (Boto3Error, BotoCoreError, ClientError) as error:
         code = error.response["Error"]["Code"] if isinstance(error, ClientError) else None
         if code in ("404", "NoSuchKey"):
@@ -106,37 +111,33 @@ class S3MediaStorage:
         return f"{self.public_url}/{object_name.removeprefix(PUBLIC_PREFIX)}"
 
     async def download_file(self, object_name: str, path: Path) -> None:
-        with convert_s3_errors():
-            await asyncio.to_thread(
-                self.client.download_file,
-                self.bucket,
-                object_name,
-                str(path),
-                Config=TRANSFER_CONFIG,
-            )
+        await call_s3(
+            self.client.download_file,
+            self.bucket,
+            object_name,
+            str(path),
+            Config=TRANSFER_CONFIG,
+        )
 
     async def upload_file(self, path: Path, object_name: str, *, content_type: str) -> None:
         is_public = object_name.startswith(PUBLIC_PREFIX)
         cache_control = PUBLIC_CACHE_CONTROL if is_public else PRIVATE_CACHE_CONTROL
-        with convert_s3_errors():
-            await asyncio.to_thread(
-                self.client.upload_file,
-                str(path),
-                self.bucket,
-                object_name,
-                ExtraArgs={"ContentType": content_type, "CacheControl": cache_control},
-                Config=TRANSFER_CONFIG,
-            )
+        await call_s3(
+            self.client.upload_file,
+            str(path),
+            self.bucket,
+            object_name,
+            ExtraArgs={"ContentType": content_type, "CacheControl": cache_control},
+            Config=TRANSFER_CONFIG,
+        )
 
     async def copy_object(self, source_name: str, destination_name: str) -> None:
         source = f"{self.bucket}/{source_name}"
-        with convert_s3_errors():
-            await asyncio.to_thread(
-                self.client.copy_object, CopySource=source, Bucket=self.bucket, Key=destination_name
-            )
+        await call_s3(
+            self.client.copy_object, CopySource=source, Bucket=self.bucket, Key=destination_name
+        )
 
     async def delete_objects(self, object_names: Sequence[str]) -> None:
         # S3-compatible servers disagree on the checksum that the batch operation requires.
-        with convert_s3_errors():
-            for name in object_names:
-                await asyncio.to_thread(self.client.delete_object, Bucket=self.bucket, Key=name)
+        for name in object_names:
+            await call_s3(self.client.delete_object, Bucket=self.bucket, Key=name)

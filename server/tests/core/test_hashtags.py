@@ -33,3 +33,9 @@ def test_normalization_is_idempotent(label):
     hashtag = normalize_hashtag(label)
 
     assert normalize_hashtag(hashtag) == hashtag
+
+
+@given(st.lists(st.text(), max_size=5).map(" #".join))
+def test_stored_hashtag_is_extracted_unchanged(text):
+    for hashtag in extract_hashtags(text):
+        assert extract_hashtags(f"#{hashtag}") == [hashtag]

@@ -91,9 +91,28 @@ async def test_redirect_loop_ends(network):
         await network.create_fetcher().fetch_document(FEED_URL)
 
 
+def set_gzip_response(network, body):
+    headers = {"Content-Encoding": "gzip"}
+    network.set_response("news.example", stream=httpx.ByteStream(body), headers=headers)
+
+
+async def test_compressed_document_is_decompressed(network):
+    set_gzip_response(network, gzip.compress(b"feed"))
+
+    document = await network.create_fetcher().fetch_document(FEED_URL)
+
+    assert document.content == b"feed"
+
+
+async def test_corrupt_compression_is_a_source_error(network):
+    set_gzip_response(network, b"feed")
+
+    with pytest.raises(SourceUnreachableError):
+        await network.create_fetcher().fetch_document(FEED_URL)
+
+
 async def test_size_cap_applies_after_decompression(network):
-    content = gzip.compress(bytes(MAXIMUM_DOCUMENT_BYTES + 1))
-    network.set_response("news.example", content=content, headers={"Content-Encoding": "gzip"})
+    set_gzip_response(network, gzip.compress(bytes(MAXIMUM_DOCUMENT_BYTES + 1)))
 
     with pytest.raises(SourceTooLargeError):
         await network.create_fetcher().fetch_document(FEED_URL)

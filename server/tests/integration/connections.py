@@ -4,7 +4,6 @@ import asyncio
 
 from sqlalchemy import text
 
-from fanchant.database import create_sync_engine
 from tests.integration.processes import WAIT_TIMEOUT_SECONDS
 
 TERMINATION_STATEMENT = text("""
@@ -18,9 +17,10 @@ BLOCKED_COUNT_STATEMENT = text("""
 """)
 
 
-def terminate_connections(database_url):
-    with create_sync_engine(database_url).connect() as connection:
-        connection.execute(TERMINATION_STATEMENT)
+async def terminate_connections(runtime, session):
+    """End every connection to the test database, except that of session."""
+    await runtime.engine.dispose()
+    await session.exec(TERMINATION_STATEMENT)
 
 
 async def wait_for_blocked_query(lock_session):
