@@ -4,7 +4,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useArtists } from '../../hooks/catalog/useArtistCatalog';
 import { useDigest } from '../../hooks/home/useDigest';
-import { radii, spacing } from '../../theme';
+import { radii } from '../../theme';
 import { formatQuantity } from '../../utils/numbers';
 import { ArtistAvatar } from '../catalog/ArtistAvatar';
 import { Card } from '../ui/Card';
@@ -12,7 +12,7 @@ import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
-const AVATAR_OVERLAP = 14;
+const AVATAR_OVERLAP = 10;
 
 export function DigestBanner({ since, style }: { since: string; style: StyleProp<ViewStyle> }) {
   const styles = useStyles();
@@ -28,7 +28,7 @@ export function DigestBanner({ since, style }: { since: string; style: StyleProp
         <View style={styles.avatars}>
           {artists.map(artist => (
             <View key={artist.id} style={styles.avatarRing}>
-              <ArtistAvatar artist={artist} size={30} />
+              <ArtistAvatar artist={artist} size={28} />
             </View>
           ))}
         </View>
@@ -45,7 +45,7 @@ export function DigestBanner({ since, style }: { since: string; style: StyleProp
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 10 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 10 },
   avatars: { flexDirection: 'row', paddingLeft: AVATAR_OVERLAP },
   avatarRing: {
     marginLeft: -AVATAR_OVERLAP,

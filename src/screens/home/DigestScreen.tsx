@@ -23,7 +23,7 @@ const MAXIMUM_DAY_COUNT = 7;
 function formatPeriod(since: string): string {
   return differenceInCalendarDays(new Date(), since) < MAXIMUM_DAY_COUNT
     ? `since ${format(since, 'EEEE, h:mm a')}`
-    : 'in the past week';
+    : 'of the past week';
 }
 
 export function DigestScreen({ navigation, route }: ScreenProps<'Digest'>) {
@@ -49,7 +49,7 @@ export function DigestScreen({ navigation, route }: ScreenProps<'Digest'>) {
             )}
             ListHeaderComponent={
               <Text color="textMuted" style={styles.introduction}>
-                {`The best from each of your artists ${formatPeriod(since)}.`}
+                {`Your highlights ${formatPeriod(since)}.`}
               </Text>
             }
             ListFooterComponent={

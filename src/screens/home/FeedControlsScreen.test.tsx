@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { renderScreen } from '../../../test/renderScreen';
 import { signInAsFan } from '../../../test/session';
@@ -16,7 +16,8 @@ async function turnOnStoryGrouping() {
   apiMock.onPatch('/feed-controls').reply(() => response);
   signInAsFan();
   await renderScreen(FeedControlsScreen);
-  await userEvent.press(await screen.findByRole('switch', { name: /Show each story once/ }));
+  const groupingSwitch = await screen.findByRole('switch', { name: 'Show each story once' });
+  await act(async () => fireEvent(groupingSwitch, 'valueChange', true));
   return status => act(async () => resolveResponse([status]));
 }
 
