@@ -12,7 +12,7 @@ from sqlalchemy import SQLColumnExpression, bindparam
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.database import select_columns
+from fanchant.database import fetch_dicts, select_columns
 from fanchant.errors import AccountSuspendedError, HandleRequiredError, UnauthenticatedError
 from fanchant.models.users import User, UserRole, UserSession
 
@@ -32,7 +32,7 @@ class Viewer:
     is_suspended: bool
 
 
-# The columns are in the order of the fields of Viewer.
+# One column per field of Viewer.
 VIEWER_STATEMENT = (
     select_columns(
         UserSession.user_id,
@@ -73,11 +73,10 @@ def decode_session_id(token: str, secret: SecretStr) -> UUID:
 
 
 async def get_viewer(session: AsyncSession, *, session_id: UUID, now: datetime) -> Viewer:
-    result = await session.exec(VIEWER_STATEMENT, params={"session_id": session_id, "now": now})
-    row = result.first()
-    if row is None:
+    rows = await fetch_dicts(session, VIEWER_STATEMENT, {"session_id": session_id, "now": now})
+    if not rows:
         raise UnauthenticatedError(f"session_id={session_id} is expired or revoked")
-    return Viewer(*row)
+    return Viewer(**rows[0])
 
 
 def require_active_account(viewer: Viewer) -> None:

@@ -6,7 +6,7 @@ from functools import lru_cache
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import StringConstraints, TypeAdapter
-from sqlalchemy import Label, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import BindParameter, Label, SQLColumnExpression, bindparam, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.api.schemas import ApiOutput
@@ -53,7 +53,7 @@ class SortOrder:
         self.columns = columns
         self.codec = CursorCodec(key_type)
         self.is_ascending = is_ascending
-        self.cursor_parameters = [
+        self.cursor_parameters: list[BindParameter[Any]] = [
             bindparam(f"cursor_{index}", type_=column.label(None).type)
             for index, column in enumerate(columns)
         ]

@@ -13,6 +13,8 @@ from fanchant.realtime.events import BatchedBroadcast
 from fanchant.realtime.rooms import NAMESPACE, get_socket_ids
 
 BATCH_INTERVAL_SECONDS = 0.05
+# More events arrive during a longer fan-out, and the interval is the only time to handle them.
+BATCH_INTERVAL_SECONDS_PER_LISTENER = 0.000_02
 BATCH_INTERVAL_STEP_COUNT = 10
 
 # None is an event that the listener must not receive.
@@ -65,11 +67,12 @@ async def send_batch(server: AsyncServer, batch: Sequence[BatchedBroadcast]) -> 
     )
 
 
-async def wait_batch_interval() -> None:
+async def wait_batch_interval(listener_count: int) -> None:
+    seconds = BATCH_INTERVAL_SECONDS + listener_count * BATCH_INTERVAL_SECONDS_PER_LISTENER
     # The connections write their frames after send_batch returns. A single timer would expire
     # during those writes, and leave the event loop no time for incoming events and requests.
     for _ in range(BATCH_INTERVAL_STEP_COUNT):
-        await asyncio.sleep(BATCH_INTERVAL_SECONDS / BATCH_INTERVAL_STEP_COUNT)
+        await asyncio.sleep(seconds / BATCH_INTERVAL_STEP_COUNT)
 
 
 class RoomBatcher:
@@ -98,5 +101,5 @@ class RoomBatcher:
             except Exception:
                 # The next batch shows a gap to the listeners, who then refetch.
                 logger.exception("batch_delivery_failed", room=room)
-            await wait_batch_interval()
+            await wait_batch_interval(len(get_socket_ids(self.server, [room])))
         del self.pending_by_room[room]

@@ -9,7 +9,7 @@ from sqlalchemy import bindparam, func
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.database import ColumnSelect, select_columns
+from fanchant.database import ColumnSelect, fetch_dicts, select_columns
 from fanchant.features.content.queries import LATEST_TREND_SCORE, select_content_items
 from fanchant.features.content.schemas import ContentItemOutput
 from fanchant.features.feed.queries import FEED_ARTISTS, NOW, VIEWER_ID, FeedScope
@@ -76,19 +76,21 @@ def select_digest_candidates() -> ColumnSelect:
 DIGEST_STATEMENT = select_digest_candidates()
 
 
-def build_sections(rows: Sequence[Any]) -> list[DigestSection]:
+def build_sections(rows: Sequence[dict[str, Any]]) -> list[DigestSection]:
     sections: dict[str, DigestSection] = {}
     shown_story_keys: set[UUID] = set()
     for row in rows:
-        if row.story_key in shown_story_keys:
+        artist_id = row["artist_id"]
+        if row["story_key"] in shown_story_keys:
             continue
-        section = sections.setdefault(
-            row.artist_id,
-            DigestSection(artist_id=row.artist_id, new_item_count=row.new_item_count, items=[]),
-        )
+        if artist_id not in sections:
+            sections[artist_id] = DigestSection(
+                artist_id=artist_id, new_item_count=row["new_item_count"], items=[]
+            )
+        section = sections[artist_id]
         if len(section.items) < ITEMS_PER_ARTIST:
             section.items.append(ContentItemOutput.model_validate(row))
-            shown_story_keys.add(row.story_key)
+            shown_story_keys.add(row["story_key"])
     return list(sections.values())
 
 
@@ -96,5 +98,5 @@ async def get_digest_sections(
     session: AsyncSession, scope: FeedScope, *, since: datetime
 ) -> list[DigestSection]:
     bounded_since = min(max(since, scope["now"] - MAXIMUM_PERIOD), scope["now"])
-    result = await session.exec(DIGEST_STATEMENT, params={**scope, "since": bounded_since})
-    return build_sections(result.all())
+    rows = await fetch_dicts(session, DIGEST_STATEMENT, {**scope, "since": bounded_since})
+    return build_sections(rows)

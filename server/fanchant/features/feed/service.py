@@ -1,5 +1,4 @@
 import math
-from collections.abc import Sequence
 from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
@@ -8,6 +7,7 @@ from pydantic import AwareDatetime
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.api.pagination import CursorCodec, Page, build_page
+from fanchant.database import fetch_dicts
 from fanchant.features.content.schemas import ContentItemOutput
 from fanchant.features.feed.errors import CursorExpiredError
 from fanchant.features.feed.queries import (
@@ -31,11 +31,11 @@ FIRST_POPULAR_KEY = (None, math.inf, UUID(int=0))
 
 async def fetch_rows(
     session: AsyncSession, statements: FeedStatements, **params: object
-) -> Sequence[Any]:
-    rows = (await session.exec(statements.bounded, params=params)).all()
+) -> list[dict[str, Any]]:
+    rows = await fetch_dicts(session, statements.bounded, params)
     if len(rows) == ROW_COUNT:
         return rows
-    return (await session.exec(statements.exhaustive, params=params)).all()
+    return await fetch_dicts(session, statements.exhaustive, params)
 
 
 async def get_recent_page(
@@ -53,7 +53,7 @@ async def get_recent_page(
     return build_page(
         rows,
         build_item=ContentItemOutput.model_validate,
-        build_cursor=lambda row: RECENT_CURSOR.encode((row.published_at, row.id)),
+        build_cursor=lambda row: RECENT_CURSOR.encode((row["published_at"], row["id"])),
     )
 
 
@@ -74,5 +74,7 @@ async def get_popular_page(
     return build_page(
         rows,
         build_item=ContentItemOutput.model_validate,
-        build_cursor=lambda row: POPULAR_CURSOR.encode((row.generation, row.trend_score, row.id)),
+        build_cursor=lambda row: POPULAR_CURSOR.encode(
+            (row["generation"], row["trend_score"], row["id"])
+        ),
     )
