@@ -8,14 +8,22 @@ const ARTISTS_TAB_PATHS = /^\/(artists|songs|events|announcements)$/;
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 
+/** Without container, the browser also scrolls the clipped views around the screen. */
 function scrollToTop(locator) {
-  return locator.evaluate(element => element.scrollIntoView());
+  return locator.evaluate(element => element.scrollIntoView({ container: 'nearest' }));
 }
 
 test('artists tab', async ({ page, capture }) => {
   await openAsGuest(page, '/artists');
   await expect(page.getByRole('link', { name: 'Number 1,' })).toBeVisible();
   await capture('artists');
+
+  await page
+    .getByRole('radio', { name: /, 0\sevents/ })
+    .first()
+    .click();
+  await scrollToTop(page.getByRole('heading', { name: 'Calendar' }));
+  await capture('artists-calendar-empty-day');
 
   await page.getByRole('tab', { name: 'All artists' }).click();
   await page
@@ -29,6 +37,7 @@ test('artists tab', async ({ page, capture }) => {
   await capture('artists-directory-preview');
 
   await page.context().setOffline(true);
+  await page.mouse.move(160, 300);
   await page.mouse.wheel(0, -3000);
   await capture('artists-offline');
 });

@@ -8,6 +8,7 @@ import type { ProfileOutput } from '../../services/api/generated';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { radii, spacing } from '../../theme';
 import { ArtistChips } from '../catalog/ArtistChips';
+import { HashtagText } from '../content/HashtagText';
 import { MessageUserButton } from '../messages/MessageUserButton';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -71,7 +72,7 @@ export function ProfileSummary({ profile }: { profile: ProfileOutput }) {
         {profile.role === 'editor' && <StatusTag label="Editor" icon={BadgeCheck} color="link" />}
         {profile.followsViewer && <StatusTag label="Follows you" />}
       </View>
-      {profile.bio !== '' && <Text>{profile.bio}</Text>}
+      {profile.bio !== '' && <HashtagText text={profile.bio} />}
       <ArtistChips artistIds={profile.followedArtistIds} maximumCount={6} />
     </View>
   );
