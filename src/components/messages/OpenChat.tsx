@@ -1,6 +1,5 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useOpenChat } from '../../hooks/messages/useConversations';
-import { OfflineBanner } from '../ui/OfflineBanner';
 import { QueryView } from '../ui/QueryView';
 import { StatusMessage } from '../ui/StatusMessage';
 import { ChatSkeleton } from './ChatSkeleton';
@@ -11,23 +10,20 @@ export function OpenChat({ artistId }: { artistId: string }) {
   const query = useOpenChat(artistId);
 
   return (
-    <>
-      <OfflineBanner />
-      <QueryView query={query} skeleton={<ChatSkeleton />} failureTitle="Couldn’t load the chat">
-        {({ id }) => (
-          <ChatView
-            key={id}
-            conversationId={id}
-            emptyState={
-              <StatusMessage
-                icon={MessagesSquare}
-                title="Start the chant"
-                message="No one has written yet. Every fan on this page will see your message."
-              />
-            }
-          />
-        )}
-      </QueryView>
-    </>
+    <QueryView query={query} skeleton={<ChatSkeleton />} failureTitle="Couldn’t load the chat">
+      {({ id }) => (
+        <ChatView
+          key={id}
+          conversationId={id}
+          emptyState={
+            <StatusMessage
+              icon={MessagesSquare}
+              title="Start the chant"
+              message="No one has written yet. Every fan on this page will see your message."
+            />
+          }
+        />
+      )}
+    </QueryView>
   );
 }
