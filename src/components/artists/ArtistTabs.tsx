@@ -1,7 +1,9 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { createThemedStyles } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
 import type { ArtistTab } from '../../types/navigation/artistRoutes';
 import type { Option, SelectionProps } from '../../types/options';
+import { OfflineBanner } from '../ui/OfflineBanner';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
 
 const TAB_OPTIONS: Option<ArtistTab>[] = [
@@ -23,13 +25,23 @@ export function parseArtistTab(text: string | undefined): ArtistTab {
   return TAB_OPTIONS.find(option => option.value === text)?.value ?? 'feed';
 }
 
-export function ArtistTabs(props: Omit<SelectionProps<ArtistTab>, 'options'>) {
+type ArtistTabsProps = Omit<SelectionProps<ArtistTab>, 'options'> & Pick<ViewProps, 'onLayout'>;
+
+/** The offline banner moves with the tabs, so that it never covers a row. */
+export function ArtistTabs({ onLayout, ...props }: ArtistTabsProps) {
+  const styles = useStyles();
   const isNarrow = useWindowDimensions().width < FULL_LABELS_MINIMUM_WIDTH;
   const options = isNarrow ? NARROW_TAB_OPTIONS : TAB_OPTIONS;
 
-  return <SegmentedTabs {...props} options={options} style={styles.tabs} />;
+  return (
+    <View onLayout={onLayout} style={styles.bar}>
+      <OfflineBanner />
+      <SegmentedTabs {...props} options={options} style={styles.tabs} />
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { backgroundColor: colors.background },
   tabs: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-});
+}));

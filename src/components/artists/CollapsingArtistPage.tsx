@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { ArtistTabRow } from '../../hooks/artists/useArtistTabRows';
@@ -9,7 +9,6 @@ import { spacing } from '../../theme';
 import type { ArtistTab } from '../../types/navigation/artistRoutes';
 import { OpenChat } from '../messages/OpenChat';
 import { TOP_BAR_HEIGHT } from '../shell/FloatingTopBar';
-import { OfflineBanner } from '../ui/OfflineBanner';
 import { ArtistHero, BANNER_HEIGHT } from './ArtistHero';
 import { ArtistTabList } from './ArtistTabList';
 import { ArtistTabs } from './ArtistTabs';
@@ -50,23 +49,17 @@ export function CollapsingArtistPage({ artist, tab, onChangeTab }: CollapsingArt
     onChangeTab(nextTab);
   }
 
-  function renderTabs(onChange: (tab: ArtistTab) => void) {
-    return (
-      <View
-        onLayout={({ nativeEvent }) => setTabsHeight(nativeEvent.layout.height || tabsHeight)}
-        style={styles.tabs}
-      >
-        <OfflineBanner />
-        <ArtistTabs value={tab} onChange={onChange} />
-      </View>
-    );
+  function measureTabs({ nativeEvent }: LayoutChangeEvent) {
+    setTabsHeight(nativeEvent.layout.height || tabsHeight);
   }
 
   return (
     <View style={styles.page}>
       <View style={[styles.overlay, isChatOpen && styles.chatOverlay]}>
         <ArtistTopBar artist={artist} isOpaque={isPastBanner || isChatOpen} />
-        {areTabsPinned && renderTabs(changePinnedTab)}
+        {areTabsPinned && (
+          <ArtistTabs value={tab} onChange={changePinnedTab} onLayout={measureTabs} />
+        )}
         {isChatOpen && <OpenChat artistId={artist.id} />}
       </View>
       <View aria-hidden={isChatOpen} style={styles.page}>
@@ -90,7 +83,9 @@ export function CollapsingArtistPage({ artist, tab, onChangeTab }: CollapsingArt
                 <ArtistHero artist={artist} />
               </View>
               <View style={[styles.inlineTabs, areTabsPinned && { height: tabsHeight }]}>
-                {!areTabsPinned && renderTabs(onChangeTab)}
+                {!areTabsPinned && (
+                  <ArtistTabs value={tab} onChange={onChangeTab} onLayout={measureTabs} />
+                )}
               </View>
             </>
           }
@@ -104,7 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   chatOverlay: { bottom: 0, backgroundColor: colors.background },
-  tabs: { backgroundColor: colors.background },
   // Reaches through the list's side padding.
   inlineTabs: { marginHorizontal: -spacing.lg },
   hero: { paddingBottom: spacing.md },
