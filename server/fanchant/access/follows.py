@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, and_, exists
+from sqlalchemy import ColumnElement, exists
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
@@ -21,12 +21,4 @@ def is_following(
         )
         .correlate_except(MatchingFollow)
         .is_(True)
-    )
-
-
-def is_mutual_follow(
-    first_user_id: UserIdExpression, second_user_id: UserIdExpression
-) -> ColumnElement[bool]:
-    return and_(
-        is_following(first_user_id, second_user_id), is_following(second_user_id, first_user_id)
     )
