@@ -1,28 +1,20 @@
-from sqlalchemy import ColumnElement, and_
-from sqlalchemy.orm import aliased
-from sqlmodel import col, select
+from sqlalchemy import ColumnElement, Uuid, and_, type_coerce
+from sqlmodel import col
 
 from fanchant.access.blocks import has_blocked
+from fanchant.access.users import UNPURGED_USER_IDS
 from fanchant.access.viewer import UserIdExpression
 from fanchant.models.comments import Comment, CommentStatus
-from fanchant.models.users import User
-
-Commenter = aliased(User, name="commenter")
 
 
 def is_comment_visible(
     viewer_id: UserIdExpression, comment: type[Comment] = Comment
 ) -> ColumnElement[bool]:
     """Match the comments that viewer_id may read, provided that their target is visible."""
-    # Unlike EXISTS, a scalar subquery is never planned as a hash of all users.
-    visible_author_id = (
-        select(Commenter.id)
-        .where(
-            col(Commenter.id) == comment.author_id,
-            col(Commenter.deleted_at).is_(None),
-            ~has_blocked(viewer_id, col(Commenter.id)),
-        )
-        .correlate(comment)
-        .scalar_subquery()
+    # Only a removed comment has no author.
+    author_id = type_coerce(comment.author_id, Uuid())
+    return and_(
+        col(comment.status) == CommentStatus.LIVE,
+        author_id.not_in(UNPURGED_USER_IDS),
+        ~has_blocked(viewer_id, author_id),
     )
-    return and_(col(comment.status) == CommentStatus.LIVE, visible_author_id.is_not(None))
