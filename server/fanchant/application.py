@@ -20,6 +20,7 @@ from fanchant.api.openapi import add_components
 from fanchant.database import create_pooled_engine
 from fanchant.features import import_feature_modules
 from fanchant.realtime.delivery import deliver_events
+from fanchant.realtime.middleware import SOCKET_PATH, SocketDispatchMiddleware
 from fanchant.realtime.server import SocketErrorAck, create_socket_server
 from fanchant.runtime import Runtime
 from fanchant.settings import Settings
@@ -42,6 +43,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         handler for module in import_feature_modules("sockets") for handler in module.HANDLERS
     ]
     socket_server = create_socket_server(runtime, socket_handlers)
+    socket_app = ASGIApp(socket_server)
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
@@ -64,12 +66,13 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAXIMUM_BODY_BYTES)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(CorrelationIdMiddleware)
+    app.add_middleware(SocketDispatchMiddleware, socket_app=socket_app)
     register_error_handlers(app)
     for module in import_feature_modules("routes"):
         app.include_router(module.router)
     for module in import_feature_modules("editor_routes"):
         app.include_router(module.router, prefix="/editor", dependencies=[Depends(require_editor)])
-    app.mount("/socket.io", ASGIApp(socket_server))
+    app.mount(SOCKET_PATH, socket_app)
     return app
 
 

@@ -3,8 +3,9 @@ from datetime import timedelta
 
 import pytest
 
+from fanchant.features.posts.lists import SCANNED_POST_COUNT
 from fanchant.features.posts.states import link_post_artists
-from fanchant.models.posts import PostStatus
+from fanchant.models.posts import Post, PostStatus
 from tests.factories import create_block, create_follow, create_post, create_user
 from tests.fixtures.application import NOW
 from tests.posts.requests import fetch_post, list_captions, publish_post
@@ -35,6 +36,18 @@ async def followed_fan(session, fan, other_fan):
 
 async def test_guest_cannot_list_posts(guest_client):
     assert (await guest_client.get("/posts")).status_code == 401
+
+
+async def test_following_finds_a_post_beyond_the_scan(session, fan, fan_client, followed_fan):
+    await create_post(session, followed_fan, caption="old", created_at=NOW - timedelta(days=1))
+    fields = {"caption": "new", "artist_ids": [], "status": PostStatus.LIVE, "created_at": NOW}
+    session.add_all(
+        Post(author_id=fan.id, client_post_id=str(index), **fields)
+        for index in range(SCANNED_POST_COUNT)
+    )
+    await session.flush()
+
+    assert await list_captions(fan_client, following=True) == ["old"]
 
 
 async def test_following_lists_only_followed_fans(session, fan, fan_client, followed_fan):

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, union
+from sqlalchemy import any_, func, union
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -34,17 +34,18 @@ CANDIDATE_IDS = union(
     .limit(CANDIDATE_ROW_COUNT),
 )
 
-SHARED_ARTIST_COUNT = (
-    select(func.count())
-    .join_from(
-        ArtistFollow,
-        ViewerArtistFollow,
-        col(ViewerArtistFollow.artist_id) == ArtistFollow.artist_id,
-    )
-    .where(col(ArtistFollow.user_id) == User.id, col(ViewerArtistFollow.user_id) == VIEWER_ID)
+VIEWER_ARTIST_IDS = func.array(
+    select(ViewerArtistFollow.artist_id)
+    .where(col(ViewerArtistFollow.user_id) == VIEWER_ID)
     .scalar_subquery()
 )
-
+SHARED_ARTIST_COUNT = (
+    select(func.count())
+    .where(
+        col(ArtistFollow.user_id) == User.id, col(ArtistFollow.artist_id) == any_(VIEWER_ARTIST_IDS)
+    )
+    .scalar_subquery()
+)
 SUGGESTIONS_STATEMENT = (
     select_columns(*FAN_SUMMARY_COLUMNS)
     .where(
