@@ -7,10 +7,10 @@ import { ArtistChips } from '../catalog/ArtistChips';
 import { EngagementBar } from '../engagement/EngagementBar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
 import { ContentMedia } from './ContentMedia';
 import { EditorNote } from './EditorNote';
 import { HashtagChips } from './HashtagChips';
+import { HashtagText } from './HashtagText';
 import { SourceLine } from './SourceLine';
 
 const LINK_VERBS: Record<MediaKind, string> = {
@@ -32,15 +32,9 @@ export function ContentDetailCard({ item, onPressComments }: ContentDetailCardPr
       <ContentMedia item={item} />
       <View style={styles.body}>
         <SourceLine item={item} />
-        <Text role="heading" variant="title" selectable>
-          {item.title}
-        </Text>
+        <HashtagText role="heading" variant="title" selectable text={item.title} />
         <ArtistChips artistIds={item.artistIds} />
-        {item.summary !== '' && (
-          <Text color="textMuted" selectable>
-            {item.summary}
-          </Text>
-        )}
+        {item.summary !== '' && <HashtagText color="textMuted" selectable text={item.summary} />}
         {item.editorNote && <EditorNote note={item.editorNote} />}
         <HashtagChips hashtags={item.hashtags} />
         <Button

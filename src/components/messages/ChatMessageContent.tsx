@@ -7,6 +7,7 @@ import { renewMessageImage } from '../../hooks/messages/renewMessageImage';
 import type { MediaOutput } from '../../services/api/generated';
 import { type ChatMessage, isAcknowledged } from '../../stores/outboxStore';
 import { brandColors, fonts, radii, spacing } from '../../theme';
+import { HashtagText } from '../content/HashtagText';
 import { TargetThumbnail } from '../engagement/TargetThumbnail';
 import { Text } from '../ui/Text';
 
@@ -83,7 +84,7 @@ export function ChatMessageContent({ message, isOwn }: ChatMessageContentProps) 
           {placeholder}
         </Text>
       )}
-      {text && <Text color={color}>{text}</Text>}
+      {text && <HashtagText color={color} text={text} />}
     </View>
   );
 }
