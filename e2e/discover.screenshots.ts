@@ -1,7 +1,7 @@
 import { callApi, openAsFan, signInThroughApi, pressButton } from './support/accounts';
-import { openEditorTool } from './support/editor';
 import { expect, test } from './support/capture';
 import { scrollToText } from './support/discover';
+import { openEditorTool } from './support/editor';
 import { failRequests, replyToRequests, stallRequests } from './support/network';
 import { openAsGuest } from './support/storage';
 

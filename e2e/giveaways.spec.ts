@@ -1,6 +1,6 @@
 import { callApi, createFan, createUniqueHandle, openAsFan, pressButton } from './support/accounts';
-import { openEditorTool } from './support/editor';
 import { createClosedGiveaway, createDrawnGiveaway, createOpenGiveaway } from './support/discover';
+import { openEditorTool } from './support/editor';
 import { replyToRequests } from './support/network';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useArtists } from '../../hooks/catalog/useArtistCatalog';
 import type { DigestSection } from '../../services/api/generated';
 import { spacing } from '../../theme';
