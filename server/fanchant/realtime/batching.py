@@ -14,7 +14,7 @@ from fanchant.realtime.rooms import NAMESPACE, get_socket_ids
 
 BATCH_INTERVAL_SECONDS = 0.05
 # More events arrive during a longer fan-out, and the interval is the only time to handle them.
-BATCH_INTERVAL_SECONDS_PER_LISTENER = 0.000_02
+BATCH_INTERVAL_SECONDS_PER_LISTENER = 0.000_06
 BATCH_INTERVAL_STEP_COUNT = 10
 
 # None is an event that the listener must not receive.
