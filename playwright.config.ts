@@ -2,15 +2,13 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
 
-const screenshotProjects = ['light', 'dark', 'black'].flatMap(themeName =>
-  ['large', 'small'].map(deviceName => ({
-    name: `screenshots-${themeName}-${deviceName}`,
-    testMatch: '*.screenshots.ts',
-    use: { themeName, deviceName, contextOptions: { reducedMotion: 'reduce' as const } },
-  })),
-);
+const screenshotProjects = ['large', 'small'].map(deviceName => ({
+  name: `screenshots-${deviceName}`,
+  testMatch: '*.screenshots.ts',
+  use: { deviceName, contextOptions: { reducedMotion: 'reduce' as const } },
+}));
 
-export default defineConfig<{ themeName: string; deviceName: string }>({
+export default defineConfig<{ deviceName: string }>({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,

@@ -3,8 +3,10 @@ import { createApp } from '../src/App';
 import { TestLoginPicker } from './TestLoginPicker';
 import { devAdapters } from './adapters';
 import { getDevApiUrl } from './apiUrl';
+import { exposePreviewControls } from './previewControls';
 import { recordSampleAbsence } from './sampleAbsence';
 
+exposePreviewControls();
 void recordSampleAbsence();
 const App = createApp(getDevApiUrl(), devAdapters);
 

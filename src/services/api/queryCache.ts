@@ -2,7 +2,7 @@ import type { QueryFilters } from '@tanstack/react-query';
 import type * as operations from './generated/sdk.gen';
 import { queryClient } from './queryClient';
 
-type OperationName = keyof typeof operations;
+export type OperationName = keyof typeof operations;
 type EntityMatcher<T extends object> = (value: object) => value is T;
 
 /** Matches every query of an operation, whatever its parameters. */
