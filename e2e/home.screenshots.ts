@@ -1,5 +1,5 @@
 import { expect, test } from './support/capture';
-import { stallRequests } from './support/network';
+import { failRequests, replyToRequests, stallRequests } from './support/network';
 import { openAsGuest } from './support/storage';
 
 test('onboarding', async ({ page, capture }) => {
@@ -30,8 +30,30 @@ for (const filter of ['All', 'News', 'Photos', 'GIFs', 'Videos', 'Music']) {
   });
 }
 
-test('home states', async ({ page, captureStates }) => {
+test('home while loading', async ({ page, capture }) => {
+  await stallRequests(page, /^\/feed$/);
+  await openAsGuest(page);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('home-loading');
+});
+
+test('home without items', async ({ page, capture }) => {
+  await replyToRequests(page, /^\/feed$/);
+  await openAsGuest(page);
+  await expect(page.getByText('Nothing here yet')).toBeVisible();
+  await capture('home-empty');
+});
+
+test('home after a failure', async ({ page, capture }) => {
+  await failRequests(page, /^\/feed$/);
+  await openAsGuest(page);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('home-failed');
+});
+
+test('home while offline', async ({ page, capture }) => {
   await openAsGuest(page);
   await expect(page.getByRole('article').first()).toBeVisible();
-  await captureStates('home', ['getFeed'], { emptyText: 'Nothing here yet' });
+  await page.context().setOffline(true);
+  await capture('home-offline');
 });
