@@ -25,6 +25,14 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Inputs and switches as a phone draws them: no focus ring, and a white thumb. */
+      input,
+      textarea {
+        outline: none;
+      }
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

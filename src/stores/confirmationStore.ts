@@ -14,8 +14,9 @@ interface ConfirmationState {
 
 export const useConfirmationStore = create<ConfirmationState>(() => ({ request: null }));
 
-/** Shows the confirmation dialog, and resolves to whether the user confirmed. */
+/** Shows the dialog in place of any pending one, and resolves to whether the user confirmed. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  useConfirmationStore.getState().request?.answer(false);
   return new Promise(resolve => {
     function answer(isConfirmed: boolean) {
       useConfirmationStore.setState({ request: null });

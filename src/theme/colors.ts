@@ -2,6 +2,7 @@ const lightColors = {
   background: '#FAF8F5',
   surface: '#FFFFFF',
   surfaceMuted: '#F3F1ED',
+  surfaceRaised: '#FFFFFF',
   border: '#3D28171A',
   text: '#3D2817',
   textMuted: '#6B5D4F',
@@ -28,6 +29,7 @@ const darkColors: Theme['colors'] = {
   background: '#1C1917',
   surface: '#292524',
   surfaceMuted: '#35302D',
+  surfaceRaised: '#292524',
   border: '#44403C',
   text: '#E7E5E4',
   textMuted: '#A8A29E',
@@ -45,6 +47,7 @@ const blackColors: Theme['colors'] = {
   background: '#000000',
   surface: '#000000',
   surfaceMuted: '#1C1917',
+  surfaceRaised: '#110F0E',
   border: '#2A2420',
   textMuted: '#C2B2A2',
 };

@@ -48,3 +48,11 @@ export const textVariants = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** Large type scales less than body text, so that a long word still fits on a 320 dp line. */
+export const fontScaleLimits: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.6,
+  headline: 1.7,
+};

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
-import { type ColorName, radii, spacing } from '../../theme';
+import { type ColorName, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { Icon } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';
 import { Text } from './Text';
@@ -60,6 +60,8 @@ export function Button({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
+    minWidth: TOUCH_TARGET_SIZE,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -69,7 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   label: { flexShrink: 1 },
   small: { minHeight: 36, paddingHorizontal: spacing.lg },
-  medium: { minHeight: 44, paddingHorizontal: spacing.xl },
+  medium: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.xl },
   large: { minHeight: 52, paddingHorizontal: spacing.xl },
   primary: { backgroundColor: colors.primary },
   outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },

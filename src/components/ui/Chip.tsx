@@ -18,7 +18,7 @@ export function Chip({ label, icon, isSelected = false, style, ...props }: ChipP
   return (
     <Pressable hitSlop={5} {...props} style={[styles.chip, isSelected && styles.selected, style]}>
       {icon && <Icon icon={icon} size={15} color={color} />}
-      <Text variant={isSelected ? 'labelStrong' : 'label'} color={color}>
+      <Text variant={isSelected ? 'labelStrong' : 'label'} color={color} style={styles.label}>
         {label}
       </Text>
     </Pressable>
@@ -27,15 +27,18 @@ export function Chip({ label, icon, isSelected = false, style, ...props }: ChipP
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
+    maxWidth: '100%',
     minHeight: 34,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -1,4 +1,6 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../context/ThemeContext';
 import { useConfirmationStore } from '../../stores/confirmationStore';
 import { mediaColors, spacing } from '../../theme';
 import { Button } from './Button';
@@ -7,6 +9,8 @@ import { Text } from './Text';
 
 /** Shows the pending request of requestConfirmation. */
 export function ConfirmationDialog() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const request = useConfirmationStore(state => state.request);
 
   if (!request) return null;
@@ -20,7 +24,10 @@ export function ConfirmationDialog() {
       onRequestClose={() => request.answer(false)}
     >
       <ScrollView bounces={false} contentContainerStyle={styles.backdrop}>
-        <Card style={styles.dialog}>
+        <Card
+          onAccessibilityEscape={() => request.answer(false)}
+          style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
+        >
           <Text role="heading" variant="heading" align="center">
             {request.title}
           </Text>
@@ -47,7 +54,7 @@ export function ConfirmationDialog() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: {
     flexGrow: 1,
     alignItems: 'center',
@@ -55,7 +62,13 @@ const styles = StyleSheet.create({
     padding: spacing.xxl,
     backgroundColor: mediaColors.scrim,
   },
-  dialog: { width: '100%', maxWidth: 340, gap: spacing.sm, padding: spacing.xxl },
+  dialog: {
+    width: '100%',
+    maxWidth: 340,
+    gap: spacing.sm,
+    padding: spacing.xxl,
+    backgroundColor: colors.surfaceRaised,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
   button: { flexGrow: 1 },
-});
+}));

@@ -33,6 +33,7 @@ export function IconButton({
   return (
     <Pressable
       aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
+      pressedStyle={variant === 'plain' ? styles.pressed : undefined}
       {...props}
       style={[styles.plain, styles[variant], style]}
     >
@@ -53,5 +54,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   primary: { backgroundColor: colors.primary, borderRadius: radii.pill },
   overlay: { backgroundColor: mediaColors.scrim },
+  pressed: { backgroundColor: colors.primaryTint },
   badge: { position: 'absolute', top: 2, left: 22, borderWidth: 2, borderColor: colors.background },
 }));

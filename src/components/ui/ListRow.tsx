@@ -2,7 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../context/ThemeContext';
 import { brandColors, radii, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';
@@ -29,6 +30,7 @@ export function ListRow({
   isDestructive = false,
   ...props
 }: ListRowProps) {
+  const styles = useStyles();
   const content = (
     <View style={styles.row}>
       {leading}
@@ -60,13 +62,14 @@ export function ListRow({
 
   if (!onPress) return content;
   return (
-    <Pressable onPress={onPress} {...props}>
+    <Pressable onPress={onPress} pressedStyle={styles.pressed} {...props}>
       {content}
     </Pressable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  pressed: { backgroundColor: colors.primaryTint },
   row: {
     minHeight: 56,
     flexDirection: 'row',
@@ -84,4 +87,4 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   label: { fontSize: 15, lineHeight: 21 },
-});
+}));

@@ -1,13 +1,13 @@
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, View } from 'react-native';
-import { mediaColors, radii, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, mediaColors, radii, spacing } from '../../theme';
 import { Text } from './Text';
 
 /** A label such as "GIF" in the bottom corner of its parent. */
 export function MediaBadge({ label }: { label: string }) {
   return (
     <View style={styles.badge}>
-      <Text variant="smallStrong" style={styles.label}>
+      <Text variant="smallStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
         {label}
       </Text>
     </View>

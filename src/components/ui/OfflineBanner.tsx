@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { radii, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -14,7 +14,7 @@ export function OfflineBanner({ message = 'Offline – showing saved items' }: {
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon icon={WifiOff} size={15} />
-      <Text variant="label" style={styles.message}>
+      <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.message}>
         {message}
       </Text>
     </View>

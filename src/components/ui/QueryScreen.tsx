@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { getErrorCode } from '../../services/api/errors';
 import { QueryView } from './QueryView';
 import { Screen } from './Screen';
@@ -25,9 +26,11 @@ export function QueryScreen<Data>({
   if (query.data !== undefined && !isMissing) return children(query.data);
   return (
     <Screen title={title}>
-      <QueryView query={query} skeleton={skeleton}>
-        {children}
-      </QueryView>
+      <ScrollView alwaysBounceVertical={false}>
+        <QueryView query={query} skeleton={skeleton}>
+          {children}
+        </QueryView>
+      </ScrollView>
     </Screen>
   );
 }

@@ -21,6 +21,11 @@ export function SectionTitle({ title, action, style }: SectionTitleProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
+  row: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   title: { flex: 1, paddingLeft: spacing.xs },
 });

@@ -2,7 +2,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useCenteredTab } from '../../hooks/useCenteredTab';
-import { radii, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import type { SelectionProps } from '../../types/options';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -44,7 +44,11 @@ export function SegmentedTabs<Value extends string>({
               onLayout={event => recordTabLayout(option.value, event)}
               style={[styles.segment, isSelected && styles.selected]}
             >
-              <Text variant="label" color={isSelected ? 'onPrimary' : 'textMuted'}>
+              <Text
+                variant="label"
+                color={isSelected ? 'onPrimary' : 'textMuted'}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </Pressable>
@@ -70,6 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 6,
+    paddingVertical: spacing.xs,
     borderRadius: radii.md,
   },
   selected: { backgroundColor: colors.primary },

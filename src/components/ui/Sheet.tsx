@@ -79,6 +79,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={{ paddingBottom: insets.bottom + spacing.lg }}
         >
           <View style={styles.header}>
@@ -102,7 +103,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
   },
   handle: {
     width: 40,
@@ -110,7 +111,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'center',
     marginVertical: spacing.sm,
     borderRadius: radii.pill,
-    backgroundColor: colors.border,
+    backgroundColor: colors.textMuted,
+    opacity: 0.4,
   },
   header: {
     flexDirection: 'row',

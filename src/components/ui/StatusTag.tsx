@@ -18,7 +18,7 @@ export function StatusTag({ label, color = 'textMuted', icon }: StatusTagProps) 
   return (
     <View style={styles.tag}>
       {icon && <Icon icon={icon} size={12} color={color} />}
-      <Text variant="smallStrong" color={color}>
+      <Text variant="smallStrong" color={color} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -27,6 +27,7 @@ export function StatusTag({ label, color = 'textMuted', icon }: StatusTagProps) 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tag: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -35,4 +36,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceMuted,
   },
+  label: { flexShrink: 1 },
 }));

@@ -1,10 +1,8 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { mediaColors } from '../../theme';
+import { mediaColors, spacing } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
-
-// The preview's Switch takes its thumb's colour from activeThumbColor while it is on.
-const THUMB_COLORS = { thumbColor: mediaColors.text, activeThumbColor: mediaColors.text };
+import { Pressable } from './Pressable';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'description' | 'icon' | 'leading'> {
   isOn: boolean;
@@ -12,22 +10,37 @@ interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'description' | 'i
   onPress: () => void;
 }
 
+/** The whole row is the touch target, and the switch alone is the screen reader's control. */
 export function SwitchRow({ isOn, disabled, onPress, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
 
   return (
-    <ListRow
-      {...rowProps}
-      accessory={
+    <View style={styles.row}>
+      <Pressable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onPress()}
+        style={styles.label}
+      >
+        <ListRow {...rowProps} />
+      </Pressable>
+      <View>
         <Switch
           aria-label={rowProps.label}
           value={isOn}
           disabled={disabled}
           onValueChange={() => onPress()}
           trackColor={{ true: colors.link, false: colors.textMuted }}
-          {...THUMB_COLORS}
+          thumbColor={mediaColors.text}
         />
-      }
-    />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
+  label: { flex: 1 },
+});

@@ -1,6 +1,12 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { type ColorName, type TextVariant, textVariants } from '../../theme';
+import {
+  type ColorName,
+  fontScaleLimits,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  textVariants,
+} from '../../theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,6 +18,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={fontScaleLimits[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -5,7 +5,7 @@ import {
   StyleSheet,
 } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { fonts } from '../../theme';
+import { fonts, MAX_FONT_SCALE } from '../../theme';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -20,6 +20,7 @@ export function TextInput({ style, ...props }: TextInputProps) {
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.link}
       keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[styles.input, { color: colors.text }, style]}
     />
@@ -27,5 +28,5 @@ export function TextInput({ style, ...props }: TextInputProps) {
 }
 
 const styles = StyleSheet.create({
-  input: { fontFamily: fonts.regular, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
+  input: { fontFamily: fonts.regular, fontSize: 16 },
 });
