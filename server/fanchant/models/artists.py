@@ -39,6 +39,10 @@ class Artist(SQLModel, table=True):
     archived_at: datetime | None = None
     # The changes to the artist that the job retag_content has not applied to stored items yet.
     retag_request_count: int = 0
+    # The aliases whose tags retag_content has yet to remove.
+    removed_aliases: list[str] = Field(
+        default_factory=list, sa_type=STRING_ARRAY, sa_column_kwargs={"server_default": "{}"}
+    )
 
 
 class ArtistMember(SQLModel, table=True):

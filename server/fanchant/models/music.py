@@ -30,6 +30,8 @@ class Album(SQLModel, table=True):
     # YYYY-MM-DD, YYYY-MM, YYYY, or empty when it is unknown.
     release_date: str
     cover_url: str | None = None
+    # Null for an album that no import changes, such as one that an editor entered or edited.
+    imported_at: datetime | None = None
     # The row stays, so that neither the catalog nor an import adds the album again.
     deleted_at: datetime | None = None
 

@@ -61,3 +61,5 @@ class NotificationAction(SQLModel, table=True):
         default=None, foreign_key="comments.id", ondelete="CASCADE", index=True
     )
     created_at: datetime
+    # The row stays after an unlike or unfollow, so that repeating the action alerts nobody.
+    is_retracted: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})

@@ -33,6 +33,10 @@ class Source(SQLModel, table=True):
     drops_untagged_entries: bool = False
     ignores_engagement: bool = False
     is_paused: bool = False
+    # The edits that the job update_source_items has not applied to stored items yet.
+    item_update_request_count: int = Field(default=0, sa_column_kwargs={"server_default": "0"})
+    # update_source_items detaches the items of a deleted source, then removes its row.
+    is_deleted: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
 
     etag: str | None = None
     last_modified: str | None = None
