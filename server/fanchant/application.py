@@ -17,7 +17,7 @@ from fanchant.api.error_responses import ErrorResponse, register_error_handlers
 from fanchant.api.input_limits import InputLimits
 from fanchant.api.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from fanchant.api.openapi import add_components
-from fanchant.database import create_pooled_engine
+from fanchant.database import create_request_engine
 from fanchant.features import import_feature_modules
 from fanchant.realtime.delivery import deliver_events
 from fanchant.realtime.middleware import SOCKET_PATH, SocketDispatchMiddleware
@@ -37,7 +37,7 @@ class FanchantApi(FastAPI):
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
-    engine = create_pooled_engine(settings.database_url, pool_size=settings.database_pool_size)
+    engine = create_request_engine(settings.database_url, pool_size=settings.database_pool_size)
     runtime = Runtime(settings, adapters, engine)
     socket_handlers = [
         handler for module in import_feature_modules("sockets") for handler in module.HANDLERS

@@ -14,7 +14,15 @@ from sqlmodel.sql.expression import Select
 
 ColumnSelect: TypeAlias = Select[*tuple[Any, ...]]
 
-CONNECT_ARGUMENTS = {"connect_timeout": 5}
+# DATABASE_URL overrides these. The last three end a connection to a host that stopped answering.
+CONNECTION_DEFAULTS = {
+    "connect_timeout": "5",
+    "keepalives_idle": "5",
+    "keepalives_interval": "5",
+    "tcp_user_timeout": "15000",
+}
+# The app abandons a request after this time.
+REQUEST_TIMEOUT_MS = 10_000
 # JIT compilation takes longer than any request's query. The default page cost is that of a spinning
 # disk, for which the planner sorts all of a fan's rows rather than read a page in index order.
 PLANNER_SETTINGS = "SET jit = off; SET random_page_cost = 1.1"
@@ -38,39 +46,49 @@ async def fetch_dicts(
 
 
 def build_psycopg_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+psycopg")
+    url = make_url(database_url)
+    return url.set(drivername="postgresql+psycopg", query={**CONNECTION_DEFAULTS, **url.query})
 
 
-def configure_planner(connection: DBAPIConnection, _pool_entry: object) -> None:
-    connection.cursor().execute(PLANNER_SETTINGS)
-    connection.commit()
+def create_configured_engine(database_url: str, setup_sql: str, **pool_options: Any) -> AsyncEngine:
+    def configure_connection(connection: DBAPIConnection, _pool_entry: object) -> None:
+        connection.cursor().execute(setup_sql)
+        connection.commit()
 
-
-def create_configured_engine(database_url: str, **pool_options: Any) -> AsyncEngine:
+    # Parameters contain message text, which must not reach the logs.
     engine = create_async_engine(
-        build_psycopg_url(database_url),
-        connect_args=CONNECT_ARGUMENTS,
-        # Parameters contain message text, which must not reach the logs.
-        hide_parameters=True,
-        **pool_options,
+        build_psycopg_url(database_url), hide_parameters=True, **pool_options
     )
-    event.listen(engine.sync_engine, "connect", configure_planner)
+    event.listen(engine.sync_engine, "connect", configure_connection)
     return engine
 
 
+def create_request_engine(
+    database_url: str, *, pool_size: int, timeout_ms: int = REQUEST_TIMEOUT_MS
+) -> AsyncEngine:
+    """timeout_ms limits the wait for a pooled connection, and each statement."""
+    return create_configured_engine(
+        database_url,
+        f"{PLANNER_SETTINGS}; SET statement_timeout = {timeout_ms}",
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=timeout_ms / 1000,
+    )
+
+
 def create_pooled_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
-    return create_configured_engine(database_url, pool_size=pool_size, max_overflow=0)
+    return create_configured_engine(
+        database_url, PLANNER_SETTINGS, pool_size=pool_size, max_overflow=0
+    )
 
 
 def create_unpooled_engine(database_url: str) -> AsyncEngine:
     """Create an engine for one asyncio.run call; pooled connections would outlive its loop."""
-    return create_configured_engine(database_url, poolclass=NullPool)
+    return create_configured_engine(database_url, PLANNER_SETTINGS, poolclass=NullPool)
 
 
 def create_sync_engine(database_url: str) -> Engine:
-    return create_engine(
-        build_psycopg_url(database_url), poolclass=NullPool, connect_args=CONNECT_ARGUMENTS
-    )
+    return create_engine(build_psycopg_url(database_url), poolclass=NullPool)
 
 
 def require_reachable_database(database_url: str) -> None:

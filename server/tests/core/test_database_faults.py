@@ -1,12 +1,15 @@
 import pytest
+from sqlalchemy import func, select
+from sqlalchemy.exc import OperationalError
 
+from fanchant.database import build_psycopg_url, create_request_engine
 from fanchant.models.content import ContentItem
 from fanchant.models.likes import Like
 from fanchant.models.messages import Message
 from tests.factories import count_rows, create_content_item
 from tests.messages import chat
 
-TRANSIENT_CONDITIONS = ["deadlock_detected", "serialization_failure"]
+TRANSIENT_CONDITIONS = ["deadlock_detected", "query_canceled", "serialization_failure"]
 
 
 @pytest.fixture
@@ -41,3 +44,18 @@ async def test_deadlocked_send_is_acknowledged_as_unavailable(
     ack = await chat.send_message(await connect_socket(fan), open_chat_id)
 
     assert ack["error"]["code"] == "unavailable"
+
+
+async def test_request_statement_is_cancelled_at_the_timeout(database_url):
+    engine = create_request_engine(database_url, pool_size=1, timeout_ms=500)
+
+    async with engine.connect() as connection:
+        with pytest.raises(OperationalError, match="statement timeout"):
+            await connection.execute(select(func.pg_sleep(60)))
+    await engine.dispose()
+
+
+def test_database_url_overrides_a_connection_default():
+    url = build_psycopg_url("postgresql://database.example/fanchant?connect_timeout=30")
+
+    assert url.query["connect_timeout"] == "30"
