@@ -1,6 +1,7 @@
 """Fan-out to large rooms. Its cost is per frame and listener, so events share frames under load."""
 
 import asyncio
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from typing import Any
 
@@ -13,12 +14,13 @@ from fanchant.realtime.events import BatchedBroadcast
 from fanchant.realtime.rooms import NAMESPACE, get_socket_ids
 
 BATCH_INTERVAL_SECONDS = 0.05
-# More events arrive during a longer fan-out, and the interval is the only time to handle them.
-BATCH_INTERVAL_SECONDS_PER_LISTENER = 0.000_06
-BATCH_INTERVAL_STEP_COUNT = 10
+# A fan-out yields after this many listeners, so that sends and requests proceed during it.
+LISTENERS_PER_ITERATION = 20
 
 # None is an event that the listener must not receive.
 Payloads = list[dict[str, Any] | None]
+# Pairs of a broadcast's index in the batch and the index of one of its overrides.
+OverrideIndexes = tuple[tuple[int, int], ...]
 
 logger = structlog.get_logger()
 
@@ -40,39 +42,33 @@ async def send_frame(
     )
     event = socketio_packet.Packet(socketio_packet.EVENT, arguments, NAMESPACE)
     frame = engineio_packet.Packet(engineio_packet.MESSAGE, event.encode())
-    for connection_id in connection_ids:
+    for sent_count, connection_id in enumerate(connection_ids, start=1):
         await server.eio.send_packet(connection_id, frame)
+        if sent_count % LISTENERS_PER_ITERATION == 0:
+            await asyncio.sleep(0)
 
 
-def apply_overrides(server: AsyncServer, batch: Sequence[BatchedBroadcast]) -> dict[str, Payloads]:
-    """Return the payloads of each socket that an override matches, by socket id."""
-    payloads_by_socket_id: dict[str, Payloads] = {}
-    for index, broadcast in enumerate(batch):
-        for override in broadcast.overrides:
+def group_connections(
+    server: AsyncServer, batch: Sequence[BatchedBroadcast]
+) -> dict[OverrideIndexes, list[str]]:
+    """Group the room's connections by the overrides that match them. A group shares a frame."""
+    indexes_by_socket_id: dict[str, OverrideIndexes] = defaultdict(tuple)
+    for broadcast_index, broadcast in enumerate(batch):
+        for override_index, override in enumerate(broadcast.overrides):
             for socket_id in get_socket_ids(server, override.rooms):
-                if socket_id not in payloads_by_socket_id:
-                    payloads_by_socket_id[socket_id] = [entry.payload for entry in batch]
-                payloads_by_socket_id[socket_id][index] = override.payload
-    return payloads_by_socket_id
+                indexes_by_socket_id[socket_id] += ((broadcast_index, override_index),)
+    groups = defaultdict(list)
+    for socket_id, connection_id in server.manager.get_participants(NAMESPACE, batch[0].room):
+        groups[indexes_by_socket_id[socket_id]].append(connection_id)
+    return groups
 
 
 async def send_batch(server: AsyncServer, batch: Sequence[BatchedBroadcast]) -> None:
-    first = batch[0]
-    connection_id_by_socket_id = dict(server.manager.get_participants(NAMESPACE, first.room))
-    for socket_id, payloads in apply_overrides(server, batch).items():
-        if connection_id := connection_id_by_socket_id.pop(socket_id, None):
-            await send_frame(server, first, payloads, [connection_id])
-    await send_frame(
-        server, first, [entry.payload for entry in batch], connection_id_by_socket_id.values()
-    )
-
-
-async def wait_batch_interval(listener_count: int) -> None:
-    seconds = BATCH_INTERVAL_SECONDS + listener_count * BATCH_INTERVAL_SECONDS_PER_LISTENER
-    # The connections write their frames after send_batch returns. A single timer would expire
-    # during those writes, and leave the event loop no time for incoming events and requests.
-    for _ in range(BATCH_INTERVAL_STEP_COUNT):
-        await asyncio.sleep(seconds / BATCH_INTERVAL_STEP_COUNT)
+    for override_indexes, connection_ids in group_connections(server, batch).items():
+        payloads: Payloads = [broadcast.payload for broadcast in batch]
+        for broadcast_index, override_index in override_indexes:
+            payloads[broadcast_index] = batch[broadcast_index].overrides[override_index].payload
+        await send_frame(server, batch[0], payloads, connection_ids)
 
 
 class RoomBatcher:
@@ -101,5 +97,5 @@ class RoomBatcher:
             except Exception:
                 # The next batch shows a gap to the listeners, who then refetch.
                 logger.exception("batch_delivery_failed", room=room)
-            await wait_batch_interval(len(get_socket_ids(self.server, [room])))
+            await asyncio.sleep(BATCH_INTERVAL_SECONDS)
         del self.pending_by_room[room]
