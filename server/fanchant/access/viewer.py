@@ -9,7 +9,7 @@ from uuid import UUID
 import jwt
 from pydantic import SecretStr
 from sqlalchemy import SQLColumnExpression, bindparam
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.database import fetch_dicts, select_columns
@@ -49,6 +49,11 @@ VIEWER_STATEMENT = (
         col(User.deleted_at).is_(None),
     )
 )
+
+
+# The user of the parameters session_id and now, or null. It saves a statement the round trip of
+# get_viewer, and leaves the check for an expired or revoked session to the caller.
+SESSION_USER_ID = select(VIEWER_STATEMENT.cte("viewer").c.user_id).scalar_subquery()
 
 
 @cache

@@ -53,14 +53,24 @@ async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
 DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
 
 
-async def get_optional_viewer(
-    request: Request, credentials: BearerCredentials, session: DatabaseSession
-) -> Viewer | None:
+async def get_optional_session_id(request: Request, credentials: BearerCredentials) -> UUID | None:
     if credentials is None:
         return None
     runtime = await get_runtime(request)
-    session_id = decode_session_id(credentials.credentials, runtime.settings.session_secret)
-    return await get_viewer(session, session_id=session_id, now=runtime.adapters.get_now())
+    return decode_session_id(credentials.credentials, runtime.settings.session_secret)
+
+
+# The session may be expired or revoked; see SESSION_USER_ID.
+UncheckedSessionId = Annotated[UUID | None, Depends(get_optional_session_id)]
+
+
+async def get_optional_viewer(
+    request: Request, credentials: BearerCredentials, session: DatabaseSession
+) -> Viewer | None:
+    session_id = await get_optional_session_id(request, credentials)
+    if session_id is None:
+        return None
+    return await get_viewer(session, session_id=session_id, now=await get_now(request))
 
 
 OptionalViewer = Annotated[Viewer | None, Depends(get_optional_viewer)]

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from fanchant.models.content import ContentStatus, MediaKind
 from fanchant.models.likes import Like
 from fanchant.models.relationships import ArtistFollow
@@ -74,8 +76,18 @@ async def test_item_arriving_between_pages_causes_no_repeat_or_gap(guest_client,
     assert sorted(get_titles(first_page) + get_titles(second_page)) == expected_titles
 
 
-async def test_full_guest_page_takes_one_query(guest_client, session, count_queries):
+async def test_full_page_takes_one_query(fan_client, session, count_queries):
     for _ in range(21):
         await create_content_item(session)
 
-    assert await count_queries(guest_client.get("/feed?artists=twice")) == 1
+    assert await count_queries(fan_client.get("/feed?artists=twice")) == 1
+
+
+@pytest.mark.parametrize("url", ["/feed", "/feed?artists=twice", "/feed?kind=popular"])
+async def test_revoked_session_returns_401(fan_client, session, url):
+    await create_content_item(session)
+    await fan_client.delete("/auth/session")
+
+    response = await fan_client.get(url)
+
+    assert response.status_code == 401

@@ -15,7 +15,6 @@ from sqlalchemy import (
     DateTime,
     Integer,
     Subquery,
-    Uuid,
     any_,
     bindparam,
     func,
@@ -27,6 +26,7 @@ from sqlalchemy.orm import Mapped
 from sqlmodel import col, select
 
 from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
+from fanchant.access.viewer import SESSION_USER_ID
 from fanchant.api.pagination import PAGE_SIZE
 from fanchant.database import ColumnSelect, select_columns
 from fanchant.features.content.queries import LATEST_GENERATION, select_content_items
@@ -45,13 +45,13 @@ from fanchant.models.scores import ScoreSnapshot
 ROW_COUNT = PAGE_SIZE + 1
 CANDIDATE_COUNT = 48
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 NOW = bindparam("now", type_=DateTime(timezone=True))
 GENERATION = func.coalesce(bindparam("generation", type_=Integer()), LATEST_GENERATION)
+HAS_VIEWER = SESSION_USER_ID.is_not(None).label("has_viewer")
 
 FOLLOWED_ARTIST_IDS = (
     select(func.array_agg(ArtistFollow.artist_id))
-    .where(col(ArtistFollow.user_id) == VIEWER_ID)
+    .where(col(ArtistFollow.user_id) == SESSION_USER_ID)
     .scalar_subquery()
 )
 FEED_ARTISTS = (
@@ -64,7 +64,7 @@ FEED_ARTISTS = (
 class FeedScope(TypedDict):
     """The bind parameters that the feed and the digest share."""
 
-    viewer_id: UUID | None
+    session_id: UUID | None
     # None stands for the artists that the viewer follows.
     artist_ids: list[str] | None
     now: datetime
@@ -94,7 +94,7 @@ def merge_artists(artist_rows: ColumnSelect, row_count: int) -> ColumnSelect:
 
 def filter_rows(index_rows: ColumnSelect, *story_conditions: ColumnElement[bool]) -> ColumnSelect:
     rows = index_rows.subquery()
-    is_story_item_allowed = is_allowed_for_artist(VIEWER_ID, rows.c.artist_id, StoryItem)
+    is_story_item_allowed = is_allowed_for_artist(SESSION_USER_ID, rows.c.artist_id, StoryItem)
     return (
         select_columns(rows.c.sort_key, rows.c.item_id)
         .join(ContentItem, col(ContentItem.id) == rows.c.item_id)
@@ -102,9 +102,9 @@ def filter_rows(index_rows: ColumnSelect, *story_conditions: ColumnElement[bool]
             # An editor may have hidden or retagged an item since a score snapshot.
             IS_CONTENT_ITEM_VISIBLE,
             rows.c.artist_id == any_(col(ContentItem.artist_ids)),
-            is_allowed_for_artist(VIEWER_ID, rows.c.artist_id),
-            is_unmuted(VIEWER_ID, NOW),
-            ~is_story_repeat(VIEWER_ID, NOW, is_story_item_allowed, *story_conditions),
+            is_allowed_for_artist(SESSION_USER_ID, rows.c.artist_id),
+            is_unmuted(SESSION_USER_ID, NOW),
+            ~is_story_repeat(SESSION_USER_ID, NOW, is_story_item_allowed, *story_conditions),
         )
     )
 
@@ -148,12 +148,12 @@ def build_statements(
 
 
 def select_recent_items(_page: Subquery) -> ColumnSelect:
-    return select_content_items(VIEWER_ID)
+    return select_content_items(SESSION_USER_ID, HAS_VIEWER)
 
 
 def select_popular_items(page: Subquery) -> ColumnSelect:
     return select_content_items(
-        VIEWER_ID, GENERATION.label("generation"), trend_score=page.c.sort_key
+        SESSION_USER_ID, HAS_VIEWER, GENERATION.label("generation"), trend_score=page.c.sort_key
     )
 
 

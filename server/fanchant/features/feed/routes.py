@@ -3,7 +3,7 @@ from typing import Annotated, Literal
 from fastapi import APIRouter, Query
 from pydantic import AwareDatetime
 
-from fanchant.api.dependencies import DatabaseSession, Now, OptionalViewerId
+from fanchant.api.dependencies import DatabaseSession, Now, OptionalViewer, UncheckedSessionId
 from fanchant.api.input_limits import LIMITS
 from fanchant.api.pagination import Cursor, Page
 from fanchant.api.schemas import ArtistId
@@ -28,13 +28,13 @@ FeedArtistIds = Annotated[
 @router.get("/feed")
 async def get_feed(
     session: DatabaseSession,
-    viewer_id: OptionalViewerId,
+    session_id: UncheckedSessionId,
     now: Now,
     artists: FeedArtistIds = None,
     kind: MediaKind | Literal["popular"] | None = None,
     cursor: Cursor | None = None,
 ) -> Page[ContentItemOutput]:
-    scope = FeedScope(viewer_id=viewer_id, artist_ids=artists, now=now)
+    scope = FeedScope(session_id=session_id, artist_ids=artists, now=now)
     if kind == "popular":
         return await service.get_popular_page(session, scope, cursor=cursor)
     return await service.get_recent_page(session, scope, media_kind=kind, cursor=cursor)
@@ -43,11 +43,11 @@ async def get_feed(
 @router.get("/digest")
 async def get_digest(
     session: DatabaseSession,
-    viewer_id: OptionalViewerId,
+    viewer: OptionalViewer,
     now: Now,
     since: AwareDatetime,
     artists: FeedArtistIds = None,
 ) -> DigestOutput:
     """Each artist's top three items after `since`, which is limited to the last seven days."""
-    scope = FeedScope(viewer_id=viewer_id, artist_ids=artists, now=now)
-    return DigestOutput(sections=await get_digest_sections(session, scope, since=since))
+    sections = await get_digest_sections(session, viewer, artist_ids=artists, since=since, now=now)
+    return DigestOutput(sections=sections)

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import AwareDatetime
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fanchant.access.viewer import get_viewer
 from fanchant.api.pagination import CursorCodec, Page, build_page
 from fanchant.database import fetch_dicts
 from fanchant.features.content.schemas import ContentItemOutput
@@ -30,12 +31,16 @@ FIRST_POPULAR_KEY = (None, math.inf, UUID(int=0))
 
 
 async def fetch_rows(
-    session: AsyncSession, statements: FeedStatements, **params: object
+    session: AsyncSession, statements: FeedStatements, scope: FeedScope, **page_params: object
 ) -> list[dict[str, Any]]:
+    params = {**scope, **page_params}
     rows = await fetch_dicts(session, statements.bounded, params)
-    if len(rows) == ROW_COUNT:
-        return rows
-    return await fetch_dicts(session, statements.exhaustive, params)
+    if len(rows) < ROW_COUNT:
+        rows = await fetch_dicts(session, statements.exhaustive, params)
+    if scope["session_id"] and not any(row["has_viewer"] for row in rows):
+        # Either the page is empty, or this raises UnauthenticatedError.
+        await get_viewer(session, session_id=scope["session_id"], now=scope["now"])
+    return rows
 
 
 async def get_recent_page(
@@ -45,10 +50,10 @@ async def get_recent_page(
     rows = await fetch_rows(
         session,
         MEDIA_KIND_STATEMENTS if media_kind else ALL_ITEMS_STATEMENTS,
+        scope,
         media_kind=media_kind,
         last_sort_key=published_at,
         last_item_id=item_id,
-        **scope,
     )
     return build_page(
         rows,
@@ -64,10 +69,10 @@ async def get_popular_page(
     rows = await fetch_rows(
         session,
         POPULAR_STATEMENTS,
+        scope,
         generation=generation,
         last_sort_key=score,
         last_item_id=item_id,
-        **scope,
     )
     if cursor and not rows and await session.get(ScoreGeneration, generation) is None:
         raise CursorExpiredError(f"generation={generation} is no longer stored")
