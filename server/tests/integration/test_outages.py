@@ -3,6 +3,7 @@
 import pytest
 from sqlmodel import select
 
+from fanchant.features.feedback.routes import FEEDBACK_RATE_LIMIT
 from fanchant.features.music.discography_import import import_next_discography
 from fanchant.models.feedback import Feedback
 from tests.factories import create_artist, create_content_item
@@ -40,6 +41,17 @@ async def test_core_features_work_while_redis_does_not_answer(
 ):
     with redis_server.suspend():
         await assert_core_features_work()
+
+
+async def test_rate_limit_holds_while_redis_is_down(api_client, redis_server):
+    redis_server.kill()
+
+    responses = [
+        await api_client.post("/feedback", json={"text": "Add more artists"})
+        for _ in range(FEEDBACK_RATE_LIMIT.amount + 1)
+    ]
+
+    assert [response.status_code for response in responses[-2:]] == [204, 429]
 
 
 async def test_live_delivery_resumes_after_redis_restarts(
