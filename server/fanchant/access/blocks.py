@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_
+from sqlalchemy import ColumnElement, bindparam, exists, or_
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.viewer import UserIdExpression
 from fanchant.errors import UserBlockedError
 from fanchant.models.relationships import Block
+from fanchant.statements import run_statement
 
 
 def has_blocked(blocker_id: UserIdExpression, blocked_id: UserIdExpression) -> ColumnElement[bool]:
@@ -27,10 +28,16 @@ def has_block_between(
     )
 
 
+HAS_BLOCK_STATEMENT = select(has_block_between(bindparam("first_id"), bindparam("second_id")))
+
+
 async def require_no_block(
     session: AsyncSession, first_user_id: UUID, second_user_id: UUID
 ) -> None:
-    if await session.scalar(select(has_block_between(first_user_id, second_user_id))):
+    result = await run_statement(
+        session, HAS_BLOCK_STATEMENT, first_id=first_user_id, second_id=second_user_id
+    )
+    if result.scalar():
         raise UserBlockedError(
             f"a block exists between user_id={first_user_id} and user_id={second_user_id}"
         )

@@ -5,7 +5,7 @@ import pytest
 
 from fanchant.features.blocked_terms.service import create_blocked_term
 from fanchant.features.comments.purge import purge_user_rows
-from fanchant.features.comments.service import remove_comment
+from fanchant.features.comments.removal import remove_comment
 from fanchant.models.comments import Comment
 from tests.engagement.requests import create_comment, list_comments, read_column, send_comment
 from tests.factories import count_rows, create_block

@@ -1,5 +1,7 @@
 import asyncio
 
+from sqlmodel import select
+
 from fanchant.features.likes.purge import purge_user_rows
 from fanchant.models.content import ContentStatus
 from fanchant.models.likes import Like
@@ -72,7 +74,8 @@ async def test_counts_equal_rows_after_50_concurrent_likes_and_unlikes(
     assert {response.status_code for response in responses} == {200}
     like_count = await read_column(session, post, "like_count")
     assert like_count == await count_rows(session, Like)
-    assert like_count == await count_rows(session, NotificationAction)
+    actions = await session.exec(select(NotificationAction).filter_by(is_retracted=False))
+    assert like_count == len(actions.all())
 
 
 async def test_liked_list_mixes_items_and_posts_latest_first(fan, fan_client, clock, item, post):

@@ -1,6 +1,6 @@
 import asyncio
 
-from fanchant.models.notifications import Notification
+from fanchant.models.notifications import Notification, NotificationAction
 from tests.engagement.requests import (
     create_comment,
     get_unread_count,
@@ -104,12 +104,35 @@ async def test_unlike_removes_the_actor(fan_client, other_fan_client, third_fan_
     assert (notification["actor"]["handle"], notification["otherActorCount"]) == ("other_fan", 0)
 
 
-async def test_last_unlike_deletes_the_notification(session, other_fan_client, post):
+async def test_last_unlike_hides_the_notification(fan_client, other_fan_client, post):
     await send_like(other_fan_client, post)
 
     await send_unlike(other_fan_client, post)
 
-    assert await count_rows(session, Notification) == 0
+    assert await list_notifications(fan_client) == []
+    assert await get_unread_count(fan_client) == 0
+
+
+async def test_like_after_an_unlike_leaves_the_notification_read(
+    fan_client, other_fan_client, post
+):
+    await send_like(other_fan_client, post)
+    await fan_client.post("/notifications/read")
+    await send_unlike(other_fan_client, post)
+
+    await send_like(other_fan_client, post)
+
+    [notification] = await list_notifications(fan_client)
+    assert notification["read"]
+
+
+async def test_like_after_an_unlike_adds_no_action(session, other_fan_client, post):
+    await send_like(other_fan_client, post)
+    await send_unlike(other_fan_client, post)
+
+    await send_like(other_fan_client, post)
+
+    assert await count_rows(session, NotificationAction) == 1
 
 
 async def test_root_comment_notifies_the_posts_author(fan_client, other_fan_client, post):
@@ -156,9 +179,15 @@ async def test_concurrent_follows_merge(session, create_client, fan, fan_client)
     assert (notification["type"], notification["otherActorCount"]) == ("follow", 7)
 
 
-async def test_unfollow_retracts_the_notification(fan, fan_client, other_fan_client):
-    await other_fan_client.post("/follows", json={"userId": str(fan.id)})
+async def test_follow_after_an_unfollow_leaves_the_notification_read(
+    fan, fan_client, other_fan_client
+):
+    followee = {"userId": str(fan.id)}
+    await other_fan_client.post("/follows", json=followee)
+    await fan_client.post("/notifications/read")
+    await other_fan_client.delete("/follows", params=followee)
 
-    await other_fan_client.delete("/follows", params={"userId": str(fan.id)})
+    await other_fan_client.post("/follows", json=followee)
 
-    assert await list_notifications(fan_client) == []
+    [notification] = await list_notifications(fan_client)
+    assert notification["read"]

@@ -103,6 +103,18 @@ async def test_retraction_reaches_the_recipients_socket(
     assert await socket.wait_for_payloads("notification:changed") == [{"userId": str(fan.id)}]
 
 
+async def test_like_after_an_unlike_sends_no_second_alert(
+    connect_socket, fan, other_fan_client, post
+):
+    socket = await connect_socket(fan)
+    await send_unlike(other_fan_client, post)
+
+    await send_like(other_fan_client, post)
+
+    await socket.wait_for_payloads("notification:changed", count=2)
+    assert socket.payloads_by_event["notification:new"] == []
+
+
 @pytest.mark.parametrize(("age_days", "expected_count"), [(89, 1), (91, 0)])
 async def test_notifications_are_kept_for_90_days(
     session, runtime, clock, age_days, expected_count

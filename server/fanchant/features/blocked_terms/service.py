@@ -3,7 +3,7 @@ from datetime import datetime
 from uuid import UUID
 
 import regex
-from sqlalchemy import func
+from sqlalchemy import String, bindparam, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,6 +14,7 @@ from fanchant.errors import InvalidInputError, NotFoundError
 from fanchant.features.blocked_terms.errors import BlockedTermError
 from fanchant.features.blocked_terms.schemas import BlockedTermOutput
 from fanchant.models.blocked_terms import BlockedTerm
+from fanchant.statements import run_statement
 
 ALPHABETICAL = SortOrder([col(BlockedTerm.term)], tuple[str], is_ascending=True)
 
@@ -22,6 +23,12 @@ INVISIBLE_PATTERN = regex.compile(r"\p{Default_Ignorable_Code_Point}")
 # Handles and hashtags join the words of a phrase with one of these, or with nothing.
 WORD_SEPARATORS = " _-"
 SEPARATOR_PATTERN = regex.compile(f"[{WORD_SEPARATORS}]")
+
+TERMS_STATEMENT = select_columns(BlockedTerm.id, BlockedTerm.term)
+JOINED_TERM = func.translate(BlockedTerm.term, WORD_SEPARATORS, "")
+CANDIDATES_STATEMENT = TERMS_STATEMENT.where(
+    func.strpos(bindparam("joined_text", type_=String()), JOINED_TERM) > 0
+)
 
 
 def normalize_term(text: str) -> str:
@@ -39,17 +46,17 @@ def contains_term(text: str, term: str) -> bool:
     return regex.search(pattern, text) is not None
 
 
-async def reject_blocked_terms(session: AsyncSession, text: str) -> None:
-    """Call this before storing text that other fans can read."""
+async def find_blocked_term_id(session: AsyncSession, text: str) -> UUID | None:
     normalized_text = normalize_term(text)
     joined_text = SEPARATOR_PATTERN.sub("", normalized_text)
-    joined_term = func.translate(BlockedTerm.term, WORD_SEPARATORS, "")
-    candidates = await session.exec(
-        select(BlockedTerm.id, BlockedTerm.term).where(func.strpos(joined_text, joined_term) > 0)
-    )
-    for term_id, term in candidates:
-        if contains_term(normalized_text, term):
-            raise BlockedTermError(f"text contains the blocked term with id={term_id}")
+    candidates = await run_statement(session, CANDIDATES_STATEMENT, joined_text=joined_text)
+    return next((row.id for row in candidates if contains_term(normalized_text, row.term)), None)
+
+
+async def reject_blocked_terms(session: AsyncSession, text: str) -> None:
+    """Call this before storing text that other fans can read."""
+    if term_id := await find_blocked_term_id(session, text):
+        raise BlockedTermError(f"text contains the blocked term with id={term_id}")
 
 
 async def list_blocked_terms(
@@ -57,7 +64,7 @@ async def list_blocked_terms(
 ) -> Page[BlockedTermOutput]:
     return await fetch_page(
         session,
-        select_columns(BlockedTerm.id, BlockedTerm.term),
+        TERMS_STATEMENT,
         order=ALPHABETICAL,
         cursor=cursor,
         build_item=BlockedTermOutput.model_validate,

@@ -15,10 +15,14 @@ from fanchant.features.content.service import get_content_items
 from fanchant.features.posts.service import get_posts
 from fanchant.features.targets.queries import VISIBLE_TARGET_ID, join_visible_targets
 from fanchant.features.targets.schemas import TargetInput
-from fanchant.features.targets.service import Target, get_visible_target
+from fanchant.features.targets.service import (
+    build_statement_per_target_type,
+    get_visible_target,
+)
 from fanchant.models.bookmarks import Bookmark
 from fanchant.models.content import ContentItem
 from fanchant.models.posts import Post
+from fanchant.statements import run_statement
 
 NEWEST_FIRST = SortOrder([col(Bookmark.created_at), col(Bookmark.id)], tuple[AwareDatetime, UUID])
 
@@ -30,6 +34,11 @@ ALL_BOOKMARKS = join_visible_targets(
 ).where(col(Bookmark.user_id) == bindparam("user_id"), VISIBLE_TARGET_ID.is_not(None))
 ARTIST_BOOKMARKS = ALL_BOOKMARKS.where(
     bindparam("artist_id") == any_(func.coalesce(ContentItem.artist_ids, Post.artist_ids))
+)
+
+INSERT_STATEMENT = insert(Bookmark).on_conflict_do_nothing()
+DELETE_STATEMENTS = build_statement_per_target_type(
+    delete(Bookmark).where(col(Bookmark.user_id) == bindparam("user_id")), Bookmark
 )
 
 
@@ -58,20 +67,11 @@ async def create_bookmark(
     session: AsyncSession, reference: TargetInput, *, user_id: UUID, now: datetime
 ) -> None:
     target = await get_visible_target(session, reference, viewer_id=user_id)
-    await session.exec(
-        insert(Bookmark)
-        .values(
-            user_id=user_id,
-            content_item_id=target.content_item_id,
-            post_id=target.post_id,
-            created_at=now,
-        )
-        .on_conflict_do_nothing()
+    await run_statement(
+        session, INSERT_STATEMENT, user_id=user_id, created_at=now, **target.foreign_keys
     )
 
 
 async def delete_bookmark(session: AsyncSession, reference: TargetInput, *, user_id: UUID) -> None:
-    target = Target(reference.target_type, reference.target_id)
-    await session.exec(
-        delete(Bookmark).where(col(Bookmark.user_id) == user_id, target.match_rows(Bookmark))
-    )
+    statement = DELETE_STATEMENTS[reference.target_type]
+    await run_statement(session, statement, user_id=user_id, target_id=reference.target_id)

@@ -10,6 +10,7 @@ from fanchant.access.comments import is_comment_visible
 from fanchant.database import select_columns
 from fanchant.features.comments.schemas import CommentOutput
 from fanchant.features.targets.schemas import TargetInput
+from fanchant.features.targets.service import build_statement_per_target_type
 from fanchant.features.user_summaries.queries import bundle_user_summary
 from fanchant.features.user_summaries.schemas import UserSummary
 from fanchant.models.comments import Comment
@@ -41,16 +42,11 @@ COMMENTS_STATEMENT = select_columns(
 ).outerjoin_from(Comment, User)
 
 # A root comment that the viewer may not read stays, as a placeholder, while it has replies.
-ROOT_COMMENTS_STATEMENT = COMMENTS_STATEMENT.where(
-    col(Comment.parent_id).is_(None), or_(IS_VISIBLE, REPLY_COUNT > 0)
+ROOT_COMMENTS_BY_TARGET_TYPE = build_statement_per_target_type(
+    COMMENTS_STATEMENT.where(col(Comment.parent_id).is_(None), or_(IS_VISIBLE, REPLY_COUNT > 0)),
+    Comment,
 )
 
-ROOT_COMMENTS_BY_TARGET_TYPE = {
-    TargetType.CONTENT: ROOT_COMMENTS_STATEMENT.where(
-        col(Comment.content_item_id) == bindparam("target_id")
-    ),
-    TargetType.POST: ROOT_COMMENTS_STATEMENT.where(col(Comment.post_id) == bindparam("target_id")),
-}
 COMMENT_STATEMENT = COMMENTS_STATEMENT.where(col(Comment.id) == bindparam("comment_id"))
 # Skips REPLY_COUNT, which reads every reply.
 TARGET_STATEMENT = select_columns(Comment.content_item_id, Comment.post_id).where(

@@ -12,7 +12,7 @@ from fanchant.api.dependencies import (
     limit_rate,
 )
 from fanchant.api.pagination import Cursor, Page
-from fanchant.features.comments import service, threads
+from fanchant.features.comments import removal, service, threads
 from fanchant.features.comments.schemas import CommentContext, CommentOutput, CreateCommentInput
 from fanchant.features.targets.schemas import TargetPageInput
 
@@ -53,4 +53,4 @@ async def create_comment(
 
 @router.delete("/comments/{id}", status_code=204)
 async def delete_comment(id: UUID, session: DatabaseSession, viewer: ActiveViewer) -> None:
-    await service.delete_own_comment(session, id, user_id=viewer.user_id)
+    await removal.delete_own_comment(session, id, user_id=viewer.user_id)

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.features.targets.service import decrement_counters
+from fanchant.features.targets.counters import decrement_counters
 from fanchant.models.likes import Like
 
 

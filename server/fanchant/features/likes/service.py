@@ -12,16 +12,19 @@ from fanchant.database import select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.likes.errors import LikedGridPrivateError
 from fanchant.features.likes.schemas import LikeState
-from fanchant.features.notifications.service import notify_like, retract_like_notification
+from fanchant.features.notifications.retraction import retract_like_notification
+from fanchant.features.notifications.service import notify_like
+from fanchant.features.targets.counters import change_counter
 from fanchant.features.targets.queries import (
     TARGET_PREVIEW,
     VISIBLE_TARGET_ID,
     join_visible_targets,
 )
 from fanchant.features.targets.schemas import TargetInput, TargetPreview
-from fanchant.features.targets.service import change_counter, get_visible_target
+from fanchant.features.targets.service import build_statement_per_target_type, get_visible_target
 from fanchant.models.likes import Like
 from fanchant.models.users import User
+from fanchant.statements import run_statement
 
 NEWEST_FIRST = SortOrder([col(Like.created_at), col(Like.id)], tuple[datetime, UUID])
 LIKED_TARGETS_STATEMENT = join_visible_targets(
@@ -31,22 +34,20 @@ LIKED_TARGETS_STATEMENT = join_visible_targets(
     viewer_id=bindparam("viewer_id"),
 ).where(col(Like.user_id) == bindparam("user_id"), VISIBLE_TARGET_ID.is_not(None))
 
+INSERT_STATEMENT = insert(Like).on_conflict_do_nothing().returning(col(Like.id))
+DELETE_STATEMENTS = build_statement_per_target_type(
+    delete(Like).where(col(Like.user_id) == bindparam("user_id")), Like
+)
+
 
 async def create_like(
     session: AsyncSession, reference: TargetInput, *, user_id: UUID, now: datetime
 ) -> LikeState:
     target = await get_visible_target(session, reference, viewer_id=user_id)
-    new_like_id = await session.scalar(
-        insert(Like)
-        .values(
-            user_id=user_id,
-            content_item_id=target.content_item_id,
-            post_id=target.post_id,
-            created_at=now,
-        )
-        .on_conflict_do_nothing()
-        .returning(col(Like.id))
+    result = await run_statement(
+        session, INSERT_STATEMENT, user_id=user_id, created_at=now, **target.foreign_keys
     )
+    new_like_id = result.scalar()
     like_count = await change_counter(session, target, "like_count", 1 if new_like_id else 0)
     if new_like_id:
         await notify_like(session, target, actor_id=user_id, now=now)
@@ -55,13 +56,11 @@ async def create_like(
 
 async def delete_like(session: AsyncSession, reference: TargetInput, *, user_id: UUID) -> LikeState:
     target = await get_visible_target(session, reference, viewer_id=user_id)
-    deleted_like_id = await session.scalar(
-        delete(Like)
-        .where(target.match_rows(Like), col(Like.user_id) == user_id)
-        .returning(col(Like.id))
+    result = await run_statement(
+        session, DELETE_STATEMENTS[target.type], user_id=user_id, target_id=target.id
     )
-    like_count = await change_counter(session, target, "like_count", -1 if deleted_like_id else 0)
-    if deleted_like_id:
+    like_count = await change_counter(session, target, "like_count", -result.rowcount)
+    if result.rowcount:
         await retract_like_notification(session, target, actor_id=user_id)
     return LikeState(is_liked=False, like_count=like_count)
 

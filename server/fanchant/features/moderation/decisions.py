@@ -7,7 +7,7 @@ from sqlmodel import update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.features.audit.recorder import AuditFunction
-from fanchant.features.comments.service import remove_comment
+from fanchant.features.comments.removal import remove_comment
 from fanchant.features.curation.service import set_item_status
 from fanchant.features.media.service import release_image_url
 from fanchant.features.messages.removal import remove_message

@@ -1,10 +1,11 @@
 """Merges actions into one notification per recipient, type and target within GROUPING_WINDOW."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4, uuid5
 
-from sqlalchemy import ColumnElement, exists, func, true
-from sqlmodel import col, delete, select
+from sqlalchemy import Uuid, bindparam, exists, func
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.blocks import has_block_between
@@ -14,44 +15,36 @@ from fanchant.features.notifications.sockets import (
 )
 from fanchant.features.targets.service import Target
 from fanchant.models.notifications import Notification, NotificationAction, NotificationType
+from fanchant.statements import run_statement
 
 GROUPING_WINDOW = timedelta(hours=1)
 
+ACTOR_ID = bindparam("actor_id", type_=Uuid())
+RECIPIENT_ID = bindparam("recipient_id", type_=Uuid())
+# The target of a follow is the recipient.
+TARGET_ID = func.coalesce(Notification.content_item_id, Notification.post_id, Notification.user_id)
 
-async def lock_notifications(session: AsyncSession, target_id: UUID) -> None:
-    """Serialize changes to the notifications about target_id until the transaction ends."""
-    lock_key = func.hashtextextended(f"notifications:{target_id}", 0)
-    await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
-
-
-async def get_or_create_notification(
-    session: AsyncSession,
-    notification_type: NotificationType,
-    *,
-    recipient_id: UUID,
-    target: Target | None,
-    now: datetime,
-) -> Notification:
-    await lock_notifications(session, target.id if target else recipient_id)
-    notification = await session.scalar(
-        select(Notification).where(
-            Notification.user_id == recipient_id,
-            Notification.type == notification_type,
-            Notification.created_at > now - GROUPING_WINDOW,
-            target.match_rows(Notification) if target else true(),
-        )
-    )
-    if notification is None:
-        notification = Notification(
-            user_id=recipient_id,
-            type=notification_type,
-            content_item_id=target.content_item_id if target else None,
-            post_id=target.post_id if target else None,
-            created_at=now,
-        )
-        session.add(notification)
-        await session.flush()
-    return notification
+# Serializes the actions on one target. Across a block, it takes no lock and selects no row.
+LOCK_UNLESS_BLOCKED_STATEMENT = select(
+    func.pg_advisory_xact_lock(func.hashtextextended(bindparam("lock_key"), 0))
+).where(~has_block_between(ACTOR_ID, RECIPIENT_ID))
+# Retracted actions count, so that like, unlike, like alerts the recipient once.
+HAS_ACTOR = exists().where(
+    col(NotificationAction.notification_id) == Notification.id,
+    col(NotificationAction.actor_id) == ACTOR_ID,
+)
+OPEN_NOTIFICATION_STATEMENT = select(Notification.id, HAS_ACTOR).where(
+    col(Notification.user_id) == RECIPIENT_ID,
+    col(Notification.type) == bindparam("type"),
+    col(Notification.created_at) > bindparam("window_start"),
+    bindparam("target_id") == TARGET_ID,
+)
+SAVE_UNREAD_NOTIFICATION_STATEMENT = insert(Notification).on_conflict_do_update(
+    index_elements=["id"], set_={"is_read": False}
+)
+SAVE_ACTION_STATEMENT = insert(NotificationAction).on_conflict_do_update(
+    index_elements=["id"], set_={"is_retracted": False}
+)
 
 
 async def add_action(
@@ -67,45 +60,45 @@ async def add_action(
     """Record an action. Only an actor who is new to the notification alerts the recipient."""
     if actor_id == recipient_id:
         return
-    if await session.scalar(select(has_block_between(actor_id, recipient_id))):
+    target_id = target.id if target else recipient_id
+    user_ids = {"actor_id": actor_id, "recipient_id": recipient_id}
+    locks = await run_statement(
+        session, LOCK_UNLESS_BLOCKED_STATEMENT, lock_key=f"notifications:{target_id}", **user_ids
+    )
+    if locks.first() is None:
         return
-    notification = await get_or_create_notification(
-        session, notification_type, recipient_id=recipient_id, target=target, now=now
+
+    open_notifications = await run_statement(
+        session,
+        OPEN_NOTIFICATION_STATEMENT,
+        type=notification_type,
+        target_id=target_id,
+        window_start=now - GROUPING_WINDOW,
+        **user_ids,
     )
-    has_earlier_action = exists().where(
-        col(NotificationAction.notification_id) == notification.id,
-        col(NotificationAction.actor_id) == actor_id,
-    )
-    is_new_actor = not await session.scalar(select(has_earlier_action))
-    session.add(
-        NotificationAction(
-            notification_id=notification.id,
-            actor_id=actor_id,
-            comment_id=comment_id,
+    notification_id, has_actor = open_notifications.first() or (uuid4(), False)
+    if not has_actor:
+        await run_statement(
+            session,
+            SAVE_UNREAD_NOTIFICATION_STATEMENT,
+            id=notification_id,
+            user_id=recipient_id,
+            type=notification_type,
             created_at=now,
+            **(target.foreign_keys if target else {}),
         )
+    await run_statement(
+        session,
+        SAVE_ACTION_STATEMENT,
+        # A repeated like or follow has the id of its retracted row, and restores that row.
+        id=uuid5(notification_id, str(comment_id or actor_id)),
+        notification_id=notification_id,
+        actor_id=actor_id,
+        comment_id=comment_id,
+        created_at=now,
     )
-    if is_new_actor:
-        notification.is_read = False
-        await queue_new_notification_event(session, notification)
 
-
-async def remove_actions(
-    session: AsyncSession, target_id: UUID, *conditions: ColumnElement[bool]
-) -> None:
-    """Delete the actions that match conditions, and each notification that they leave empty."""
-    await lock_notifications(session, target_id)
-    is_in_notification = col(NotificationAction.notification_id) == Notification.id
-    matches = await session.exec(
-        select(NotificationAction.id, Notification.id, Notification.user_id).where(
-            is_in_notification, *conditions
-        )
-    )
-    for action_id, notification_id, recipient_id in matches:
-        await session.exec(delete(NotificationAction).filter_by(id=action_id))
-        await session.exec(
-            delete(Notification)
-            .filter_by(id=notification_id)
-            .where(~exists().where(is_in_notification))
-        )
+    if has_actor:
         queue_notifications_changed_event(session, recipient_id)
+    else:
+        await queue_new_notification_event(session, notification_id, recipient_id=recipient_id)

@@ -42,6 +42,7 @@ def select_visible_actions(*columns: Any) -> ColumnSelect:
         .join_from(NotificationAction, User)
         .where(
             NotificationAction.notification_id == Notification.id,
+            ~col(NotificationAction.is_retracted),
             IS_USER_VISIBLE,
             ~has_block_between(VIEWER_ID, col(User.id)),
         )
@@ -94,6 +95,9 @@ NOTIFICATIONS_STATEMENT = (
     .outerjoin(Giveaway, col(Giveaway.id) == Notification.giveaway_id)
 )
 
+NOTIFICATION_STATEMENT = NOTIFICATIONS_STATEMENT.where(
+    col(Notification.id) == bindparam("notification_id")
+)
 UNREAD_COUNT_STATEMENT = select(func.count()).select_from(
     select_visible_notifications(Notification.id)
     .where(~col(Notification.is_read))

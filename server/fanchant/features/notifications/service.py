@@ -1,16 +1,15 @@
-"""What other features call to notify a user, and to take a notification back."""
+"""What other features call to notify a user."""
 
 from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.features.notifications.grouping import add_action, remove_actions
+from fanchant.features.notifications.grouping import add_action
 from fanchant.features.notifications.sockets import queue_new_notification_event
 from fanchant.features.targets.service import Target
-from fanchant.models.notifications import Notification, NotificationAction, NotificationType
+from fanchant.models.notifications import Notification, NotificationType
 
 
 async def notify_like(
@@ -24,19 +23,6 @@ async def notify_like(
             actor_id=actor_id,
             target=target,
             now=now,
-        )
-
-
-async def retract_like_notification(
-    session: AsyncSession, target: Target, *, actor_id: UUID
-) -> None:
-    if target.author_id:
-        await remove_actions(
-            session,
-            target.id,
-            target.match_rows(Notification),
-            col(Notification.type) == NotificationType.LIKE,
-            col(NotificationAction.actor_id) == actor_id,
         )
 
 
@@ -61,12 +47,6 @@ async def notify_comment(
         )
 
 
-async def retract_comment_notifications(
-    session: AsyncSession, *, target_id: UUID, comment_id: UUID
-) -> None:
-    await remove_actions(session, target_id, col(NotificationAction.comment_id) == comment_id)
-
-
 async def notify_recommendation(
     session: AsyncSession, target: Target, *, sender_id: UUID, recipient_id: UUID, now: datetime
 ) -> None:
@@ -88,18 +68,6 @@ async def notify_follow(
     )
 
 
-async def retract_follow_notification(
-    session: AsyncSession, *, follower_id: UUID, followee_id: UUID
-) -> None:
-    await remove_actions(
-        session,
-        followee_id,
-        col(Notification.user_id) == followee_id,
-        col(Notification.type) == NotificationType.FOLLOW,
-        col(NotificationAction.actor_id) == follower_id,
-    )
-
-
 async def notify_giveaway_winners(
     session: AsyncSession, *, giveaway_id: UUID, user_ids: Iterable[UUID], now: datetime
 ) -> None:
@@ -108,4 +76,4 @@ async def notify_giveaway_winners(
             user_id=user_id, type=NotificationType.GIVEAWAY, giveaway_id=giveaway_id, created_at=now
         )
         session.add(notification)
-        await queue_new_notification_event(session, notification)
+        await queue_new_notification_event(session, notification.id, recipient_id=user_id)

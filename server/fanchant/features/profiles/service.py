@@ -1,17 +1,20 @@
 from uuid import UUID
 
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.users import IS_USER_VISIBLE
 from fanchant.errors import NotFoundError
-from fanchant.features.profiles.queries import PROFILE_STATEMENT
+from fanchant.features.profiles.queries import PROFILE_STATEMENT, USER_ID
 from fanchant.features.profiles.schemas import ProfileOutput
 from fanchant.models.users import User
+from fanchant.statements import run_statement
+
+VISIBLE_USER_STATEMENT = select(User.id).where(col(User.id) == USER_ID, IS_USER_VISIBLE)
 
 
 async def require_profile(session: AsyncSession, user_id: UUID) -> None:
-    if await session.scalar(select(User.id).where(User.id == user_id, IS_USER_VISIBLE)) is None:
+    if (await run_statement(session, VISIBLE_USER_STATEMENT, user_id=user_id)).first() is None:
         raise NotFoundError(f"user_id={user_id} has no profile")
 
 

@@ -1,15 +1,12 @@
-from collections.abc import Collection
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     SQLColumnExpression,
-    TableValuedAlias,
     Uuid,
     and_,
+    bindparam,
     case,
-    cast,
     false,
     func,
 )
@@ -46,10 +43,10 @@ TARGET_PREVIEW: Bundle[Any] = Bundle(
     func.coalesce(ContentItem.artist_ids, Post.artist_ids).label("artist_ids"),
 )
 
-
-def build_id_table(ids: Collection[UUID]) -> TableValuedAlias:
-    """Build a table with the column id. It binds one parameter, however long ids is."""
-    return func.unnest(cast(list(ids), ARRAY(Uuid))).table_valued("id").render_derived()
+# The parameter target_ids as a table with the column id.
+TARGET_ID_TABLE = (
+    func.unnest(bindparam("target_ids", type_=ARRAY(Uuid))).table_valued("id").render_derived()
+)
 
 
 def join_visible_targets(

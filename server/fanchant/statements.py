@@ -1,0 +1,23 @@
+"""Runs the statements that are built once, at module level, with bindparam."""
+
+from typing import Any
+
+from sqlalchemy import CursorResult, Executable
+from sqlalchemy.orm import Session
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+
+async def run_statement(
+    session: AsyncSession, statement: Executable, /, **params: Any
+) -> CursorResult[*tuple[Any, ...]]:
+    """Run statement without the ORM, which would double its CPU time.
+
+    Rows hold plain columns, not entities or bundles, and loaded entities are not refreshed.
+    For an insert or update, a parameter with the name of a column sets that column.
+    """
+
+    def flush_and_execute(sync_session: Session) -> CursorResult[*tuple[Any, ...]]:
+        sync_session.flush()
+        return sync_session.connection().execute(statement, params)
+
+    return await session.run_sync(flush_and_execute)
