@@ -74,3 +74,9 @@ async def test_handle_with_a_blocked_term_returns_422(fan_client, editor_client)
 )
 async def test_availability_reports_the_status(fan_client, handle, expected_status):
     assert await get_handle_status(fan_client, handle) == expected_status
+
+
+async def test_availability_reports_a_blocked_term(fan_client, editor_client):
+    await editor_client.post("/editor/blocked-terms", json={"term": "scalper"})
+
+    assert await get_handle_status(fan_client, "top_scalper") == "blocked_term"

@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fanchant.access.viewer import Viewer
 from fanchant.features.accounts.errors import HandleReservedError, HandleTakenError
 from fanchant.features.accounts.schemas import HandleStatus
-from fanchant.features.blocked_terms.service import reject_blocked_terms
+from fanchant.features.blocked_terms.service import find_blocked_term_id, reject_blocked_terms
 from fanchant.models.users import User, UserRole
 
 BRAND_NAME = "fanchant"
@@ -42,6 +42,8 @@ async def get_handle_status(session: AsyncSession, handle: str, viewer: Viewer) 
         return HandleStatus.AVAILABLE
     if is_handle_reserved(handle, viewer.role):
         return HandleStatus.RESERVED
+    if await find_blocked_term_id(session, handle):
+        return HandleStatus.BLOCKED_TERM
     owner_id = await session.scalar(select(User.id).where(User.handle == handle))
     return HandleStatus.TAKEN if owner_id else HandleStatus.AVAILABLE
 
@@ -49,7 +51,7 @@ async def get_handle_status(session: AsyncSession, handle: str, viewer: Viewer) 
 async def change_handle(session: AsyncSession, user: User, handle: str, *, now: datetime) -> None:
     if is_handle_reserved(handle, user.role):
         raise HandleReservedError(f"handle={handle} is reserved for editors")
-    await reject_blocked_terms(session, handle.replace("_", " "))
+    await reject_blocked_terms(session, handle)
     if user.handle is None:
         user.rules_accepted_at = now
     user.handle = handle

@@ -24,6 +24,7 @@ class HandleStatus(StrEnum):
     AVAILABLE = "available"
     TAKEN = "taken"
     RESERVED = "reserved"
+    BLOCKED_TERM = "blocked_term"
 
 
 class HandleAvailabilityOutput(ApiOutput):
