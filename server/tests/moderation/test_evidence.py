@@ -2,6 +2,7 @@ import pytest
 
 from fanchant.features.media.tasks import purge_media
 from fanchant.features.posts.states import remove_post
+from tests.accounts.requests import delete_and_purge
 from tests.factories import create_missing_artists
 from tests.media.requests import upload_media
 from tests.messages import chat
@@ -72,6 +73,14 @@ async def test_editor_sees_a_removed_avatar(editor_client, fan, fan_client, fetc
     await report_target(editor_client, "user", fan.id)
 
     (await fan_client.patch("/me", json={"avatarKey": None})).raise_for_status()
+
+    assert await fetch_status_codes(await get_evidence(editor_client)) == [200, 200]
+
+
+async def test_editor_sees_the_image_of_a_purged_account(
+    editor_client, fan_client, photo_post, runtime, fetch_status_codes
+):
+    await delete_and_purge(fan_client, runtime)
 
     assert await fetch_status_codes(await get_evidence(editor_client)) == [200, 200]
 

@@ -13,6 +13,7 @@ from fanchant.features.media.service import release_image_url
 from fanchant.features.messages.removal import remove_message
 from fanchant.features.moderation.errors import ArticleRemovalError, ReportsResolvedError
 from fanchant.features.posts.states import remove_post
+from fanchant.features.reports.purge import delete_decided_reports
 from fanchant.models.articles import Article
 from fanchant.models.content import ContentStatus
 from fanchant.models.reports import Report, ReportStatus, ReportTargetType
@@ -36,7 +37,10 @@ async def close_reports(session: AsyncSession, target_id: UUID, status: ReportSt
 async def record_decision(
     session: AsyncSession, record_audit: AuditFunction, report: Report
 ) -> None:
-    """Log a fan's content under its author's id, so that the account's purge erases the handle."""
+    """Log a fan's content under its author's id, so that the account's purge erases the handle.
+
+    The reports about a deleted account were kept only for this decision, so they are deleted.
+    """
     if report.target_author_id is None:
         headline, _, _summary = report.snapshot_text.partition("\n")
         record_audit(report.target_id, headline)
@@ -46,6 +50,8 @@ async def record_decision(
     prefix = "Profile of" if is_profile else f"{report.target_type.title()} by"
     author_name = "a deleted user" if author.deleted_at else f"@{author.handle}"
     record_audit(author.id, f"{prefix} {author_name}")
+    if author.deleted_at:
+        await delete_decided_reports(session, author.id)
 
 
 async def clear_profile(session: AsyncSession, user_id: UUID) -> None:
