@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from sqlmodel import select
 
 from dev.stand_ins.music_catalog import SampleMusicCatalog
-from fanchant.features.music.discography_import import import_new_albums
+from fanchant.features.music.discography_import import import_due_albums
 from fanchant.models.artists import ENTERTAINMENT_ARTIST_ID, Artist
 from fanchant.models.music import Album, DiscographyImport
 from fanchant.runtime import Runtime
@@ -22,6 +22,6 @@ async def load_samples(runtime: Runtime, now: datetime) -> None:
         )
     music_catalog = SampleMusicCatalog(runtime.settings.public_url)
     for artist_id in artist_ids - artist_ids_with_albums:
-        await import_new_albums(
-            runtime, music_catalog, artist_id=artist_id, artist_catalog_id=artist_id
+        await import_due_albums(
+            runtime, music_catalog, artist_id=artist_id, artist_catalog_id=artist_id, now=now
         )

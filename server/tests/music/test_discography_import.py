@@ -11,6 +11,7 @@ from fanchant.adapters.music_catalog import (
 )
 from fanchant.features.music.discography_import import (
     ALBUMS_PER_RUN,
+    OLD_ALBUM_REFRESH_INTERVAL,
     REFRESH_INTERVAL,
     RETRY_INTERVAL,
     import_next_discography,
@@ -19,7 +20,7 @@ from fanchant.models.music import Album, AlbumKind
 from tests.factories import count_rows, create_artist
 from tests.fixtures.application import NOW
 from tests.music.factories import create_album
-from tests.music.requests import list_albums
+from tests.music.requests import ALBUM_FIELDS, list_albums
 
 TRACKS = [TrackListing("FANCY", 213)]
 
@@ -76,6 +77,51 @@ async def test_complete_discography_is_not_requested_before_its_refresh(runtime,
     await import_next_discography(runtime, NOW + REFRESH_INTERVAL / 2)
 
     assert music_catalog.list_albums.await_count == 1
+
+
+async def test_refresh_replaces_the_title_and_the_tracks(guest_client, session, runtime):
+    imported_at = NOW - OLD_ALBUM_REFRESH_INTERVAL
+    await create_album(session, ["TBA", "TBA"], music_catalog_id="id-0", imported_at=imported_at)
+
+    await import_next_discography(runtime, NOW)
+
+    [album] = await list_albums(guest_client)
+    assert (album["title"], album["trackCount"]) == ("Album 0", 1)
+
+
+@pytest.mark.parametrize(("release_date", "is_refreshed"), [("2027-01-01", True), ("2019", False)])
+async def test_only_a_new_album_is_refreshed_daily(
+    session, runtime, music_catalog, release_date, is_refreshed
+):
+    imported_at = NOW - REFRESH_INTERVAL
+    await create_album(
+        session, music_catalog_id="id-0", release_date=release_date, imported_at=imported_at
+    )
+
+    await import_next_discography(runtime, NOW)
+
+    assert music_catalog.list_tracks.called is is_refreshed
+
+
+async def test_refresh_keeps_an_edited_album(editor_client, runtime):
+    await import_next_discography(runtime, NOW)
+    [album] = await list_albums(editor_client)
+    await editor_client.put(f"/editor/albums/{album['id']}", json=ALBUM_FIELDS)
+
+    await import_next_discography(runtime, NOW + OLD_ALBUM_REFRESH_INTERVAL)
+
+    [album] = await list_albums(editor_client)
+    assert album["title"] == ALBUM_FIELDS["title"]
+
+
+async def test_refresh_without_tracks_keeps_the_stored_ones(guest_client, runtime, music_catalog):
+    await import_next_discography(runtime, NOW)
+    music_catalog.list_tracks.return_value = []
+
+    await import_next_discography(runtime, NOW + OLD_ALBUM_REFRESH_INTERVAL)
+
+    [album] = await list_albums(guest_client)
+    assert album["trackCount"] == 1
 
 
 async def test_deleted_album_is_not_imported_again(guest_client, session, runtime):

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from fanchant.api.dependencies import ActiveViewer, DatabaseSession, Now
 from fanchant.features.audit.recorder import AuditRecorder
-from fanchant.features.music import albums, videos
+from fanchant.features.music import album_editing, albums, videos
 from fanchant.features.music.schemas import AlbumDetail, AlbumInput, CreateAlbumInput
 
 router = APIRouter(tags=["editor"])
@@ -17,7 +17,7 @@ async def create_album(
     viewer: ActiveViewer,
     record_audit: AuditRecorder,
 ) -> AlbumDetail:
-    album = await albums.create_album(session, body, editor_id=viewer.user_id)
+    album = await album_editing.create_album(session, body, editor_id=viewer.user_id)
     record_audit(album.id, album.title)
     return await albums.get_album_detail(session, album.id)
 
@@ -30,7 +30,7 @@ async def update_album(
     viewer: ActiveViewer,
     record_audit: AuditRecorder,
 ) -> AlbumDetail:
-    album = await albums.update_album(session, id, body, editor_id=viewer.user_id)
+    album = await album_editing.update_album(session, id, body, editor_id=viewer.user_id)
     record_audit(id, album.title)
     return await albums.get_album_detail(session, id)
 
@@ -39,7 +39,7 @@ async def update_album(
 async def delete_album(
     id: UUID, session: DatabaseSession, record_audit: AuditRecorder, now: Now
 ) -> None:
-    album = await albums.delete_album(session, id, now=now)
+    album = await album_editing.delete_album(session, id, now=now)
     record_audit(id, album.title)
 
 

@@ -5,6 +5,7 @@ from urllib.parse import urlsplit
 from uuid import UUID
 
 from pydantic import AwareDatetime
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -27,9 +28,9 @@ RECOGNITION_WINDOW = timedelta(days=30)
 NEWEST_FIRST = SortOrder(
     [col(MusicVideo.published_at), col(MusicVideo.id)], tuple[AwareDatetime, UUID]
 )
-VISIBLE_VIDEOS_STATEMENT = select_columns(
+ARTIST_VIDEOS_STATEMENT = select_columns(
     *(getattr(MusicVideo, field_name) for field_name in MusicVideoOutput.model_fields)
-).where(IS_MUSIC_VIDEO_VISIBLE)
+).where(col(MusicVideo.artist_id) == bindparam("artist_id"), IS_MUSIC_VIDEO_VISIBLE)
 
 
 async def list_music_videos(
@@ -38,10 +39,11 @@ async def list_music_videos(
     await require_artists(session, [artist_id])
     return await fetch_page(
         session,
-        VISIBLE_VIDEOS_STATEMENT.where(MusicVideo.artist_id == artist_id),
+        ARTIST_VIDEOS_STATEMENT,
         order=NEWEST_FIRST,
         cursor=cursor,
         build_item=MusicVideoOutput.model_validate,
+        params={"artist_id": artist_id},
     )
 
 
