@@ -2,7 +2,7 @@
 
 from typing import Annotated, TypeVar
 
-from pydantic import BeforeValidator, Field, SecretStr, ValidationError
+from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
@@ -12,7 +12,14 @@ def split_commas(value: str | list[str]) -> list[str]:
     return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
+def normalize_base_url(url: str) -> str:
+    if not url.startswith(("https://", "http://")):
+        raise ValueError("the URL must start with https:// or http://")
+    return url.rstrip("/")
+
+
 CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
+BaseUrl = Annotated[str, AfterValidator(normalize_base_url)]
 
 
 class CommandSettings(BaseSettings):
@@ -28,7 +35,7 @@ class Settings(CommandSettings):
     """What the features need, whichever adapters they run on."""
 
     session_secret: SecretStr = Field(min_length=32)
-    public_url: str
+    public_url: BaseUrl
     support_email: str
     application_id: str = "app.fanchant"
     android_certificate_fingerprints: CommaSeparated = []
@@ -48,15 +55,15 @@ class ProductionSettings(Settings):
     s3_access_key_id: str
     s3_secret_access_key: SecretStr
     s3_region: str = "us-east-1"
-    s3_endpoint_url: str | None = None
-    media_public_url: str
+    s3_endpoint_url: BaseUrl | None = None
+    media_public_url: BaseUrl
     mail_server: str
     mail_port: int = 587
     mail_starttls: bool = True
     mail_username: str = ""
     mail_password: SecretStr = SecretStr("")
     mail_from: str
-    music_catalog_url: str | None = None
+    music_catalog_url: BaseUrl | None = None
 
 
 def load_settings(settings_type: type[SettingsT]) -> SettingsT:

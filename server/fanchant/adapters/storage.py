@@ -71,7 +71,7 @@ async def call_s3(
 class S3MediaStorage:
     def __init__(self, settings: ProductionSettings) -> None:
         self.bucket = settings.s3_bucket
-        self.public_url = settings.media_public_url.rstrip("/")
+        self.public_url = settings.media_public_url
         self.client = boto3.Session().client(
             "s3",
             endpoint_url=settings.s3_endpoint_url,

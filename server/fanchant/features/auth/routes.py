@@ -53,6 +53,6 @@ async def exchange_authorization_code(
     id_token = await runtime.adapters.identity_provider.exchange_code(
         code=body.code,
         code_verifier=body.code_verifier,
-        redirect_uri=runtime.settings.public_url.rstrip("/") + SIGN_IN_CALLBACK_PATH,
+        redirect_uri=runtime.settings.public_url + SIGN_IN_CALLBACK_PATH,
     )
     return CodeExchangeOutput(id_token=id_token)
