@@ -6,7 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.sample_data.media import get_sample_media_url
 from dev.test_logins import get_sample_user_id
-from fanchant.features.giveaways import draw_format, lifecycle
+from fanchant.features.giveaways import awards, draw_format, lifecycle
 from fanchant.features.giveaways.default_rules import DEFAULT_RULES
 from fanchant.features.giveaways.schemas import DeliveryDetailsInput
 from fanchant.features.giveaways.service import claim_prize
@@ -130,6 +130,6 @@ async def load_samples(runtime: Runtime, now: datetime) -> None:
         finished = await create_entered_giveaway(session, FINISHED_GIVEAWAY, public_url, now)
         await lifecycle.draw_giveaway(session, finished, finished.ends_at)
         await mark_rank_sent(session, finished, 1)
-        claim_deadline = finished.ends_at + lifecycle.CLAIM_PERIOD
-        await lifecycle.appoint_successors(session, finished, claim_deadline)
+        claim_deadline = finished.ends_at + awards.CLAIM_PERIOD
+        await awards.appoint_successors(session, finished, claim_deadline)
         await mark_rank_sent(session, finished, 3)

@@ -43,6 +43,13 @@ async def test_winner_corrects_the_details(editor_client, giveaway_id, winner):
     assert award["deliveryDetails"]["country"] == "Korea"
 
 
+@pytest.mark.parametrize("phone_number", ["(503) 555-0142", "(+82) 10 1234 5678", "010.1234.5678"])
+async def test_common_phone_number_formats_are_accepted(giveaway_id, winner, phone_number):
+    response = await claim_prize(winner.client, giveaway_id, phoneNumber=phone_number)
+
+    assert response.status_code == 200
+
+
 @pytest.mark.usefixtures("winner")
 async def test_other_entrant_cannot_claim(giveaway_id, entrants):
     response = await claim_prize(entrants[1].client, giveaway_id)

@@ -67,6 +67,13 @@ async def test_draft_that_has_ended_cannot_open(editor_client, clock):
     assert response.json()["code"] == "giveaway_end_passed"
 
 
+@pytest.mark.parametrize("ends_at", ["0001-01-01T00:00:00+09:00", "9999-12-31T00:00:00Z"])
+async def test_out_of_range_end_is_refused(editor_client, ends_at):
+    body = GIVEAWAY_BODY | {"endsAt": ends_at}
+
+    assert (await editor_client.post("/editor/giveaways", json=body)).status_code == 422
+
+
 async def test_unknown_artist_is_refused(editor_client):
     body = GIVEAWAY_BODY | {"artistId": "nobody"}
 

@@ -30,4 +30,12 @@ def hash_ticket_list(tickets: Collection[str]) -> str:
 def rank_tickets(tickets: Collection[str], seed: str) -> list[str]:
     """Sort tickets into the drawn order, whose first ticket has rank 1."""
     key = f"{seed}:{hash_ticket_list(tickets)}".encode()
-    return sorted(tickets, key=lambda ticket: hmac.digest(key, ticket.encode(), "sha256"))
+    keyed_hmac = hmac.new(key, digestmod="sha256")
+
+    def compute_score(ticket: str) -> bytes:
+        # Copying skips the key setup, which is 40% of a short message's HMAC.
+        ticket_hmac = keyed_hmac.copy()
+        ticket_hmac.update(ticket.encode())
+        return ticket_hmac.digest()
+
+    return sorted(tickets, key=compute_score)

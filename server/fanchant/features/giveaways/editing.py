@@ -26,11 +26,15 @@ WEEK = timedelta(weeks=1)
 TERM_FIELDS = {"prize", "rules", "ends_at", "winner_count"}
 COPIED_FIELDS = TERM_FIELDS | {"title"}
 
+GIVEAWAY_STATEMENT = outputs.ALL_GIVEAWAYS.where(outputs.HAS_GIVEAWAY_ID)
+
 
 async def list_editor_giveaways(
     session: AsyncSession, *, cursor: str | None, now: datetime
 ) -> Page[EditorGiveawaySummary]:
-    page = await outputs.get_giveaway_page(session, viewer_id=None, cursor=cursor, now=now)
+    page = await outputs.get_giveaway_page(
+        session, outputs.ALL_GIVEAWAYS, viewer_id=None, cursor=cursor, now=now
+    )
     claims = await session.exec(
         select(GiveawayAward.giveaway_id).where(
             col(GiveawayAward.giveaway_id).in_([giveaway.id for giveaway in page.items]),
@@ -48,8 +52,10 @@ async def list_editor_giveaways(
 async def get_editor_giveaway(
     session: AsyncSession, giveaway_id: UUID, *, now: datetime
 ) -> EditorGiveawayOutput:
-    giveaway = await outputs.get_giveaway_output(session, giveaway_id, viewer_id=None, now=now)
-    awards = await outputs.get_awards(session, [giveaway_id])
+    giveaway = await outputs.get_giveaway_output(
+        session, GIVEAWAY_STATEMENT, giveaway_id, viewer_id=None, now=now
+    )
+    awards = await outputs.get_awards(session, [giveaway])
     return EditorGiveawayOutput(**dict(giveaway), awards=awards[giveaway_id])
 
 

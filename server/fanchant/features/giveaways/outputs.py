@@ -7,12 +7,12 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import ColumnElement, Uuid, bindparam
+from sqlalchemy import Uuid, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.api.pagination import Page, SortOrder, fetch_page
-from fanchant.database import select_columns
+from fanchant.database import ColumnSelect, select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.giveaways.schemas import (
     DrawnTicketOutput,
@@ -37,7 +37,8 @@ OWN_TICKET = select(GiveawayEntry.ticket).where(
     GiveawayEntry.giveaway_id == Giveaway.id,
     col(GiveawayEntry.user_id) == bindparam("viewer_id", type_=Uuid()),
 )
-GIVEAWAY_STATEMENT = select_columns(Giveaway, OWN_TICKET.label("own_ticket"))
+ALL_GIVEAWAYS = select_columns(Giveaway, OWN_TICKET.label("own_ticket"))
+HAS_GIVEAWAY_ID = col(Giveaway.id) == bindparam("giveaway_id")
 
 AWARD_STATEMENT = (
     select_columns(GiveawayAward, bundle_user_summary("user"))
@@ -64,9 +65,14 @@ def get_current_status(giveaway: Giveaway, now: datetime) -> GiveawayStatus:
 
 
 async def get_awards(
-    session: AsyncSession, giveaway_ids: list[UUID]
+    session: AsyncSession, giveaways: Sequence[Giveaway | GiveawayOutput]
 ) -> dict[UUID, list[GiveawayAwardOutput]]:
-    """Map each of giveaway_ids to its awards by rank, including their delivery details."""
+    """Map the id of each giveaway to its awards by rank, including their delivery details."""
+    giveaway_ids = [
+        giveaway.id for giveaway in giveaways if giveaway.status is GiveawayStatus.DRAWN
+    ]
+    if not giveaway_ids:
+        return defaultdict(list)
     result = await session.exec(AWARD_STATEMENT, params={"giveaway_ids": giveaway_ids})
     rows: Sequence[Any] = result.all()
     awards = defaultdict(list)
@@ -100,20 +106,21 @@ def build_giveaway_output(
 
 async def get_giveaway_page(
     session: AsyncSession,
-    *conditions: ColumnElement[bool],
+    statement: ColumnSelect,
+    *,
     viewer_id: UUID | None,
     cursor: str | None,
     now: datetime,
 ) -> Page[GiveawayOutput]:
     page = await fetch_page(
         session,
-        GIVEAWAY_STATEMENT.where(*conditions),
+        statement,
         order=LATEST_END_FIRST,
         cursor=cursor,
         build_item=lambda row: (row.Giveaway, row.own_ticket),
         params={"viewer_id": viewer_id},
     )
-    awards = await get_awards(session, [giveaway.id for giveaway, _ in page.items])
+    awards = await get_awards(session, [giveaway for giveaway, _ in page.items])
     items = [
         build_giveaway_output(giveaway, awards[giveaway.id], own_ticket=own_ticket, now=now)
         for giveaway, own_ticket in page.items
@@ -123,15 +130,16 @@ async def get_giveaway_page(
 
 async def get_giveaway_output(
     session: AsyncSession,
+    statement: ColumnSelect,
     giveaway_id: UUID,
-    *conditions: ColumnElement[bool],
+    *,
     viewer_id: UUID | None,
     now: datetime,
 ) -> GiveawayOutput:
-    has_id = col(Giveaway.id) == giveaway_id
-    page = await get_giveaway_page(
-        session, has_id, *conditions, viewer_id=viewer_id, cursor=None, now=now
-    )
-    if not page.items:
+    params = {"giveaway_id": giveaway_id, "viewer_id": viewer_id}
+    row: Any = (await session.exec(statement, params=params)).first()
+    if row is None:
         raise NotFoundError(f"giveaway_id={giveaway_id} does not exist")
-    return page.items[0]
+    giveaway, own_ticket = row
+    awards = await get_awards(session, [giveaway])
+    return build_giveaway_output(giveaway, awards[giveaway_id], own_ticket=own_ticket, now=now)

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.features.giveaways.lifecycle import IS_ENTRY_OF_AWARD
+from fanchant.features.giveaways.awards import IS_ENTRY_OF_AWARD
 from fanchant.models.giveaways import Giveaway, GiveawayAward, GiveawayEntry, GiveawayStatus
 
 

@@ -3,10 +3,11 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StringConstraints
+from pydantic import Field, StringConstraints
 
 from fanchant.api.input_limits import LIMITS
 from fanchant.api.schemas import ApiInput, ApiOutput, ArtistId, limit_text
+from fanchant.api.timestamps import BoundedTimestamp
 from fanchant.features.giveaways.default_rules import DEFAULT_RULES
 from fanchant.features.media.schemas import MediaKey
 from fanchant.features.user_summaries.schemas import UserSummary
@@ -61,7 +62,7 @@ class DeliveryDetailsInput(ApiInput):
     recipient_name: Annotated[str, limit_text(LIMITS.name_length)]
     address: Annotated[str, limit_text(LIMITS.note_length)]
     country: Annotated[str, limit_text(LIMITS.name_length)]
-    phone_number: Annotated[str, StringConstraints(pattern=r"^\+?[0-9][0-9 ().-]{5,24}$")]
+    phone_number: Annotated[str, StringConstraints(pattern=r"^[+(]{0,2}[0-9][0-9 ().-]{5,24}$")]
 
 
 class DeliveryDetailsOutput(ApiOutput):
@@ -96,5 +97,5 @@ class GiveawayInput(ApiInput):
     # Omitted keeps the image, and null removes it.
     image_key: MediaKey | None = None
     artist_id: ArtistId | None = None
-    ends_at: AwareDatetime
+    ends_at: BoundedTimestamp
     winner_count: int = Field(ge=1, le=50)

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 from sqlmodel import select
 
-from fanchant.features.giveaways import lifecycle
+from fanchant.features.giveaways import awards, lifecycle
 from fanchant.jobs import PeriodicJob
 from fanchant.models.giveaways import Giveaway, GiveawayAward, GiveawayStatus
 from fanchant.runtime import Runtime
@@ -24,12 +24,12 @@ async def close_ended_giveaways(runtime: Runtime, now: datetime) -> None:
 async def appoint_giveaway_successors(runtime: Runtime, now: datetime) -> None:
     async with runtime.open_read_session() as session:
         giveaway_ids = await session.exec(
-            select(GiveawayAward.giveaway_id).where(lifecycle.needs_successor(now)).distinct()
+            select(GiveawayAward.giveaway_id).where(awards.needs_successor(now)).distinct()
         )
     for giveaway_id in giveaway_ids:
         async with runtime.begin_transaction() as session:
             giveaway = await lifecycle.lock_giveaway(session, giveaway_id)
-            await lifecycle.appoint_successors(session, giveaway, now)
+            await awards.appoint_successors(session, giveaway, now)
 
 
 PERIODIC_JOBS = [
