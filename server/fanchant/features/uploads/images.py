@@ -10,6 +10,8 @@ from fanchant.features.uploads.renditions import (
     IMAGE_QUALITY,
     ConvertedMedia,
     Rendition,
+    downscale_image,
+    fit_size,
     require_pixel_count,
     save_still,
     save_thumb,
@@ -40,10 +42,9 @@ def convert_to_rgb(image: Image.Image) -> Image.Image:
 
 
 def convert_still(source: Image.Image, output_directory: Path) -> ConvertedMedia:
-    # draft lets the JPEG decoder skip the resolution that thumbnail discards.
-    source.draft(None, (MAXIMUM_EDGE, MAXIMUM_EDGE))
-    image = convert_to_rgb(source)
-    image.thumbnail((MAXIMUM_EDGE, MAXIMUM_EDGE))
+    # draft lets the JPEG decoder skip the resolution that downscale_image discards.
+    source.draft(None, fit_size(source.size, MAXIMUM_EDGE))
+    image = downscale_image(convert_to_rgb(source), MAXIMUM_EDGE)
     ImageOps.exif_transpose(image, in_place=True)
     return ConvertedMedia(
         file=save_still(image, output_directory / "file"),

@@ -11,6 +11,7 @@ from fanchant.features.uploads.renditions import (
     THUMB_EDGE,
     ConvertedMedia,
     Rendition,
+    fit_size,
     require_pixel_count,
     save_thumb,
 )
@@ -71,10 +72,8 @@ def decode_first_frame(path: Path) -> av.VideoFrame:
 
 
 def save_poster(frame: av.VideoFrame, output_directory: Path) -> Rendition:
-    scale = min(THUMB_EDGE / max(frame.width, frame.height), 1)
-    image = frame.to_image(
-        width=max(round(frame.width * scale), 1), height=max(round(frame.height * scale), 1)
-    )
+    width, height = fit_size((frame.width, frame.height), THUMB_EDGE)
+    image = frame.to_image(width=width, height=height)
     return save_thumb(image.rotate(frame.rotation, expand=True), output_directory)
 
 
