@@ -7,8 +7,8 @@ from PIL import Image
 
 from dev.sample_data.media import SAMPLE_MEDIA_DIRECTORY, get_sample_media_url
 from dev.test_logins import get_sample_user_id
+from fanchant.features.posts.creation import create_post
 from fanchant.features.posts.schemas import CreatePostInput
-from fanchant.features.posts.service import create_post
 from fanchant.features.uploads.videos import measure_duration_seconds
 from fanchant.models.media import Media, MediaFileKind, MediaPurpose, MediaStatus
 from fanchant.runtime import Runtime

@@ -4,9 +4,8 @@ from datetime import timedelta
 import pytest
 
 from fanchant.features.posts.lists import SCANNED_POST_COUNT
-from fanchant.features.posts.states import link_post_artists
-from fanchant.models.posts import Post, PostStatus
-from tests.factories import create_block, create_follow, create_post, create_user
+from fanchant.models.posts import Post, PostArtistLink, PostStatus
+from tests.factories import create_block, create_follow, create_post, create_user, insert_row
 from tests.fixtures.application import NOW
 from tests.posts.requests import fetch_post, list_captions, publish_post
 
@@ -24,8 +23,9 @@ each_filter = pytest.mark.parametrize(
 
 
 async def create_linked_post(session, author, **fields):
-    link_post_artists(session, await create_post(session, author, hashtags=["encore"], **fields))
-    await session.flush()
+    post = await create_post(session, author, hashtags=["encore"], **fields)
+    link = PostArtistLink(artist_id="twice", created_at=post.created_at, post_id=post.id)
+    await insert_row(session, link)
 
 
 @pytest.fixture

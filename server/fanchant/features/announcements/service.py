@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import ColumnElement
+from sqlalchemy import bindparam
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,20 +18,23 @@ NEWEST_FIRST = SortOrder(
     [col(Announcement.created_at), col(Announcement.id)], tuple[AwareDatetime, UUID]
 )
 
+ALL_ANNOUNCEMENTS = (
+    select_columns(
+        Announcement.id, Announcement.artist_id, Announcement.text, Announcement.pinned_until
+    )
+    .join(Artist)
+    .where(IS_ARTIST_LISTED)
+)
+PINNED_ANNOUNCEMENTS = ALL_ANNOUNCEMENTS.where(col(Announcement.pinned_until) > bindparam("now"))
+ARTIST_ANNOUNCEMENTS = PINNED_ANNOUNCEMENTS.where(col(Artist.id) == bindparam("artist_id"))
+
 
 async def list_announcements(
-    session: AsyncSession, *conditions: ColumnElement[bool], cursor: str | None
+    session: AsyncSession, *, cursor: str | None
 ) -> Page[AnnouncementOutput]:
-    statement = (
-        select_columns(
-            Announcement.id, Announcement.artist_id, Announcement.text, Announcement.pinned_until
-        )
-        .join(Artist)
-        .where(IS_ARTIST_LISTED, *conditions)
-    )
     return await fetch_page(
         session,
-        statement,
+        ALL_ANNOUNCEMENTS,
         order=NEWEST_FIRST,
         cursor=cursor,
         build_item=AnnouncementOutput.model_validate,
@@ -41,10 +44,14 @@ async def list_announcements(
 async def list_pinned_announcements(
     session: AsyncSession, *, artist_id: str | None, cursor: str | None, now: datetime
 ) -> Page[AnnouncementOutput]:
-    conditions = [col(Announcement.pinned_until) > now]
-    if artist_id:
-        conditions.append(col(Announcement.artist_id) == artist_id)
-    return await list_announcements(session, *conditions, cursor=cursor)
+    return await fetch_page(
+        session,
+        ARTIST_ANNOUNCEMENTS if artist_id else PINNED_ANNOUNCEMENTS,
+        order=NEWEST_FIRST,
+        cursor=cursor,
+        build_item=AnnouncementOutput.model_validate,
+        params={"now": now, "artist_id": artist_id},
+    )
 
 
 async def get_announcement(session: AsyncSession, announcement_id: UUID) -> Announcement:

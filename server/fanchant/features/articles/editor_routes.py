@@ -1,6 +1,8 @@
+from dataclasses import dataclass
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from fanchant.api.dependencies import ActiveViewer, AppRuntime, DatabaseSession, Now
 from fanchant.api.pagination import Cursor, Page
@@ -16,6 +18,30 @@ from fanchant.models.articles import Article
 router = APIRouter(tags=["editor"])
 
 
+@dataclass
+class ArticleForm:
+    """The dependencies of a request that saves an article."""
+
+    body: ArticleInput
+    session: DatabaseSession
+    runtime: AppRuntime
+    viewer: ActiveViewer
+    record_audit: AuditRecorder
+    now: Now
+
+    async def save_article(self, article: Article) -> EditorArticleOutput:
+        await editing.save_article(
+            self.session,
+            article,
+            self.body,
+            editor_id=self.viewer.user_id,
+            public_url=self.runtime.settings.public_url,
+            now=self.now,
+        )
+        self.record_audit(article.id, article.title)
+        return EditorArticleOutput.model_validate(article)
+
+
 @router.get("/articles")
 async def list_editor_articles(
     session: DatabaseSession, cursor: Cursor | None = None
@@ -29,48 +55,14 @@ async def get_editor_article(id: UUID, session: DatabaseSession) -> EditorArticl
 
 
 @router.post("/articles", status_code=201)
-async def create_article(
-    body: ArticleInput,
-    session: DatabaseSession,
-    runtime: AppRuntime,
-    viewer: ActiveViewer,
-    record_audit: AuditRecorder,
-    now: Now,
-) -> EditorArticleOutput:
-    article = Article(title=body.title, updated_at=now)
-    await editing.save_article(
-        session,
-        article,
-        body,
-        editor_id=viewer.user_id,
-        public_url=runtime.settings.public_url,
-        now=now,
-    )
-    record_audit(article.id, article.title)
-    return EditorArticleOutput.model_validate(article)
+async def create_article(form: Annotated[ArticleForm, Depends()]) -> EditorArticleOutput:
+    return await form.save_article(Article(title=form.body.title, updated_at=form.now))
 
 
 @router.put("/articles/{id}")
-async def update_article(
-    id: UUID,
-    body: ArticleInput,
-    session: DatabaseSession,
-    runtime: AppRuntime,
-    viewer: ActiveViewer,
-    record_audit: AuditRecorder,
-    now: Now,
-) -> EditorArticleOutput:
-    article = await editing.get_article(session, id, with_for_update=True)
-    await editing.save_article(
-        session,
-        article,
-        body,
-        editor_id=viewer.user_id,
-        public_url=runtime.settings.public_url,
-        now=now,
-    )
-    record_audit(id, article.title)
-    return EditorArticleOutput.model_validate(article)
+async def update_article(id: UUID, form: Annotated[ArticleForm, Depends()]) -> EditorArticleOutput:
+    article = await editing.get_article(form.session, id, with_for_update=True)
+    return await form.save_article(article)
 
 
 @router.delete("/articles/{id}", status_code=204)

@@ -2,10 +2,11 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, model_validator
+from pydantic import Field, model_validator
 
 from fanchant.api.input_limits import LIMITS
 from fanchant.api.schemas import ApiInput, ApiOutput, ArtistId, limit_text
+from fanchant.api.timestamps import BoundedTimestamp
 from fanchant.features.content.schemas import ContentItemOutput
 from fanchant.features.media.schemas import MediaKey
 from fanchant.models.articles import ArticleStatus
@@ -50,7 +51,7 @@ class ArticleInput(ApiInput):
     artist_ids: list[ArtistId] = Field(default=[], max_length=LIMITS.post_artist_count)
     status: ArticleStatus
     # Read only when status is scheduled.
-    published_at: AwareDatetime | None = None
+    published_at: BoundedTimestamp | None = None
 
     @model_validator(mode="after")
     def require_scheduled_time(self) -> Self:

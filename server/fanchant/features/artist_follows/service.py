@@ -2,7 +2,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal
+from sqlalchemy import ColumnElement, DateTime, Uuid, any_, bindparam, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -11,46 +11,58 @@ from fanchant.api.input_limits import LIMITS
 from fanchant.features.artist_follows.errors import ArtistFollowLimitError
 from fanchant.features.artists.service import IS_ARTIST_LISTED, require_artists
 from fanchant.models.artists import Artist
+from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.relationships import ArtistFollow
+from fanchant.statements import run_statement
+
+USER_ID = bindparam("follower_id", type_=Uuid())
+HAS_ARTIST_ID = col(Artist.id) == any_(bindparam("artist_ids", type_=STRING_ARRAY))
+# Locking in id order keeps two transactions that change the same artists from deadlocking.
+LOCKED_ARTIST_IDS = (
+    select(Artist.id).where(HAS_ARTIST_ID).order_by(col(Artist.id)).with_for_update(key_share=True)
+)
+ADJUST_COUNTS_STATEMENT = (
+    update(Artist)
+    .where(col(Artist.id).in_(LOCKED_ARTIST_IDS))
+    .values(follower_count=col(Artist.follower_count) + bindparam("delta"))
+)
+FOLLOW_COUNT_STATEMENT = select(func.count()).where(col(ArtistFollow.user_id) == USER_ID)
+NEW_FOLLOWS = (
+    select(USER_ID, Artist.id, bindparam("now", type_=DateTime(timezone=True)))
+    .where(HAS_ARTIST_ID, IS_ARTIST_LISTED)
+    .order_by(col(Artist.id))
+    .limit(bindparam("remaining_count"))
+)
+INSERT_STATEMENT = (
+    insert(ArtistFollow)
+    .from_select(["user_id", "artist_id", "created_at"], NEW_FOLLOWS)
+    .on_conflict_do_nothing()
+    .returning(col(ArtistFollow.artist_id))
+)
 
 
 async def adjust_follower_counts(
     session: AsyncSession, artist_ids: Collection[str], *, delta: int
 ) -> None:
-    # Locking in id order keeps two transactions that change the same artists from deadlocking.
-    locked_ids = (
-        select(Artist.id)
-        .where(col(Artist.id).in_(artist_ids))
-        .order_by(col(Artist.id))
-        .with_for_update(key_share=True)
-    )
-    await session.exec(
-        update(Artist)
-        .where(col(Artist.id).in_(locked_ids))
-        .values(follower_count=Artist.follower_count + delta)
-    )
+    await run_statement(session, ADJUST_COUNTS_STATEMENT, artist_ids=list(artist_ids), delta=delta)
 
 
 async def count_remaining_follows(session: AsyncSession, user_id: UUID) -> int:
-    result = await session.exec(select(func.count()).where(ArtistFollow.user_id == user_id))
-    return max(LIMITS.followed_artist_count - result.one(), 0)
+    result = await run_statement(session, FOLLOW_COUNT_STATEMENT, follower_id=user_id)
+    return max(LIMITS.followed_artist_count - int(result.scalar_one()), 0)
 
 
 async def add_artist_follows(
     session: AsyncSession, *, user_id: UUID, artist_ids: Collection[str], now: datetime
 ) -> None:
     """Follow artist_ids, skipping those that are followed, unlisted or over the limit."""
-    rows = (
-        select(literal(user_id), Artist.id, literal(now))
-        .where(col(Artist.id).in_(artist_ids), IS_ARTIST_LISTED)
-        .order_by(col(Artist.id))
-        .limit(await count_remaining_follows(session, user_id))
-    )
-    result = await session.exec(
-        insert(ArtistFollow)
-        .from_select(["user_id", "artist_id", "created_at"], rows)
-        .on_conflict_do_nothing()
-        .returning(col(ArtistFollow.artist_id))
+    result = await run_statement(
+        session,
+        INSERT_STATEMENT,
+        follower_id=user_id,
+        artist_ids=list(artist_ids),
+        remaining_count=await count_remaining_follows(session, user_id),
+        now=now,
     )
     await adjust_follower_counts(session, result.scalars().all(), delta=1)
 

@@ -1,6 +1,8 @@
+from dataclasses import asdict
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -8,29 +10,24 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fanchant.adapters.identity import Identity
 from fanchant.models.users import FeedFilter, User, UserSession
 from fanchant.realtime.events import get_session_room, queue_socket_disconnect
+from fanchant.statements import run_statement
 
 SESSION_LIFETIME = timedelta(days=30)
+
+INSERT_USER_STATEMENT = insert(User).on_conflict_do_nothing()
+USER_ID_STATEMENT = select(User.id).filter_by(
+    issuer=bindparam("issuer"), subject=bindparam("subject"), deleted_at=None
+)
 
 
 async def get_or_create_user_id(
     session: AsyncSession, identity: Identity, *, feed_filter: FeedFilter, now: datetime
 ) -> UUID:
-    await session.exec(
-        insert(User)
-        .values(
-            issuer=identity.issuer,
-            subject=identity.subject,
-            feed_filter=feed_filter,
-            created_at=now,
-        )
-        .on_conflict_do_nothing()
+    key = asdict(identity)
+    await run_statement(
+        session, INSERT_USER_STATEMENT, **key, feed_filter=feed_filter, created_at=now
     )
-    statement = select(User.id).where(
-        User.issuer == identity.issuer,
-        User.subject == identity.subject,
-        col(User.deleted_at).is_(None),
-    )
-    return (await session.exec(statement)).one()
+    return (await session.exec(USER_ID_STATEMENT, params=key)).one()
 
 
 def create_user_session(session: AsyncSession, user_id: UUID, *, now: datetime) -> UserSession:

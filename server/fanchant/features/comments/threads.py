@@ -1,9 +1,9 @@
 """Reads comments."""
 
-from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from pydantic import AwareDatetime
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -24,8 +24,8 @@ from fanchant.features.targets.service import get_visible_target
 from fanchant.models.comments import Comment
 
 SORT_COLUMNS = (col(Comment.created_at), col(Comment.id))
-NEWEST_FIRST = SortOrder(SORT_COLUMNS, tuple[datetime, UUID])
-OLDEST_FIRST = SortOrder(SORT_COLUMNS, tuple[datetime, UUID], is_ascending=True)
+NEWEST_FIRST = SortOrder(SORT_COLUMNS, tuple[AwareDatetime, UUID])
+OLDEST_FIRST = SortOrder(SORT_COLUMNS, tuple[AwareDatetime, UUID], is_ascending=True)
 
 
 async def get_comment_row(

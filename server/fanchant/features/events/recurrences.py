@@ -5,7 +5,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
 
-from sqlalchemy import ColumnElement, and_, extract, func
+from sqlalchemy import and_, any_, bindparam, extract, func, or_
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,9 +14,32 @@ from fanchant.database import select_columns
 from fanchant.features.artists.service import IS_ARTIST_LISTED
 from fanchant.features.events.schemas import EventOutput
 from fanchant.models.artists import Artist, ArtistMember
+from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.events import EventKind
+from fanchant.statements import run_statement
 
 Soloist = aliased(Artist, name="soloist")
+
+ARTIST_IDS = bindparam("artist_ids", type_=STRING_ARRAY)
+# A null artist_ids matches every listed artist.
+IS_ARTIST_REQUESTED = and_(
+    IS_ARTIST_LISTED, or_(ARTIST_IDS.is_(None), col(Artist.id) == any_(ARTIST_IDS))
+)
+BIRTH_DATE = func.coalesce(Soloist.birth_date, ArtistMember.birth_date, Artist.birth_date)
+BIRTHDAYS_STATEMENT = (
+    select_columns(
+        Artist.id, func.coalesce(Soloist.name, ArtistMember.name, Artist.name), BIRTH_DATE
+    )
+    .select_from(Artist)
+    .outerjoin(ArtistMember, col(ArtistMember.artist_id) == Artist.id)
+    .outerjoin(Soloist, col(Soloist.id) == ArtistMember.solo_artist_id)
+    .where(extract("month", BIRTH_DATE).in_(bindparam("months")), IS_ARTIST_REQUESTED)
+    .order_by(col(ArtistMember.id).is_not(None), col(Artist.catalog_index), col(Artist.id))
+)
+DEBUTS_STATEMENT = select_columns(Artist.id, Artist.name, Artist.debut_date).where(
+    extract("month", col(Artist.debut_date)).in_(bindparam("months")), IS_ARTIST_REQUESTED
+)
+STATEMENT_BY_KIND = {EventKind.BIRTHDAY: BIRTHDAYS_STATEMENT, EventKind.OTHER: DEBUTS_STATEMENT}
 
 
 def format_ordinal(number: int) -> str:
@@ -56,35 +79,14 @@ class Recurrence:
         )
 
 
-def match_listed_artists(artist_ids: Collection[str] | None) -> ColumnElement[bool]:
-    """Match the listed artists among artist_ids, or all of them for None."""
-    if artist_ids is None:
-        return IS_ARTIST_LISTED
-    return and_(IS_ARTIST_LISTED, col(Artist.id).in_(artist_ids))
-
-
 async def load_recurrences(
-    session: AsyncSession, *, months: Collection[int], artist_ids: Collection[str] | None
+    session: AsyncSession, *, months: Collection[int], artist_ids: list[str] | None
 ) -> dict[str, Recurrence]:
     """Map the key of each recurrence in months to it. A soloist takes precedence over a group."""
-    birth_date = func.coalesce(Soloist.birth_date, ArtistMember.birth_date, Artist.birth_date)
-    birthdays = (
-        select_columns(
-            Artist.id, func.coalesce(Soloist.name, ArtistMember.name, Artist.name), birth_date
-        )
-        .select_from(Artist)
-        .outerjoin(ArtistMember, col(ArtistMember.artist_id) == Artist.id)
-        .outerjoin(Soloist, col(Soloist.id) == ArtistMember.solo_artist_id)
-        .where(extract("month", birth_date).in_(months))
-        .order_by(col(ArtistMember.id).is_not(None), col(Artist.catalog_index), col(Artist.id))
-    )
-    debuts = select_columns(Artist.id, Artist.name, Artist.debut_date).where(
-        extract("month", col(Artist.debut_date)).in_(months)
-    )
-
     recurrences: dict[str, Recurrence] = {}
-    for kind, statement in ((EventKind.BIRTHDAY, birthdays), (EventKind.OTHER, debuts)):
-        for row in await session.exec(statement.where(match_listed_artists(artist_ids))):
+    for kind, statement in STATEMENT_BY_KIND.items():
+        rows = await run_statement(session, statement, months=list(months), artist_ids=artist_ids)
+        for row in rows:
             recurrence = Recurrence(kind, *row)
             recurrences.setdefault(recurrence.key, recurrence)
     return recurrences

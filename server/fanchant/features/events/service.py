@@ -4,17 +4,17 @@ from datetime import UTC, date, datetime, time, timedelta, timezone
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.api.pagination import Page, SortOrder, fetch_page
-from fanchant.database import ColumnSelect, select_columns
-from fanchant.errors import InvalidInputError, NotFoundError
-from fanchant.features.artists.service import require_artists
-from fanchant.features.events.recurrences import load_recurrences, match_listed_artists
-from fanchant.features.events.schemas import EventInput, EventOutput
+from fanchant.database import select_columns
+from fanchant.errors import InvalidInputError
+from fanchant.features.events.recurrences import IS_ARTIST_REQUESTED, load_recurrences
+from fanchant.features.events.schemas import EventOutput
 from fanchant.models.artists import Artist
 from fanchant.models.events import Event
+from fanchant.statements import run_statement
 
 # Korea has no daylight saving time.
 KST = timezone(timedelta(hours=9))
@@ -23,16 +23,16 @@ MAXIMUM_RANGE_DAYS = 400
 STORED_ID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 RECURRING_ID_PATTERN = re.compile(r"(?P<key>.+)\.(?P<year>[1-9][0-9]{3})")
 
-EARLIEST_FIRST = SortOrder([col(Event.date), col(Event.id)], tuple[date, UUID], is_ascending=True)
-LATEST_FIRST = SortOrder([col(Event.date), col(Event.id)], tuple[date, UUID])
 
-
-def select_stored_events(artist_ids: Collection[str] | None = None) -> ColumnSelect:
-    return (
-        select_columns(Event.id, Event.artist_id, Event.kind, Event.title, Event.date, Event.time)
-        .join(Artist)
-        .where(match_listed_artists(artist_ids))
-    )
+STORED_EVENTS = (
+    select_columns(Event.id, Event.artist_id, Event.kind, Event.title, Event.date, Event.time)
+    .join(Artist)
+    .where(IS_ARTIST_REQUESTED)
+)
+EVENTS_IN_RANGE = STORED_EVENTS.where(
+    col(Event.date).between(bindparam("first_date"), bindparam("last_date"))
+)
+EVENTS_WITH_IDS = STORED_EVENTS.where(col(Event.id).in_(bindparam("event_ids")))
 
 
 def build_event_output(row: Any) -> EventOutput:
@@ -60,7 +60,7 @@ def sort_events(events: Iterable[EventOutput]) -> list[EventOutput]:
 
 
 async def list_events(
-    session: AsyncSession, *, first_date: date, last_date: date, artist_ids: Collection[str] | None
+    session: AsyncSession, *, first_date: date, last_date: date, artist_ids: list[str] | None
 ) -> list[EventOutput]:
     """List the stored and recurring events of an inclusive range of days in Korea."""
     day_count = (last_date - first_date).days + 1
@@ -77,8 +77,8 @@ async def list_events(
         for year in range(first_date.year, last_date.year + 1)
         if year > recurrence.first_date.year
     ]
-    rows = await session.exec(
-        select_stored_events(artist_ids).where(col(Event.date).between(first_date, last_date))
+    rows = await run_statement(
+        session, EVENTS_IN_RANGE, first_date=first_date, last_date=last_date, artist_ids=artist_ids
     )
     events += [build_event_output(row) for row in rows]
     return sort_events(event for event in events if first_date <= event.date <= last_date)
@@ -87,7 +87,7 @@ async def list_events(
 async def find_events(session: AsyncSession, event_ids: Collection[str]) -> list[EventOutput]:
     """List the events of event_ids that still exist."""
     stored_ids = [UUID(event_id) for event_id in event_ids if STORED_ID_PATTERN.fullmatch(event_id)]
-    rows = await session.exec(select_stored_events().where(col(Event.id).in_(stored_ids)))
+    rows = await run_statement(session, EVENTS_WITH_IDS, event_ids=stored_ids, artist_ids=None)
     events = [build_event_output(row) for row in rows]
 
     recurrences = await load_recurrences(session, months=range(1, 13), artist_ids=None)
@@ -96,42 +96,3 @@ async def find_events(session: AsyncSession, event_ids: Collection[str]) -> list
         if match and match["key"] in recurrences:
             events.append(recurrences[match["key"]].build_event(int(match["year"])))
     return sort_events(events)
-
-
-async def list_stored_events(
-    session: AsyncSession, *, is_past: bool, cursor: str | None, now: datetime
-) -> Page[EventOutput]:
-    has_passed = col(Event.date) < now.astimezone(KST).date()
-    return await fetch_page(
-        session,
-        select_stored_events().where(has_passed if is_past else ~has_passed),
-        order=LATEST_FIRST if is_past else EARLIEST_FIRST,
-        cursor=cursor,
-        build_item=build_event_output,
-    )
-
-
-async def get_stored_event(session: AsyncSession, event_id: UUID) -> Event:
-    event = await session.get(Event, event_id)
-    if event is None:
-        raise NotFoundError(f"event_id={event_id} does not exist")
-    return event
-
-
-async def create_event(session: AsyncSession, fields: EventInput) -> EventOutput:
-    await require_artists(session, [fields.artist_id])
-    event = Event(**fields.model_dump())
-    session.add(event)
-    return build_event_output(event)
-
-
-async def update_event(session: AsyncSession, event_id: UUID, fields: EventInput) -> EventOutput:
-    await require_artists(session, [fields.artist_id])
-    event = await get_stored_event(session, event_id)
-    return build_event_output(event.sqlmodel_update(fields.model_dump()))
-
-
-async def delete_event(session: AsyncSession, event_id: UUID) -> Event:
-    event = await get_stored_event(session, event_id)
-    await session.delete(event)
-    return event

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, String, bindparam, func
 from sqlalchemy.orm import Mapped
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -16,6 +16,8 @@ from fanchant.features.profiles.service import require_profile
 from fanchant.models.relationships import Follow
 from fanchant.models.users import User
 
+HAS_HANDLE_PART = func.strpos(User.handle, bindparam("handle_part", type_=String())) > 0
+
 
 class FanList:
     """The accounts in the listed_fan column of the follows that match conditions, newest first."""
@@ -26,6 +28,7 @@ class FanList:
             .join_from(Follow, User, listed_fan == User.id)
             .where(IS_FAN_LISTED, *conditions)
         )
+        self.filtered_statement = self.statement.where(HAS_HANDLE_PART)
         self.order = SortOrder([col(Follow.created_at), listed_fan], tuple[AwareDatetime, UUID])
 
 
@@ -46,14 +49,12 @@ async def list_fans(
 ) -> Page[FanSummary]:
     if user_id != viewer_id:
         await require_profile(session, user_id)
-    statement = fan_list.statement
-    if handle_part := list_query.query.removeprefix("@").lower():
-        statement = statement.where(col(User.handle).contains(handle_part, autoescape=True))
+    handle_part = list_query.query.removeprefix("@").lower()
     return await fetch_page(
         session,
-        statement,
+        fan_list.filtered_statement if handle_part else fan_list.statement,
         order=fan_list.order,
         cursor=list_query.cursor,
         build_item=FanSummary.model_validate,
-        params={"user_id": user_id, "viewer_id": viewer_id},
+        params={"user_id": user_id, "viewer_id": viewer_id, "handle_part": handle_part},
     )

@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import AwareDatetime
 from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
@@ -26,7 +27,7 @@ from fanchant.models.likes import Like
 from fanchant.models.users import User
 from fanchant.statements import run_statement
 
-NEWEST_FIRST = SortOrder([col(Like.created_at), col(Like.id)], tuple[datetime, UUID])
+NEWEST_FIRST = SortOrder([col(Like.created_at), col(Like.id)], tuple[AwareDatetime, UUID])
 LIKED_TARGETS_STATEMENT = join_visible_targets(
     select_columns(TARGET_PREVIEW).select_from(Like),
     content_item_id=col(Like.content_item_id),

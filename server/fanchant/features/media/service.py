@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,22 +12,27 @@ from fanchant.features.media.objects import get_object_names
 from fanchant.models.media import Media, MediaPurpose, MediaStatus
 from fanchant.runtime import run_after_commit
 
+LOCK_OWNED_MEDIA_STATEMENT = (
+    select(Media)
+    .filter_by(owner_id=bindparam("owner_id"), purpose=bindparam("purpose"))
+    .where(col(Media.key).in_(bindparam("keys")), Media.status != MediaStatus.RELEASED)
+    .order_by(Media.key)
+    .with_for_update()
+)
+RELEASE_STATEMENT = (
+    update(Media)
+    .where(col(Media.status) != MediaStatus.RELEASED)
+    .values(status=MediaStatus.RELEASED)
+    .returning(Media, HAS_OPEN_REPORT.correlate(Media))
+)
+
 
 async def lock_owned_media(
     session: AsyncSession, keys: Sequence[str], *, owner_id: UUID, purpose: MediaPurpose
 ) -> list[Media]:
     """Lock the media of keys, and return it in that order."""
-    rows = await session.exec(
-        select(Media)
-        .where(
-            col(Media.key).in_(keys),
-            Media.owner_id == owner_id,
-            Media.purpose == purpose,
-            Media.status != MediaStatus.RELEASED,
-        )
-        .order_by(Media.key)
-        .with_for_update()
-    )
+    params = {"keys": keys, "owner_id": owner_id, "purpose": purpose}
+    rows = await session.exec(LOCK_OWNED_MEDIA_STATEMENT, params=params)
     media_by_key = {media.key: media for media in rows}
     if missing_keys := [key for key in keys if key not in media_by_key]:
         raise MediaUnavailableError(
@@ -56,13 +61,7 @@ async def attach_media(
 
 async def release_matching_media(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
     """Stop serving the media after the commit. purge_media repeats a storage call that fails."""
-    result = await session.exec(
-        update(Media)
-        .where(*conditions, col(Media.status) != MediaStatus.RELEASED)
-        .values(status=MediaStatus.RELEASED)
-        .returning(Media, HAS_OPEN_REPORT.correlate(Media))
-    )
-    rows = result.all()
+    rows = (await session.exec(RELEASE_STATEMENT.where(*conditions))).all()
 
     async def remove_objects(adapters: Adapters) -> None:
         for media, has_open_report in rows:
@@ -93,7 +92,7 @@ async def replace_image(
     purpose: MediaPurpose,
 ) -> str | None:
     """Attach key, release the image at current_url, and return the URL to store in its column."""
-    new_url = await session.scalar(select(Media.file_url).where(Media.key == key))
+    new_url = await session.scalar(select(Media.file_url).filter_by(key=key)) if key else None
     if new_url is not None and new_url == current_url:
         return current_url
     await release_image_url(session, current_url)

@@ -1,8 +1,8 @@
 """A user's list of notifications and its read state."""
 
-from datetime import datetime
 from uuid import UUID
 
+from pydantic import AwareDatetime
 from sqlalchemy import bindparam
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -18,7 +18,7 @@ from fanchant.features.notifications.sockets import queue_notifications_changed_
 from fanchant.models.notifications import Notification, NotificationType
 
 NEWEST_FIRST = SortOrder(
-    [col(Notification.created_at), col(Notification.id)], tuple[datetime, UUID]
+    [col(Notification.created_at), col(Notification.id)], tuple[AwareDatetime, UUID]
 )
 ONE_TYPE_STATEMENT = NOTIFICATIONS_STATEMENT.where(col(Notification.type) == bindparam("type"))
 

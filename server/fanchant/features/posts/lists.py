@@ -4,11 +4,11 @@ For the posts of followed fans, a scan by date is slow when those fans post rare
 fan's posts is slow when they are many. So a bounded scan comes first.
 """
 
-from datetime import datetime
 from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
+from pydantic import AwareDatetime
 from sqlalchemy import ColumnElement, Uuid, bindparam, func, true
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -26,9 +26,9 @@ from fanchant.text.hashtags import normalize_hashtag
 SCANNED_POST_COUNT = 1_000
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
-NEWEST_POST_FIRST = SortOrder([col(Post.created_at), col(Post.id)], tuple[datetime, UUID])
+NEWEST_POST_FIRST = SortOrder([col(Post.created_at), col(Post.id)], tuple[AwareDatetime, UUID])
 NEWEST_LINK_FIRST = SortOrder(
-    [col(PostArtistLink.created_at), col(PostArtistLink.post_id)], tuple[datetime, UUID]
+    [col(PostArtistLink.created_at), col(PostArtistLink.post_id)], tuple[AwareDatetime, UUID]
 )
 POST_KEYS = select_columns(col(Post.id).label("post_id"), col(Post.created_at).label("posted_at"))
 

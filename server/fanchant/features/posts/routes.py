@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from fanchant.api.dependencies import ActiveViewer, DatabaseSession, Now, SignedInViewer
 from fanchant.api.pagination import Page
-from fanchant.features.posts import lists, service, states
+from fanchant.features.posts import creation, lists, service, states
 from fanchant.features.posts.schemas import CreatePostInput, PostListQuery, PostOutput
 
 router = APIRouter(tags=["posts"])
@@ -22,7 +22,7 @@ async def list_posts(
 async def create_post(
     body: CreatePostInput, session: DatabaseSession, viewer: ActiveViewer, now: Now
 ) -> PostOutput:
-    return await service.create_post(session, body, author_id=viewer.user_id, now=now)
+    return await creation.create_post(session, body, author_id=viewer.user_id, now=now)
 
 
 @router.get("/posts/{id}")

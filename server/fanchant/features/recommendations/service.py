@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import AwareDatetime
 from sqlalchemy import Uuid, and_, bindparam, exists, or_
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
@@ -25,7 +26,7 @@ from fanchant.models.users import User
 from fanchant.statements import run_statement
 
 LATEST_FOLLOW_FIRST = SortOrder(
-    [col(Follow.created_at), col(Follow.followee_id)], tuple[datetime, UUID]
+    [col(Follow.created_at), col(Follow.followee_id)], tuple[AwareDatetime, UUID]
 )
 
 SENDER_ID = bindparam("sender_id", type_=Uuid())

@@ -16,11 +16,13 @@ NEWEST_FIRST = SortOrder(
     [col(ContentItem.published_at), col(ContentItem.id)], tuple[AwareDatetime, UUID]
 )
 
+NOTED_ITEMS_STATEMENT = select_content_items(None).where(col(ContentItem.editor_note).is_not(None))
+
 
 async def list_noted_items(session: AsyncSession, *, cursor: str | None) -> Page[ContentItemOutput]:
     return await fetch_page(
         session,
-        select_content_items(None).where(col(ContentItem.editor_note).is_not(None)),
+        NOTED_ITEMS_STATEMENT,
         order=NEWEST_FIRST,
         cursor=cursor,
         build_item=ContentItemOutput.model_validate,
