@@ -1,7 +1,6 @@
 import { callApi, signInThroughApi } from './support/accounts';
 import { chooseArtist, createEvent, createUniqueTitle, getDateInDays } from './support/artists';
 import { openEditorTool } from './support/editor';
-import { pickSampleMedia } from './support/media';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';
 
@@ -65,28 +64,4 @@ test('an editor turns a timed event into an all-day event', async ({ page }) => 
 
   await expect(page.getByRole('button', { name: event.title })).toBeVisible();
   await expect(page.getByRole('button', { name: event.title })).not.toContainText('KST');
-});
-
-test('the Album form adds an album with its cover and tracks', async ({ page, otherPage }) => {
-  const title = createUniqueTitle('Night Drive');
-  await openEditorTool(page, 'Albums');
-  await page.getByRole('searchbox').fill('Woodz');
-  await page.getByRole('link', { name: 'Woodz' }).click();
-
-  await page.getByRole('button', { name: 'New album' }).click();
-  await pickSampleMedia(page.getByRole('button', { name: 'Add cover' }), 'vinyl_2.jpg');
-  await expect(page.getByRole('button', { name: 'Change cover' })).toBeVisible();
-  await page.getByRole('textbox', { name: 'Title' }).fill(title);
-  await page.getByRole('textbox', { name: 'Release date' }).fill('2026-11');
-  await page.getByRole('textbox', { name: 'Track 1', exact: true }).fill('Headlights');
-  await page.getByRole('button', { name: 'Add track' }).click();
-  await page.getByRole('textbox', { name: 'Track 2', exact: true }).fill('Exit 9');
-  await page.getByRole('textbox', { name: 'Length of track 2' }).fill('3:07');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('button', { name: title }).locator('img')).toBeVisible();
-
-  await openAsGuest(otherPage, '/artists/woodz?tab=albums');
-  await otherPage.getByRole('link', { name: title }).click();
-  await expect(otherPage.getByText('November 2026 · 2 tracks')).toBeVisible();
-  await expect(otherPage.getByText('3:07')).toBeVisible();
 });

@@ -1,12 +1,8 @@
-import { callApi, signInThroughApi } from './support/accounts';
+import { callApi, pressButton, signInThroughApi } from './support/accounts';
 import { createLink, createUniqueWord } from './support/curation';
 import { openAsEditor, openEditorTool } from './support/editor';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function createStory() {
   const title = `BTOB ${createUniqueWord()} ${createUniqueWord()}`;
@@ -28,19 +24,19 @@ async function openNewSource(page) {
 
 async function chooseEditorAction(page, item, label) {
   await openAsEditor(page, `/content/${item.id}`);
-  await getButton(page, 'Editor actions').click();
+  await pressButton(page, 'Editor actions');
   await page.getByRole('button', { name: label }).click();
 }
 
 test('a previewed source is added, and its items reach a guest', async ({ page, otherPage }) => {
   const name = createUniqueWord();
   await openEditorTool(page, 'Sources');
-  await getButton(page, 'New source').click();
+  await pressButton(page, 'New source');
   await page.getByLabel('Feed address').fill(`${name}.example/feed.xml`);
-  await getButton(page, 'Preview').click();
+  await pressButton(page, 'Preview');
   await expect(page.getByText('3 items found')).toBeVisible();
 
-  await getButton(page, 'Add').click();
+  await pressButton(page, 'Add');
 
   await page.getByRole('searchbox').fill(name);
   await expect(page.getByRole('button', { name })).toContainText('Active', { timeout: 20_000 });
@@ -52,7 +48,7 @@ test('an editor pauses a source', async ({ page }) => {
   const name = await openNewSource(page);
 
   await page.getByRole('switch', { name: 'Pause this source' }).click();
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name })).toContainText('Paused');
 });
@@ -60,8 +56,8 @@ test('an editor pauses a source', async ({ page }) => {
 test('an editor deletes a source', async ({ page }) => {
   await openNewSource(page);
 
-  await getButton(page, 'Delete source').click();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Delete source');
+  await pressButton(page, 'Delete');
 
   await expect(page.getByText('No matching source')).toBeVisible();
 });
@@ -70,10 +66,10 @@ test('a link that an editor adds reaches a guest', async ({ page, otherPage }) =
   const word = createUniqueWord();
   await openEditorTool(page, 'Add link');
   await page.getByRole('textbox', { name: 'Link' }).fill(`${word}.example/radio`);
-  await getButton(page, 'Fill in from the page').click();
-  await expect(getButton(page, 'Remove MAMAMOO')).toBeVisible();
+  await pressButton(page, 'Fill in from the page');
+  await expect(page.getByRole('button', { name: 'Remove MAMAMOO' })).toBeVisible();
 
-  await getButton(page, 'Publish').click();
+  await pressButton(page, 'Publish');
 
   await expect(page.getByText('Link added to the feed')).toBeVisible();
   await openAsGuest(otherPage, '/', ['mamamoo']);
@@ -83,13 +79,13 @@ test('a link that an editor adds reaches a guest', async ({ page, otherPage }) =
 test('a hidden item is unavailable until it is restored', async ({ page, otherPage }) => {
   const item = await createLink();
   await chooseEditorAction(page, item, 'Hide item');
-  await getButton(page, 'Hide').click();
+  await pressButton(page, 'Hide');
   await expect(page.getByText('Item hidden')).toBeVisible();
   await openAsGuest(otherPage, `/content/${item.id}`);
   await expect(otherPage.getByText('No longer available')).toBeVisible();
 
   await openEditorTool(page, 'Hidden items');
-  await getButton(page.getByRole('article').filter({ hasText: item.title }), 'Restore').click();
+  await pressButton(page.getByRole('article').filter({ hasText: item.title }), 'Restore');
 
   await expect(page.getByText('Item restored')).toBeVisible();
   await otherPage.reload();
@@ -99,8 +95,8 @@ test('a hidden item is unavailable until it is restored', async ({ page, otherPa
 test('an item whose artists are removed moves to Entertainment', async ({ page }) => {
   await chooseEditorAction(page, await createLink(), 'Change artists');
 
-  await getButton(page, 'Remove BTOB').click();
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Remove BTOB');
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('link', { name: 'Entertainment', exact: true })).toBeVisible();
 });
@@ -119,7 +115,7 @@ test('an editor splits an item from its story', async ({ page }) => {
   const [report] = await createStory();
   await chooseEditorAction(page, report, 'Split from story');
 
-  await getButton(page, 'Split').click();
+  await pressButton(page, 'Split');
 
   await expect(page.getByText('Split from its story', { exact: true })).toBeVisible();
   await expect(page.getByText(/^Covered by/)).toBeHidden();

@@ -1,5 +1,8 @@
 import { callApi, createUniqueHandle, signInThroughApi } from './support/accounts';
+import { createUniqueTitle } from './support/artists';
 import { openArtistForm, openEditorTool } from './support/editor';
+import { pickSampleMedia } from './support/media';
+import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';
 
 async function listCatalogNames() {
@@ -38,9 +41,7 @@ test('an uploaded photo becomes the artist’s image', async ({ page }) => {
   await openEditorTool(page, 'Artists');
   await openArtistForm(page, artist.name);
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add photo' }).click();
-  await (await fileChooser).setFiles('server/dev/sample_media/stage_1.jpg');
+  await pickSampleMedia(page.getByRole('button', { name: 'Add photo' }), 'stage_1.jpg');
   await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Artist saved')).toBeVisible();
@@ -70,4 +71,28 @@ test('a restored artist returns to the catalog', async ({ page }) => {
   await page.getByRole('button', { name: 'Restore', exact: true }).click();
 
   await expect.poll(listCatalogNames).toContain(artist.name);
+});
+
+test('the Album form adds an album with its cover and tracks', async ({ page, otherPage }) => {
+  const title = createUniqueTitle('Night Drive');
+  await openEditorTool(page, 'Albums');
+  await page.getByRole('searchbox').fill('Woodz');
+  await page.getByRole('link', { name: 'Woodz' }).click();
+
+  await page.getByRole('button', { name: 'New album' }).click();
+  await pickSampleMedia(page.getByRole('button', { name: 'Add cover' }), 'vinyl_2.jpg');
+  await expect(page.getByRole('button', { name: 'Change cover' })).toBeVisible();
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await page.getByRole('textbox', { name: 'Release date' }).fill('2026-11');
+  await page.getByRole('textbox', { name: 'Track 1', exact: true }).fill('Headlights');
+  await page.getByRole('button', { name: 'Add track' }).click();
+  await page.getByRole('textbox', { name: 'Track 2', exact: true }).fill('Exit 9');
+  await page.getByRole('textbox', { name: 'Length of track 2' }).fill('3:07');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('button', { name: title }).locator('img')).toBeVisible();
+
+  await openAsGuest(otherPage, '/artists/woodz?tab=albums');
+  await otherPage.getByRole('link', { name: title }).click();
+  await expect(otherPage.getByText('November 2026 · 2 tracks')).toBeVisible();
+  await expect(otherPage.getByText('3:07')).toBeVisible();
 });
