@@ -9,13 +9,14 @@ export function FormArtistField<Values extends FieldValues, Output>({
   ...props
 }: FormFieldProps<Values, Output, string>) {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
 
   return (
     <ArtistField
       {...props}
+      focusRef={ref}
       error={error?.message}
       maximumCount={1}
       artistIds={value ? [value] : []}
@@ -31,9 +32,17 @@ export function FormArtistListField<Values extends FieldValues, Output>({
   ...props
 }: FormFieldProps<Values, Output, string[]> & { maximumCount: number }) {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
 
-  return <ArtistField {...props} error={error?.message} artistIds={value} onChange={onChange} />;
+  return (
+    <ArtistField
+      {...props}
+      focusRef={ref}
+      error={error?.message}
+      artistIds={value}
+      onChange={onChange}
+    />
+  );
 }

@@ -9,11 +9,17 @@ export function FormChoiceField<Values extends FieldValues, Output>({
   ...props
 }: FormFieldProps<Values, Output, string> & { options: readonly Option<string>[] }) {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
 
   return (
-    <ChoiceField<string> {...props} value={value} error={error?.message} onChange={onChange} />
+    <ChoiceField<string>
+      {...props}
+      value={value}
+      focusRef={ref}
+      error={error?.message}
+      onChange={onChange}
+    />
   );
 }

@@ -18,13 +18,13 @@ export function FormDateField<Values extends FieldValues, Output>({
   ...fieldProps
 }: FormFieldProps<Values, Output, string | null> & { isOptional?: boolean }) {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const noun = fieldProps.label.toLowerCase();
+  const lowercaseLabel = fieldProps.label.toLowerCase();
 
   return (
-    <Field {...fieldProps} error={error?.message}>
+    <Field {...fieldProps} focusRef={ref} error={error?.message}>
       <DateTimeFrame>
         {value ? (
           <DateInput label={fieldProps.label} value={value} onChange={onChange} />
@@ -32,7 +32,7 @@ export function FormDateField<Values extends FieldValues, Output>({
           <Button
             variant="plain"
             icon={CalendarPlus}
-            label={`Add ${noun}`}
+            label={`Add ${lowercaseLabel}`}
             onPress={() => onChange(format(new Date(), 'yyyy-MM-dd'))}
             style={styles.addButton}
           />
@@ -40,7 +40,7 @@ export function FormDateField<Values extends FieldValues, Output>({
         {isOptional && value && (
           <IconButton
             icon={X}
-            label={`Remove ${noun}`}
+            label={`Remove ${lowercaseLabel}`}
             iconSize={18}
             color="textMuted"
             onPress={() => onChange(null)}

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
@@ -9,8 +10,13 @@ import { Text } from '../ui/Text';
 export function FormError({ message }: { message: string }) {
   const styles = useStyles();
 
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
-    <View role="alert" aria-live="polite" style={styles.banner}>
+    <View role="alert" style={styles.banner}>
       <Icon icon={CircleAlert} color="danger" />
       <Text variant="label" color="danger" style={styles.message}>
         {message}

@@ -27,11 +27,11 @@ export function FormImageField<Values extends FieldValues, Output>({
   const guardWrite = useWriteGuard();
   const { pickAndUploadImage, isUploading, progress } = useImageUpload('editorial');
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
   const image = isUploading ? null : imageFieldSchema.parse(value);
-  const noun = fieldProps.label.toLowerCase();
+  const lowercaseLabel = fieldProps.label.toLowerCase();
 
   async function chooseImage() {
     if (isUploading) return;
@@ -40,10 +40,11 @@ export function FormImageField<Values extends FieldValues, Output>({
   }
 
   return (
-    <Field {...fieldProps} error={error?.message}>
+    <Field {...fieldProps} focusRef={ref} error={error?.message}>
       <View style={styles[shape]}>
         <Pressable
-          aria-label={`${image ? 'Change' : 'Add'} ${noun}`}
+          aria-label={`${image ? 'Change' : 'Add'} ${lowercaseLabel}`}
+          aria-busy={isUploading}
           {...guardWrite(chooseImage)}
           style={[styles.frame, !image && styles.emptyFrame]}
         >
@@ -52,15 +53,15 @@ export function FormImageField<Values extends FieldValues, Output>({
           ) : (
             <Icon icon={ImagePlus} size={26} color="link" />
           )}
-          <Text variant="labelStrong" color="link">
-            {isUploading ? `Uploading ${Math.round(progress * 100)}%` : `Add ${noun}`}
+          <Text variant="labelStrong" color="link" align="center">
+            {isUploading ? `Uploading ${Math.round(progress * 100)}%` : `Add ${lowercaseLabel}`}
           </Text>
           {image && <RemoteImage url={image.url} style={StyleSheet.absoluteFill} />}
         </Pressable>
         {image && (
           <IconButton
             icon={X}
-            label={`Remove ${noun}`}
+            label={`Remove ${lowercaseLabel}`}
             variant="overlay"
             onPress={() => onChange(null)}
             style={styles.removeButton}

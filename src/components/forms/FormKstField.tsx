@@ -12,7 +12,7 @@ export function FormKstField<Values extends FieldValues, Output>({
   label,
 }: FormFieldProps<Values, Output, string>) {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
   const wallClock = convertToKst(value);
@@ -21,6 +21,7 @@ export function FormKstField<Values extends FieldValues, Output>({
     <Field
       label={`${label} (KST)`}
       hint={`${formatDateTime(value)} your time`}
+      focusRef={ref}
       error={error?.message}
     >
       <DateTimeFrame>

@@ -49,7 +49,7 @@ test('a failed submit keeps the input', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Encore');
 });
 
-test('going back with unsaved input asks first', async () => {
+test('going back with unsaved input requests confirmation', async () => {
   await fillAndPress('Encore', 'Back');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();

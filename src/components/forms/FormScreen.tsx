@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useEffect } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useIsUploadingImage } from '../../hooks/media/useImageUpload';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -20,7 +20,7 @@ interface FormScreenProps<Values extends FieldValues, Output> extends PropsWithC
   onSubmit: (values: Output) => Promise<unknown>;
   /** False while the form waits for something, such as an upload. */
   canSubmit?: boolean;
-  /** Closes the screen without a question, for example after its record is deleted. */
+  /** Closes the screen without the discard confirmation, for example after its record is deleted. */
   shouldClose?: boolean;
 }
 
@@ -48,9 +48,14 @@ export function FormScreen<Values extends FieldValues, Output>({
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
 
-  const submitForm = form.handleSubmit(values =>
-    onSubmit(values).catch(error => form.setError('root', { message: getErrorMessage(error) })),
-  );
+  const submitForm = form.handleSubmit(async values => {
+    Keyboard.dismiss();
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      form.setError('root', { message: getErrorMessage(error) });
+    }
+  });
 
   return (
     <Screen
