@@ -8,7 +8,7 @@ import { spacing } from '../../../theme';
 import { formatUserName } from '../../../utils/userNames';
 import { Button } from '../../ui/Button';
 
-const REMOVAL_QUESTIONS: Record<ReportTargetType, { title: string; message: string }> = {
+const REMOVAL_CONFIRMATIONS: Record<ReportTargetType, { title: string; message: string }> = {
   post: {
     title: 'Remove this post?',
     message: 'Fans will see “Post removed”. This can’t be undone.',
@@ -30,12 +30,12 @@ export function ReportActions({ group }: { group: ReportGroup }) {
   const removal = useRemoveReportedTarget();
 
   async function confirmRemoval() {
-    const question = {
-      ...REMOVAL_QUESTIONS[targetType],
+    const isConfirmed = await requestConfirmation({
+      ...REMOVAL_CONFIRMATIONS[targetType],
       confirmLabel: 'Remove',
       isDestructive: true,
-    };
-    if (await requestConfirmation(question)) removal.mutate({ path: { targetId } });
+    });
+    if (isConfirmed) removal.mutate({ path: { targetId } });
   }
 
   return (

@@ -10,6 +10,7 @@ import { PlayBadge } from '../../ui/MediaBadge';
 import { Pressable } from '../../ui/Pressable';
 import { RemoteImage } from '../../ui/RemoteImage';
 import { Text } from '../../ui/Text';
+import { ReportTargetLink } from './ReportTargetLink';
 
 /** The target as its reporters saw it. */
 export function ReportSnapshot({ group }: { group: ReportGroup }) {
@@ -33,6 +34,7 @@ export function ReportSnapshot({ group }: { group: ReportGroup }) {
           />
         )}
       </View>
+      {group.status !== 'actioned' && <ReportTargetLink group={group} />}
     </View>
   );
 }
