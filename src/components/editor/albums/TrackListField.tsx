@@ -1,15 +1,21 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type Control, useFieldArray } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type AlbumValues, EMPTY_TRACK } from '../../../hooks/editor/useAlbumForm';
-import { spacing } from '../../../theme';
+import { MAX_FONT_SCALE, spacing } from '../../../theme';
 import { FormTextField } from '../../forms/FormTextField';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 
+const DURATION_TEXT_WIDTH = 44;
+const INPUT_INSET = 36;
+// Centres the remove button on the inputs, below their labels.
+const REMOVE_BUTTON_OFFSET = 28;
+
 export function TrackListField({ control }: { control: Control<AlbumValues> }) {
   const { fields, append, remove } = useFieldArray({ control, name: 'tracks' });
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   return (
     <>
@@ -20,15 +26,17 @@ export function TrackListField({ control }: { control: Control<AlbumValues> }) {
               control={control}
               name={`tracks.${index}.title`}
               label={`Track ${index + 1}`}
+              enterKeyHint="next"
             />
           </View>
-          <View style={styles.duration}>
+          <View style={{ width: DURATION_TEXT_WIDTH * fontScale + INPUT_INSET }}>
             <FormTextField
               control={control}
               name={`tracks.${index}.duration`}
               label="Length"
               aria-label={`Length of track ${index + 1}`}
               placeholder="m:ss"
+              enterKeyHint={index < fields.length - 1 ? 'next' : 'done'}
               keyboardType="numbers-and-punctuation"
             />
           </View>
@@ -39,7 +47,7 @@ export function TrackListField({ control }: { control: Control<AlbumValues> }) {
               color="textMuted"
               label={`Remove track ${index + 1}`}
               onPress={() => remove(index)}
-              style={styles.removeButton}
+              style={[styles.removeButton, { marginTop: REMOVE_BUTTON_OFFSET * fontScale }]}
             />
           )}
         </View>
@@ -52,7 +60,5 @@ export function TrackListField({ control }: { control: Control<AlbumValues> }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   title: { flex: 1, marginRight: spacing.sm },
-  duration: { width: 80 },
-  // Centres the button on the inputs, below their labels.
-  removeButton: { marginTop: 28, marginRight: -spacing.sm },
+  removeButton: { marginRight: -spacing.sm },
 });

@@ -8,11 +8,11 @@ import { Field } from '../../forms/Field';
 import { FormImageField } from '../../forms/FormImageField';
 import { FormTextField } from '../../forms/FormTextField';
 import { Pressable } from '../../ui/Pressable';
-import type { ArtistFormProps } from './artistFormSchema';
+import type { ArtistFormProps } from './artistFormValues';
 
 const COLOR_FIELDS = [
-  { name: 'primaryColor', label: 'Light color' },
-  { name: 'secondaryColor', label: 'Deep color' },
+  { name: 'primaryColor', label: 'Light color', enterKeyHint: 'next' },
+  { name: 'secondaryColor', label: 'Deep color', enterKeyHint: 'done' },
 ] as const;
 
 export function ArtistAppearanceFields({ form }: ArtistFormProps) {
@@ -61,6 +61,7 @@ export function ArtistAppearanceFields({ form }: ArtistFormProps) {
             <FormTextField
               control={control}
               {...field}
+              keyboardType="ascii-capable"
               autoCapitalize="characters"
               autoCorrect={false}
             />

@@ -10,7 +10,7 @@ import { ArchiveArtistButton } from './ArchiveArtistButton';
 import { ArtistAppearanceFields } from './ArtistAppearanceFields';
 import { ArtistPreview } from './ArtistPreview';
 import { MemberListFields } from './MemberListFields';
-import { artistFormSchema, buildArtistInput, buildArtistValues } from './artistFormSchema';
+import { artistFormSchema, buildArtistInput, buildArtistValues } from './artistFormValues';
 
 const TYPE_OPTIONS = [
   { value: 'group', label: 'Group' },
@@ -46,10 +46,16 @@ export function ArtistForm({ artist }: { artist?: EditorArtistOutput }) {
         name="name"
         label="Name"
         hint="Use the official casing, like aespa or TWICE."
+        enterKeyHint="next"
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <FormTextField control={control} name="koreanName" label="Name in Hangul" />
+      <FormTextField
+        control={control}
+        name="koreanName"
+        label="Name in Hangul"
+        enterKeyHint="next"
+      />
       <FormTextField
         control={control}
         name="aliases"

@@ -5,16 +5,19 @@ import { ARTIST_GRADIENT_PRESETS } from '../../../theme/artistGradients';
 import { ArtistAvatar } from '../../catalog/ArtistAvatar';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { type ArtistFormProps, isHexColor } from './artistFormSchema';
+import { type ArtistFormProps, colorSchema } from './artistFormValues';
+
+const [FALLBACK_COLORS] = ARTIST_GRADIENT_PRESETS;
 
 export function ArtistPreview({ form }: ArtistFormProps) {
   const [name, koreanName, fandomName, image, primaryColor, secondaryColor] = useWatch({
     control: form.control,
     name: ['name', 'koreanName', 'fandomName', 'image', 'primaryColor', 'secondaryColor'],
   });
-  const colors = [primaryColor, secondaryColor].every(isHexColor)
-    ? { primaryColor, secondaryColor }
-    : ARTIST_GRADIENT_PRESETS[0];
+  const colors = {
+    primaryColor: colorSchema.safeParse(primaryColor).data ?? FALLBACK_COLORS.primaryColor,
+    secondaryColor: colorSchema.safeParse(secondaryColor).data ?? FALLBACK_COLORS.secondaryColor,
+  };
 
   return (
     <Card style={styles.card}>

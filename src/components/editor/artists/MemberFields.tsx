@@ -11,7 +11,7 @@ import { FormTextField } from '../../forms/FormTextField';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import type { ArtistFormProps } from './artistFormSchema';
+import type { ArtistFormProps } from './artistFormValues';
 
 interface MemberFieldsProps extends ArtistFormProps {
   index: number;
@@ -41,12 +41,14 @@ export function MemberFields({ form: { control }, index, onRemove }: MemberField
             control={control}
             name={`${path}.name`}
             label="Stage name"
+            enterKeyHint="next"
             autoCorrect={false}
           />
           <FormTextField
             control={control}
             name={`${path}.koreanName`}
             label="Stage name in Hangul"
+            enterKeyHint="next"
           />
           <FormTextField
             control={control}

@@ -4,7 +4,7 @@ import { LIMITS } from '../../../services/api/limits';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { MemberFields } from './MemberFields';
-import { type ArtistFormProps, buildMemberValues } from './artistFormSchema';
+import { type ArtistFormProps, buildMemberValues } from './artistFormValues';
 
 export function MemberListFields({ form }: ArtistFormProps) {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'members' });

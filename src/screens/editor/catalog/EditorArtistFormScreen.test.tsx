@@ -56,6 +56,26 @@ test('a preset sets both colors', async () => {
   });
 });
 
+test('a color without # is accepted', async () => {
+  await renderForm('twice');
+
+  fireEvent.changeText(screen.getByLabelText('Deep color'), '0F766E');
+
+  expect((await saveAndGetBody()).secondaryColor).toBe('#0F766E');
+});
+
+test('the music catalog id is extracted from a URL', async () => {
+  const id = '8da127cc-c432-418f-b356-ef36210d82ac';
+  await renderForm('twice');
+
+  fireEvent.changeText(
+    screen.getByLabelText('Music catalog ID'),
+    `https://catalog.example/artist/${id}`,
+  );
+
+  expect((await saveAndGetBody()).musicCatalogId).toBe(id);
+});
+
 test('an unchanged photo sends no imageKey', async () => {
   await renderForm('twice');
 

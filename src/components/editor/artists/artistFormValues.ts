@@ -11,15 +11,21 @@ import { ARTIST_GRADIENT_PRESETS } from '../../../theme/artistGradients';
 import { buildImageFieldValue, getImageKey, imageFieldSchema } from '../../../utils/imageField';
 import { createTextSchema, getTextLength } from '../../../utils/textLength';
 
-export function isHexColor(text: string): boolean {
-  return zArtistInput.shape.primaryColor.safeParse(text).success;
-}
+const ALIAS_SEPARATOR_PATTERN = /[,，、]/;
+const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i;
 
-const colorSchema = z.string().trim().refine(isHexColor, 'Use a # and six hex digits');
+/** The # is optional, because design tools copy a colour without it. */
+export const colorSchema = z
+  .string()
+  .trim()
+  .overwrite(text => (text.startsWith('#') ? text : `#${text}`))
+  .refine(text => zArtistInput.shape.primaryColor.safeParse(text).success, 'Use six hex digits');
 const optionalNameSchema = createTextSchema(LIMITS.nameLength).transform(name => name || null);
 const aliasesSchema = z
   .string()
-  .transform(text => [...new Set(text.split(',').map(alias => alias.trim()))].filter(Boolean))
+  .transform(text =>
+    [...new Set(text.split(ALIAS_SEPARATOR_PATTERN).map(alias => alias.trim()))].filter(Boolean),
+  )
   .refine(
     aliases => aliases.length <= LIMITS.artistAliasCount,
     `Keep it to ${LIMITS.artistAliasCount} names`,
@@ -49,8 +55,9 @@ export const artistFormSchema = z.object({
   image: imageFieldSchema,
   musicCatalogId: z
     .string()
-    .transform(id => id.trim() || null)
-    .pipe(z.guid('Paste the 36-character ID').nullable()),
+    // The URL of the artist's catalog page contains the id.
+    .transform(text => UUID_PATTERN.exec(text)?.[0] ?? (text.trim() || null))
+    .pipe(z.guid('Paste the 36-character ID, or a link that contains it').nullable()),
   debutDate: z.string().nullable(),
   birthDate: z.string().nullable(),
   members: z.array(memberSchema),
