@@ -3,7 +3,8 @@ import { expect, test } from './support/capture';
 import { openEditorTool } from './support/editor';
 import { createReportedFan } from './support/moderation';
 
-const SUSPENSION_REASON = '콘서트 티켓을 웃돈을 받고 되파는 글을 여러 번 올려 이용이 정지되었습니다';
+const SUSPENSION_REASON =
+  '콘서트 티켓을 웃돈을 받고 되파는 글을 여러 번 올려 이용이 정지되었습니다';
 
 async function createSuspendedFan() {
   const fan = await createReportedFan();

@@ -1,8 +1,21 @@
-import { callApi, signInThroughApi } from './support/accounts';
+import { callApi, pressButton, signInThroughApi } from './support/accounts';
 import { chooseArtist, createEvent, createUniqueTitle, getDateInDays } from './support/artists';
 import { openEditorTool } from './support/editor';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';
+
+test('saving scrolls to an invalid field that has no text input', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openEditorTool(page, 'Articles');
+  await pressButton(page, 'New article');
+  await page.getByRole('radio', { name: 'Published' }).click();
+  await page.getByLabel('Title').fill('Encore notes');
+  await page.getByLabel('Story').fill('One more song.');
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Add a cover before you publish')).toBeInViewport();
+});
 
 test('the Announcement form pins a text that fans see', async ({ page, otherPage }) => {
   const text = createUniqueTitle('Presale opens');

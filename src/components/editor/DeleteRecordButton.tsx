@@ -6,23 +6,26 @@ import { ListRow } from '../ui/ListRow';
 
 interface DeleteRecordButtonProps {
   /** The kind of record, such as "article". */
-  noun: string;
-  consequence?: string;
+  recordName: string;
+  confirmationMessage?: string;
+  isDeleting: boolean;
   onDelete: () => void;
 }
 
-/** The last row of an edit form. It asks before it calls onDelete. */
+/** The last row of an edit form. It calls onDelete after a confirmation. */
 export function DeleteRecordButton({
-  noun,
-  consequence = 'Fans will no longer see it. This can’t be undone.',
+  recordName,
+  confirmationMessage = 'Fans will no longer see it. This can’t be undone.',
+  isDeleting,
   onDelete,
 }: DeleteRecordButtonProps) {
   const guardWrite = useWriteGuard();
 
   async function confirmDeletion() {
+    if (isDeleting) return;
     const isConfirmed = await requestConfirmation({
-      title: `Delete this ${noun}?`,
-      message: consequence,
+      title: `Delete this ${recordName}?`,
+      message: confirmationMessage,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -34,7 +37,7 @@ export function DeleteRecordButton({
       <ListRow
         isDestructive
         icon={Trash2}
-        label={`Delete ${noun}`}
+        label={isDeleting ? 'Deleting…' : `Delete ${recordName}`}
         accessory={null}
         {...guardWrite(confirmDeletion)}
       />

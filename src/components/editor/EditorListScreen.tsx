@@ -4,14 +4,15 @@ import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { PagedList, type PagedListProps } from '../ui/PagedList';
-import { Screen } from '../ui/Screen';
-import { RowsSkeleton } from '../ui/Skeleton';
 import { StatusMessage, type StatusMessageProps } from '../ui/StatusMessage';
+import { EditorScreen } from './EditorScreen';
 import { EditorToolbar, type EditorToolbarProps } from './EditorToolbar';
+import { RecordCardsSkeleton, type SkeletonLayout } from './RecordCardsSkeleton';
 
 interface EditorListScreenProps<Item, Tab extends string>
   extends Omit<PagedListProps<Item>, 'skeleton' | 'emptyState'>, EditorToolbarProps<Tab> {
   title: string;
+  skeletonLayout?: SkeletonLayout;
   emptyState: StatusMessageProps;
   /** Adds the header's New button and the empty state's action. label is like "New article". */
   creation?: { label: string; onPress: () => void };
@@ -21,6 +22,7 @@ export function EditorListScreen<Item extends { id: string }, Tab extends string
   title,
   tabs,
   search,
+  skeletonLayout = 'thumbnail',
   emptyState,
   creation,
   ...listProps
@@ -29,9 +31,8 @@ export function EditorListScreen<Item extends { id: string }, Tab extends string
   const action = creation && { label: creation.label, icon: Plus, ...guardWrite(creation.onPress) };
 
   return (
-    <Screen
+    <EditorScreen
       title={title}
-      offlineMessage="Offline – reconnect to make changes"
       actions={
         action && (
           <Button
@@ -49,11 +50,11 @@ export function EditorListScreen<Item extends { id: string }, Tab extends string
         // Each tab starts at the top.
         key={tabs?.value}
         rowGap={spacing.md}
-        skeleton={<RowsSkeleton />}
+        skeleton={<RecordCardsSkeleton layout={skeletonLayout} />}
         emptyState={<StatusMessage action={action} {...emptyState} />}
         {...listProps}
       />
-    </Screen>
+    </EditorScreen>
   );
 }
 

@@ -1,20 +1,20 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
-import { RemoteImage } from '../ui/RemoteImage';
 import { StatusTag, type StatusTagProps } from '../ui/StatusTag';
 import { Text } from '../ui/Text';
 
 interface EditorRecordCardProps extends PropsWithChildren {
   title: string;
-  detail?: string;
-  imageUrl?: string | null;
-  /** A picture of 56 dp for a record without imageUrl. */
-  leading?: ReactNode;
+  /** A line above the title. */
+  overline?: string;
+  detail: string;
+  /** A picture of RECORD_THUMBNAIL_SIZE. */
+  thumbnail: ReactNode;
   status?: StatusTagProps;
   onPress: () => void;
 }
@@ -22,9 +22,9 @@ interface EditorRecordCardProps extends PropsWithChildren {
 /** One row of an editor's list. children follow the row, inside the card. */
 export function EditorRecordCard({
   title,
+  overline,
   detail,
-  imageUrl,
-  leading,
+  thumbnail,
   status,
   onPress,
   children,
@@ -33,8 +33,13 @@ export function EditorRecordCard({
     <Pressable onPress={onPress}>
       <Card style={styles.card}>
         <View style={styles.row}>
-          {imageUrl ? <RemoteImage url={imageUrl} style={styles.image} /> : leading}
+          {thumbnail}
           <View style={styles.text}>
+            {overline && (
+              <Text variant="label" color="textMuted" numberOfLines={1}>
+                {overline}
+              </Text>
+            )}
             <Text variant="subheading" numberOfLines={2}>
               {title}
             </Text>
@@ -56,7 +61,6 @@ export function EditorRecordCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  image: { width: 56, height: 56, borderRadius: radii.md },
   text: { flex: 1, gap: spacing.xs, paddingLeft: spacing.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   detail: { flexShrink: 1 },

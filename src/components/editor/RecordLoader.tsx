@@ -1,5 +1,6 @@
 import { type QueryKey, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { FormSkeleton } from '../forms/FormSkeleton';
 import { QueryScreen } from '../ui/QueryScreen';
 
 interface RecordLoaderProps<Data, Failure, Key extends QueryKey> {
@@ -19,7 +20,7 @@ export function RecordLoader<Data, Failure, Key extends QueryKey>({
   const query = useQuery({ ...queryOptions, gcTime: 0 });
 
   return (
-    <QueryScreen title={title} query={query}>
+    <QueryScreen title={title} query={query} skeleton={<FormSkeleton />}>
       {children}
     </QueryScreen>
   );

@@ -18,15 +18,22 @@ import {
 } from '../../services/music/albumFormats';
 import { buildImageFieldValue, getImageKey, imageFieldSchema } from '../../utils/imageField';
 import { createTextSchema } from '../../utils/textLength';
-import { finishChange } from './finishChange';
+import { invalidateAndNotify } from './mutationSuccess';
 
 export const EMPTY_TRACK = { title: '', duration: '' };
+
+/** Turns "2024. 5. 27." and "2024/5/27" into "2024-05-27". */
+function normalizeReleaseDate(text: string): string {
+  const parts = text.split(/[\s./년월일-]+/).filter(Boolean);
+  return parts.map(part => part.padStart(2, '0')).join('-');
+}
 
 const trackSchema = z.object({
   title: createTextSchema(LIMITS.titleLength, 'Enter the title'),
   duration: z
     .string()
     .trim()
+    .overwrite(text => text.replace(/[.\s]/, ':'))
     .refine(text => text === '' || parseTrackLength(text) !== null, 'Like 3:25'),
 });
 
@@ -34,7 +41,10 @@ const schema = z.object({
   cover: imageFieldSchema,
   title: createTextSchema(LIMITS.titleLength, 'Give the album a title'),
   kind: zAlbumKind,
-  releaseDate: z.string().trim().refine(isReleaseDate, 'Write it like 2024-05-27, 2024-05 or 2024'),
+  releaseDate: z
+    .string()
+    .overwrite(normalizeReleaseDate)
+    .refine(isReleaseDate, 'Write it like 2024-05-27, 2024-05 or 2024'),
   tracks: z.array(trackSchema),
 });
 
@@ -75,12 +85,16 @@ export function useAlbumForm(artistId: string, album: AlbumDetail | undefined) {
         ? updateAlbum({ path: { id: album.id }, body: buildAlbumInput(values) })
         : createAlbum({ body: { ...buildAlbumInput(values), artistId } }),
     onSuccess: () =>
-      finishChange(album ? 'Album saved' : 'Album added', ['listAlbums', 'getAlbum', 'listSongs']),
+      invalidateAndNotify(album ? 'Album saved' : 'Album added', [
+        'listAlbums',
+        'getAlbum',
+        'listSongs',
+      ]),
     meta: { hasInlineError: true },
   });
   const deletion = useMutation({
     mutationFn: (id: string) => deleteAlbum({ path: { id } }),
-    onSuccess: () => finishChange('Album deleted', ['listAlbums', 'listSongs']),
+    onSuccess: () => invalidateAndNotify('Album deleted', ['listAlbums', 'listSongs']),
   });
 
   return { form, saveAlbum: saving.mutateAsync, deletion };

@@ -14,7 +14,7 @@ import {
 } from '../../services/api/generated';
 import { LIMITS } from '../../services/api/limits';
 import { createTextSchema } from '../../utils/textLength';
-import { finishChange } from './finishChange';
+import { invalidateAndNotify } from './mutationSuccess';
 
 const schema = z.object({
   artistId: z.string().min(1, 'Choose an artist'),
@@ -22,8 +22,8 @@ const schema = z.object({
   pinnedUntil: z.string().refine(isFuture, 'Choose a time in the future'),
 });
 
-function finishAnnouncementChange(message: string) {
-  return finishChange(message, ['listEditorAnnouncements', 'listPinnedAnnouncements']);
+function handleAnnouncementChange(message: string) {
+  return invalidateAndNotify(message, ['listEditorAnnouncements', 'listPinnedAnnouncements']);
 }
 
 /** Edits announcement, or creates one when it is undefined. */
@@ -42,12 +42,12 @@ export function useAnnouncementForm(announcement: AnnouncementOutput | undefined
         ? updateAnnouncement({ path: { id: announcement.id }, body })
         : createAnnouncement({ body }),
     onSuccess: () =>
-      finishAnnouncementChange(announcement ? 'Announcement saved' : 'Announcement pinned'),
+      handleAnnouncementChange(announcement ? 'Announcement saved' : 'Announcement pinned'),
     meta: { hasInlineError: true },
   });
   const deletion = useMutation({
     mutationFn: (id: string) => deleteAnnouncement({ path: { id } }),
-    onSuccess: () => finishAnnouncementChange('Announcement deleted'),
+    onSuccess: () => handleAnnouncementChange('Announcement deleted'),
   });
 
   return { form, saveAnnouncement: saving.mutateAsync, deletion };

@@ -6,7 +6,7 @@ import {
   updateArticleMutation,
 } from '../../services/api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '../../services/api/queryCache';
-import { finishChange } from './finishChange';
+import { invalidateAndNotify } from './mutationSuccess';
 
 const SAVED_MESSAGES: Record<ArticleStatus, string> = {
   draft: 'Draft saved',
@@ -14,10 +14,10 @@ const SAVED_MESSAGES: Record<ArticleStatus, string> = {
   published: 'Article published',
 };
 
-function finishArticleChange(message: string) {
+function handleArticleChange(message: string) {
   // Not awaited: the feed refetches every loaded page in turn.
   void invalidateOperations('getFeed', 'listTrendingItems', 'listHashtagItems', 'getArticle');
-  return finishChange(message, ['listEditorArticles', 'listArticles']);
+  return invalidateAndNotify(message, ['listEditorArticles', 'listArticles']);
 }
 
 /** articleId is undefined for a new article. */
@@ -25,13 +25,13 @@ export function useArticleMutations(articleId?: string) {
   const saveOptions = {
     meta: { hasInlineError: true },
     onSuccess: ({ status }: { status: ArticleStatus }) =>
-      finishArticleChange(SAVED_MESSAGES[status]),
+      handleArticleChange(SAVED_MESSAGES[status]),
   };
   const creation = useMutation({ ...createArticleMutation(), ...saveOptions });
   const update = useMutation({ ...updateArticleMutation(), ...saveOptions });
   const deletion = useMutation({
     ...deleteArticleMutation(),
-    onSuccess: () => finishArticleChange('Article deleted'),
+    onSuccess: () => handleArticleChange('Article deleted'),
   });
 
   return {
@@ -39,7 +39,6 @@ export function useArticleMutations(articleId?: string) {
       articleId
         ? update.mutateAsync({ path: { id: articleId }, body })
         : creation.mutateAsync({ body }),
-    deleteArticle: (id: string) => deletion.mutate({ path: { id } }),
-    isDeleted: deletion.isSuccess,
+    deletion,
   };
 }

@@ -6,14 +6,7 @@ import {
   restoreArtist,
   updateArtist,
 } from '../../services/api/generated';
-import { queryClient } from '../../services/api/queryClient';
-import { showToast } from '../../services/toasts';
-
-/** An artist appears on most screens, so every cached query may be out of date. */
-function reportChange(message: string): void {
-  showToast(message);
-  void queryClient.invalidateQueries();
-}
+import { invalidateAllAndNotify } from './mutationSuccess';
 
 /** Creates an artist when artistId is undefined. */
 export function useSaveArtist(artistId?: string) {
@@ -21,7 +14,7 @@ export function useSaveArtist(artistId?: string) {
     meta: { hasInlineError: true },
     mutationFn: (body: ArtistInput) =>
       artistId ? updateArtist({ path: { id: artistId }, body }) : createArtist({ body }),
-    onSuccess: () => reportChange(artistId ? 'Artist saved' : 'Artist added'),
+    onSuccess: () => invalidateAllAndNotify(artistId ? 'Artist saved' : 'Artist added'),
   });
 }
 
@@ -30,6 +23,6 @@ export function useArtistArchiving() {
     mutationFn: ({ id, isArchived }: { id: string; isArchived: boolean }) =>
       isArchived ? archiveArtist({ path: { id } }) : restoreArtist({ path: { id } }),
     onSuccess: (_, { isArchived }) =>
-      reportChange(isArchived ? 'Artist archived' : 'Artist restored'),
+      invalidateAllAndNotify(isArchived ? 'Artist archived' : 'Artist restored'),
   });
 }

@@ -5,7 +5,7 @@ import {
   listBlockedTermsInfiniteOptions,
 } from '../../services/api/generated/@tanstack/react-query.gen';
 import { usePagedQuery } from '../usePagedQuery';
-import { finishChange } from './finishChange';
+import { invalidateAndNotify } from './mutationSuccess';
 
 export function useBlockedTerms() {
   return usePagedQuery(listBlockedTermsInfiniteOptions());
@@ -14,7 +14,7 @@ export function useBlockedTerms() {
 export function useCreateBlockedTerm() {
   return useMutation({
     ...createBlockedTermMutation(),
-    onSuccess: () => finishChange('Term blocked', ['listBlockedTerms']),
+    onSuccess: () => invalidateAndNotify('Term blocked', ['listBlockedTerms']),
     meta: { hasInlineError: true },
   });
 }
@@ -22,6 +22,6 @@ export function useCreateBlockedTerm() {
 export function useDeleteBlockedTerm() {
   return useMutation({
     ...deleteBlockedTermMutation(),
-    onSuccess: () => finishChange('Term allowed', ['listBlockedTerms']),
+    onSuccess: () => invalidateAndNotify('Term allowed', ['listBlockedTerms']),
   });
 }

@@ -12,9 +12,9 @@ import { zEventKind } from '../../services/api/generated/zod.gen';
 import { LIMITS } from '../../services/api/limits';
 import { convertToKst } from '../../utils/koreanTime';
 import { createTextSchema } from '../../utils/textLength';
-import { finishChange } from './finishChange';
+import { invalidateAndNotify } from './mutationSuccess';
 
-const USUAL_RELEASE_TIME = '18:00';
+const DEFAULT_EVENT_TIME = '18:00';
 
 const schema = z.object({
   artistId: z.string().min(1, 'Choose an artist'),
@@ -34,12 +34,12 @@ function getDefaultValues(event: EventOutput | undefined): EventValues {
     title: event?.title ?? '',
     date: event?.date ?? convertToKst(new Date().toISOString()).date,
     isAllDay: event?.startsAt === null,
-    time: event?.startsAt ? convertToKst(event.startsAt).time : USUAL_RELEASE_TIME,
+    time: event?.startsAt ? convertToKst(event.startsAt).time : DEFAULT_EVENT_TIME,
   };
 }
 
-function finishEventChange(message: string) {
-  return finishChange(message, ['listEditorEvents', 'listEvents', 'findEvents']);
+function handleEventChange(message: string) {
+  return invalidateAndNotify(message, ['listEditorEvents', 'listEvents', 'findEvents']);
 }
 
 /** Edits event, or creates one when it is undefined. */
@@ -50,12 +50,12 @@ export function useEventForm(event: EventOutput | undefined) {
       const body = { ...fields, time: isAllDay ? null : `${time}:00` };
       return event ? updateEvent({ path: { id: event.id }, body }) : createEvent({ body });
     },
-    onSuccess: () => finishEventChange(event ? 'Event saved' : 'Event added'),
+    onSuccess: () => handleEventChange(event ? 'Event saved' : 'Event added'),
     meta: { hasInlineError: true },
   });
   const deletion = useMutation({
     mutationFn: (id: string) => deleteEvent({ path: { id } }),
-    onSuccess: () => finishEventChange('Event deleted'),
+    onSuccess: () => handleEventChange('Event deleted'),
   });
 
   return { form, saveEvent: saving.mutateAsync, deletion };

@@ -15,10 +15,10 @@ import {
 import { invalidateOperations } from '../../services/api/queryCache';
 import { showToast } from '../../services/toasts';
 import { requestConfirmation } from '../../stores/confirmationStore';
-import { finishChange } from './finishChange';
+import { invalidateAndNotify } from './mutationSuccess';
 
-function finishGiveawayChange(message: string) {
-  return finishChange(message, [
+function handleGiveawayChange(message: string) {
+  return invalidateAndNotify(message, [
     'listEditorGiveaways',
     'getEditorGiveaway',
     'listGiveaways',
@@ -34,7 +34,7 @@ export function useEditorGiveaway(id: string) {
 export function useSaveGiveaway(giveawayId?: string): (body: GiveawayInput) => Promise<unknown> {
   const options = {
     meta: { hasInlineError: true },
-    onSuccess: () => finishGiveawayChange(giveawayId ? 'Giveaway saved' : 'Draft saved'),
+    onSuccess: () => handleGiveawayChange(giveawayId ? 'Giveaway saved' : 'Draft saved'),
   };
   const creation = useMutation({ ...createGiveawayMutation(), ...options });
   const update = useMutation({ ...updateGiveawayMutation(), ...options });
@@ -51,25 +51,26 @@ export function useGiveawayActions(id: string) {
   const onError = () => invalidateOperations('getEditorGiveaway');
   const opening = useMutation({
     ...openGiveawayMutation(),
-    onSuccess: () => finishGiveawayChange('Fans can now enter'),
+    onSuccess: () => handleGiveawayChange('Fans can now enter'),
     onError,
   });
   const draw = useMutation({
     ...drawGiveawayMutation(),
-    onSuccess: () => finishGiveawayChange('The draw is done'),
+    onSuccess: () => handleGiveawayChange('The draw is done'),
     onError,
   });
   const repetition = useMutation({
     ...repeatGiveawayMutation(),
-    onSuccess(repeat) {
+    onSuccess(draft) {
       void invalidateOperations('listEditorGiveaways');
       showToast('Next week’s draft is ready');
-      navigation.dispatch(StackActions.replace('EditorGiveaway', { giveawayId: repeat.id }));
+      navigation.dispatch(StackActions.replace('EditorGiveaway', { giveawayId: draft.id }));
     },
   });
   const deletion = useMutation({
     ...deleteGiveawayMutation(),
-    onSuccess: () => finishChange('Giveaway deleted', ['listEditorGiveaways', 'listGiveaways']),
+    onSuccess: () =>
+      invalidateAndNotify('Giveaway deleted', ['listEditorGiveaways', 'listGiveaways']),
   });
 
   // In an effect, so that the list has rendered without the row before it shows again.
@@ -100,15 +101,16 @@ export function useGiveawayActions(id: string) {
     drawWinners,
     repeatGiveaway: () => repetition.mutate(request),
     deleteGiveaway: () => deletion.mutate(request),
-    isAdvancing: opening.isPending || draw.isPending,
+    isChangingStatus: opening.isPending || draw.isPending,
     isRepeating: repetition.isPending,
+    isDeleting: deletion.isPending,
   };
 }
 
 export function usePrizeShipment(awardId: string) {
   const { mutate, isPending } = useMutation({
     ...markPrizeSentMutation(),
-    onSuccess: () => finishGiveawayChange('Marked as sent'),
+    onSuccess: () => handleGiveawayChange('Marked as sent'),
   });
 
   async function markAsSent() {

@@ -5,33 +5,26 @@ import {
   retagContentItem,
   splitStory,
 } from '../../services/api/generated';
-import { queryClient } from '../../services/api/queryClient';
-import { showToast } from '../../services/toasts';
-
-function finishCorrection(message: string) {
-  showToast(message);
-  // Feeds, rankings, search results, saved lists and chats can all show an item.
-  void queryClient.invalidateQueries();
-}
+import { invalidateAllAndNotify } from './mutationSuccess';
 
 export function useHideItem() {
   return useMutation({
     mutationFn: (id: string) => hideContentItem({ path: { id } }),
-    onSuccess: () => finishCorrection('Item hidden'),
+    onSuccess: () => invalidateAllAndNotify('Item hidden'),
   });
 }
 
 export function useRestoreItem() {
   return useMutation({
     mutationFn: (id: string) => restoreContentItem({ path: { id } }),
-    onSuccess: () => finishCorrection('Item restored'),
+    onSuccess: () => invalidateAllAndNotify('Item restored'),
   });
 }
 
 export function useSplitStory() {
   return useMutation({
     mutationFn: (id: string) => splitStory({ path: { id } }),
-    onSuccess: () => finishCorrection('Split from its story'),
+    onSuccess: () => invalidateAllAndNotify('Split from its story'),
   });
 }
 
@@ -39,6 +32,6 @@ export function useRetagItem(id: string) {
   return useMutation({
     meta: { hasInlineError: true },
     mutationFn: (artistIds: string[]) => retagContentItem({ path: { id }, body: { artistIds } }),
-    onSuccess: () => finishCorrection('Artists updated'),
+    onSuccess: () => invalidateAllAndNotify('Artists updated'),
   });
 }

@@ -13,7 +13,10 @@ import { webUrlSchema } from '../../utils/webUrls';
 
 const linkSchema = z.object({
   url: webUrlSchema,
-  title: createTextSchema(LIMITS.titleLength, 'Enter a headline'),
+  // The input is multiline, so pasted text keeps its line breaks.
+  title: createTextSchema(LIMITS.titleLength, 'Enter a headline').overwrite(text =>
+    text.replace(/\s+/g, ' '),
+  ),
   summary: createTextSchema(LIMITS.noteLength),
   image: imageFieldSchema,
   artistIds: z.array(z.string()),

@@ -8,18 +8,21 @@ import {
   removeReportedTargetMutation,
   suspendAuthorMutation,
 } from '../../services/api/generated/@tanstack/react-query.gen';
-import { invalidateOperations } from '../../services/api/queryCache';
+import { invalidateOperations, matchOperation } from '../../services/api/queryCache';
 import { queryClient } from '../../services/api/queryClient';
 import { showToast } from '../../services/toasts';
 import { usePagedQuery } from '../usePagedQuery';
 
-function reloadQueue(): Promise<void> {
+function invalidateModerationLists(): Promise<void> {
   return invalidateOperations('listReportGroups', 'listSuspensions');
 }
 
-/** The removed target may be in any list. */
-function reloadAllQueries(): Promise<void> {
-  return queryClient.invalidateQueries();
+/** The removed target may be in any list. Only the queue is awaited, because feeds are slow. */
+function invalidateAllQueries(): Promise<void> {
+  void queryClient.invalidateQueries();
+  return queryClient.invalidateQueries(matchOperation('listReportGroups'), {
+    cancelRefetch: false,
+  });
 }
 
 export function useReportGroups(status: ReportStatus) {
@@ -30,7 +33,7 @@ export function useDismissReports() {
   return useMutation({
     ...dismissReportsMutation(),
     onSuccess: () => showToast('Dismissed'),
-    onSettled: reloadQueue,
+    onSettled: invalidateModerationLists,
   });
 }
 
@@ -38,7 +41,7 @@ export function useRemoveReportedTarget() {
   return useMutation({
     ...removeReportedTargetMutation(),
     onSuccess: () => showToast('Removed'),
-    onSettled: reloadAllQueries,
+    onSettled: invalidateAllQueries,
   });
 }
 
@@ -46,7 +49,7 @@ export function useSuspendAuthor() {
   return useMutation({
     ...suspendAuthorMutation(),
     onSuccess: () => showToast('Fan suspended'),
-    onSettled: reloadAllQueries,
+    onSettled: invalidateAllQueries,
     meta: { hasInlineError: true },
   });
 }
@@ -59,6 +62,6 @@ export function useLiftSuspension() {
   return useMutation({
     ...liftSuspensionMutation(),
     onSuccess: () => showToast('Suspension lifted'),
-    onSettled: reloadQueue,
+    onSettled: invalidateModerationLists,
   });
 }

@@ -13,7 +13,7 @@ import { zSourceType } from '../../services/api/generated/zod.gen';
 import { LIMITS } from '../../services/api/limits';
 import { createTextSchema } from '../../utils/textLength';
 import { webUrlSchema } from '../../utils/webUrls';
-import { finishChange } from './finishChange';
+import { invalidateAndNotify } from './mutationSuccess';
 
 const sourceSchema = z.object({
   url: webUrlSchema,
@@ -61,21 +61,18 @@ export function useSourceForm(source?: SourceOutput) {
 
   const saving = useMutation({
     meta: { hasInlineError: true },
-    async mutationFn(values: SourceValues) {
+    mutationFn(values: SourceValues) {
       const body = { ...values, artistId: values.artistId || null };
-      if (source) await updateSource({ path: { id: source.id }, body });
-      // With null, the server applies the site's default.
-      else
-        await createSource({
-          body: { ...body, ignoresEngagement: body.ignoresEngagement || null },
-        });
+      if (source) return updateSource({ path: { id: source.id }, body });
+      // With ignoresEngagement=null, the server applies the site's default.
+      return createSource({ body: { ...body, ignoresEngagement: body.ignoresEngagement || null } });
     },
-    onSuccess: () => finishChange(source ? 'Source saved' : 'Source added', ['listSources']),
+    onSuccess: () => invalidateAndNotify(source ? 'Source saved' : 'Source added', ['listSources']),
   });
 
   const deletion = useMutation({
     mutationFn: (id: string) => deleteSource({ path: { id } }),
-    onSuccess: () => finishChange('Source deleted', ['listSources']),
+    onSuccess: () => invalidateAndNotify('Source deleted', ['listSources']),
   });
 
   async function requestPreview() {

@@ -10,7 +10,7 @@ import {
 import { LIMITS } from '../../services/api/limits';
 import { matchEntity, updateCachedEntity } from '../../services/api/queryCache';
 import { createTextSchema } from '../../utils/textLength';
-import { finishChange } from './finishChange';
+import { invalidateAndNotify } from './mutationSuccess';
 
 const trendingNoteSchema = z.object({
   note: createTextSchema(LIMITS.noteLength, 'Write the note'),
@@ -19,7 +19,7 @@ const trendingNoteSchema = z.object({
 async function storeEditorNote(itemId: string, editorNote: string | null): Promise<void> {
   const isItem = matchEntity<ContentItemOutput>(itemId, 'editorNote');
   updateCachedEntity(isItem, item => ({ ...item, editorNote }));
-  await finishChange(editorNote ? 'Note saved' : 'Note deleted', ['listTrendingNotes']);
+  await invalidateAndNotify(editorNote ? 'Note saved' : 'Note deleted', ['listTrendingNotes']);
 }
 
 export function useTrendingNoteForm({ id, editorNote }: ContentItemOutput) {
@@ -40,7 +40,6 @@ export function useTrendingNoteForm({ id, editorNote }: ContentItemOutput) {
   return {
     form,
     saveNote: (body: TrendingNoteInput) => saving.mutateAsync({ path: { id }, body }),
-    deleteNote: () => deletion.mutate({ path: { id } }),
-    isDeleted: deletion.isSuccess,
+    deletion,
   };
 }

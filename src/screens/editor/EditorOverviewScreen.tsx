@@ -15,13 +15,16 @@ import Rss from 'lucide-react-native/icons/rss';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { AttentionTiles, AttentionTilesSkeleton } from '../../components/editor/AttentionTiles';
+import { EditorScreen } from '../../components/editor/EditorScreen';
+import {
+  PendingTaskTiles,
+  PendingTaskTilesSkeleton,
+} from '../../components/editor/PendingTaskTiles';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { QueryView } from '../../components/ui/QueryView';
-import { Screen } from '../../components/ui/Screen';
 import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
-import { StatusMessage } from '../../components/ui/StatusMessage';
+import { StatusMessage, type StatusMessageProps } from '../../components/ui/StatusMessage';
 import { useCurrentUserQuery } from '../../hooks/account/useCurrentUser';
 import { useEditorOverview } from '../../hooks/editor/useEditorOverview';
 import { useCurrentUserId } from '../../stores/sessionStore';
@@ -51,28 +54,40 @@ const TOOL_GROUPS = {
 } as const;
 
 export function EditorOverviewScreen() {
+  const navigation = useNavigation();
   const isGuest = useCurrentUserId() === null;
   const userQuery = useCurrentUserQuery();
 
   return (
-    <Screen title="Editor mode" offlineMessage="Offline – reconnect to make changes">
+    <EditorScreen title="Editor mode">
       {isGuest ? (
-        <EditorsOnlyMessage />
+        <EditorsOnlyMessage
+          action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
+        />
       ) : (
-        <QueryView query={userQuery} skeleton={<AttentionTilesSkeleton />}>
-          {user => (user.role === 'editor' ? <EditorTools /> : <EditorsOnlyMessage />)}
+        <QueryView query={userQuery} skeleton={<PendingTaskTilesSkeleton />}>
+          {user =>
+            user.role === 'editor' ? (
+              <EditorTools />
+            ) : (
+              <EditorsOnlyMessage
+                action={{ label: 'Keep browsing', onPress: () => navigation.goBack() }}
+              />
+            )
+          }
         </QueryView>
       )}
-    </Screen>
+    </EditorScreen>
   );
 }
 
-function EditorsOnlyMessage() {
+function EditorsOnlyMessage({ action }: Pick<StatusMessageProps, 'action'>) {
   return (
     <StatusMessage
       icon={Lock}
       title="For editors only"
-      message="This part of Fanchant is for the editorial team."
+      message="This is where the Fanchant team writes stories and runs giveaways."
+      action={action}
     />
   );
 }
@@ -83,8 +98,8 @@ function EditorTools() {
 
   return (
     <ScreenScrollView>
-      <QueryView query={query} skeleton={<AttentionTilesSkeleton />} statusStyle={null}>
-        {overview => <AttentionTiles overview={overview} />}
+      <QueryView query={query} skeleton={<PendingTaskTilesSkeleton />} statusStyle={null}>
+        {overview => <PendingTaskTiles overview={overview} />}
       </QueryView>
       {Object.entries(TOOL_GROUPS).map(([title, tools]) => (
         <ListGroup key={title} title={title}>

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type Control, useForm, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useArticleMutations } from '../../../hooks/editor/useArticleMutations';
 import type { ArticleStatus, EditorArticleOutput } from '../../../services/api/generated';
 import { LIMITS } from '../../../services/api/limits';
@@ -51,6 +50,7 @@ function ArticleFields({ control }: { control: Control<ArticleFormValues> }) {
         name="title"
         label="Title"
         maximumLength={LIMITS.titleLength}
+        enterKeyHint="next"
       />
       <FormTextField
         control={control}
@@ -59,7 +59,7 @@ function ArticleFields({ control }: { control: Control<ArticleFormValues> }) {
         hint="A sentence under the title, also shown in lists."
         maximumLength={LIMITS.noteLength}
         multiline
-        style={styles.summary}
+        minimumLineCount={3}
       />
       <FormArtistListField
         control={control}
@@ -75,7 +75,7 @@ function ArticleFields({ control }: { control: Control<ArticleFormValues> }) {
         hint="Markdown: ## Heading, **bold**, *italic*, > quote, - list, [link](https://…), ![caption](https://…)."
         maximumLength={LIMITS.articleLength}
         multiline
-        style={styles.body}
+        minimumLineCount={14}
       />
     </>
   );
@@ -103,7 +103,7 @@ function ArticlePreview({ form }: { form: UseFormReturn<ArticleFormValues> }) {
 
 export function ArticleForm({ article }: { article?: EditorArticleOutput }) {
   const [mode, setMode] = useState<Mode>('write');
-  const { saveArticle, deleteArticle, isDeleted } = useArticleMutations(article?.id);
+  const { saveArticle, deletion } = useArticleMutations(article?.id);
   const form = useForm({
     resolver: zodResolver(articleFormSchema),
     defaultValues: getArticleFormValues(article),
@@ -114,22 +114,18 @@ export function ArticleForm({ article }: { article?: EditorArticleOutput }) {
       title={article ? 'Edit article' : 'New article'}
       form={form}
       onSubmit={values => saveArticle(buildArticleInput(values))}
-      shouldClose={isDeleted}
+      shouldClose={deletion.isSuccess}
     >
       <SegmentedTabs options={MODES} value={mode} onChange={setMode} />
       {mode === 'write' ? <ArticleFields control={form.control} /> : <ArticlePreview form={form} />}
       {mode === 'write' && article && (
         <DeleteRecordButton
-          noun="article"
-          consequence="Its likes and comments go with it. To keep them, make it a draft instead."
-          onDelete={() => deleteArticle(article.id)}
+          recordName="article"
+          confirmationMessage="Its likes and comments go with it. To keep them, make it a draft instead."
+          isDeleting={deletion.isPending}
+          onDelete={() => deletion.mutate({ path: { id: article.id } })}
         />
       )}
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { minHeight: 92 },
-  body: { minHeight: 320 },
-});

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type Control, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useSaveGiveaway } from '../../../hooks/editor/useGiveawayEditing';
 import type { GiveawayOutput } from '../../../services/api/generated';
 import { LIMITS } from '../../../services/api/limits';
@@ -20,7 +19,7 @@ import {
   type GiveawayFormValues,
 } from './giveawayFormValues';
 
-function TermFields({ control }: { control: Control<GiveawayFormValues> }) {
+function DraftOnlyFields({ control }: { control: Control<GiveawayFormValues> }) {
   return (
     <>
       <FormTextField
@@ -30,7 +29,7 @@ function TermFields({ control }: { control: Control<GiveawayFormValues> }) {
         hint="What each winner receives."
         maximumLength={LIMITS.noteLength}
         multiline
-        style={styles.prize}
+        minimumLineCount={3}
       />
       <FormTextField control={control} name="winnerCount" label="Winners" inputMode="numeric" />
       <FormKstField control={control} name="endsAt" label="Closing" />
@@ -38,10 +37,10 @@ function TermFields({ control }: { control: Control<GiveawayFormValues> }) {
         control={control}
         name="rules"
         label="Official rules"
-        hint="The app stores require the sponsor, and that Apple and Google aren’t involved."
+        hint="The app stores require rules that name the sponsor and say that Apple and Google aren’t involved."
         maximumLength={LIMITS.rulesLength}
         multiline
-        style={styles.rules}
+        minimumLineCount={12}
       />
     </>
   );
@@ -62,16 +61,22 @@ export function GiveawayForm({ giveaway }: { giveaway?: GiveawayOutput }) {
       form={form}
       onSubmit={values => saveGiveaway(buildGiveawayInput(values))}
     >
-      <FormImageField control={control} name="image" label="Picture" />
+      <FormImageField
+        control={control}
+        name="image"
+        label="Picture"
+        hint="Without one, fans see a gift in the artist’s colors."
+      />
       <FormTextField
         control={control}
         name="title"
         label="Title"
         maximumLength={LIMITS.titleLength}
+        enterKeyHint={isDraft ? 'next' : 'done'}
       />
-      <FormArtistField control={control} name="artistId" label="Artist" />
+      <FormArtistField control={control} name="artistId" label="Artist (optional)" />
       {isDraft ? (
-        <TermFields control={control} />
+        <DraftOnlyFields control={control} />
       ) : (
         <ListGroup>
           <ListRow
@@ -84,8 +89,3 @@ export function GiveawayForm({ giveaway }: { giveaway?: GiveawayOutput }) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  prize: { minHeight: 92 },
-  rules: { minHeight: 280 },
-});

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { Text } from '../../ui/Text';
-import { ItemThumbnail } from './ItemThumbnail';
+import { RecordThumbnail } from '../RecordThumbnail';
 
 interface ItemSummaryProps {
   item: { title: string; thumbUrl: string | null };
@@ -12,7 +12,7 @@ interface ItemSummaryProps {
 export function ItemSummary({ item, details }: ItemSummaryProps) {
   return (
     <View style={styles.row}>
-      <ItemThumbnail url={item.thumbUrl} />
+      <RecordThumbnail url={item.thumbUrl} />
       <View style={styles.text}>
         <Text variant="subheading" numberOfLines={2}>
           {item.title}

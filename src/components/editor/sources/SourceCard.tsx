@@ -6,7 +6,7 @@ import { ArtistAvatar } from '../../catalog/ArtistAvatar';
 import { SOURCE_TYPE_DISPLAY } from '../../content/SourceLine';
 import { Text } from '../../ui/Text';
 import { EditorRecordCard } from '../EditorRecordCard';
-import { ItemThumbnail } from './ItemThumbnail';
+import { RECORD_THUMBNAIL_SIZE, RecordThumbnail } from '../RecordThumbnail';
 import { describeLastError, describeLastSuccess, SOURCE_STATUS_TAGS } from './sourceDisplay';
 
 export function SourceCard({ source, onPress }: { source: SourceOutput; onPress: () => void }) {
@@ -18,11 +18,11 @@ export function SourceCard({ source, onPress }: { source: SourceOutput; onPress:
       title={source.name}
       detail={describeLastSuccess(source)}
       status={SOURCE_STATUS_TAGS[source.status]}
-      leading={
+      thumbnail={
         artist ? (
-          <ArtistAvatar artist={artist} size={56} />
+          <ArtistAvatar artist={artist} size={RECORD_THUMBNAIL_SIZE} />
         ) : (
-          <ItemThumbnail icon={SOURCE_TYPE_DISPLAY[source.sourceType].icon} />
+          <RecordThumbnail icon={SOURCE_TYPE_DISPLAY[source.sourceType].icon} />
         )
       }
       onPress={onPress}

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { MEDIA_KIND_LABELS } from '../../../components/content/mediaKindLabels';
-import { FormAddressField } from '../../../components/editor/sources/FormAddressField';
+import { FormUrlField } from '../../../components/editor/sources/FormUrlField';
 import { SOURCE_TYPE_OPTIONS } from '../../../components/editor/sources/sourceDisplay';
 import { FormArtistListField } from '../../../components/forms/FormArtistField';
 import { FormChoiceField } from '../../../components/forms/FormChoiceField';
@@ -21,7 +20,7 @@ export function EditorAddLinkScreen() {
 
   return (
     <FormScreen title="Add link" submitLabel="Publish" form={form} onSubmit={saveLink}>
-      <FormAddressField
+      <FormUrlField
         control={control}
         name="url"
         label="Link"
@@ -37,7 +36,8 @@ export function EditorAddLinkScreen() {
         maximumLength={LIMITS.titleLength}
         multiline
         submitBehavior="blurAndSubmit"
-        style={styles.headline}
+        enterKeyHint="done"
+        minimumLineCount={2}
       />
       <FormImageField control={control} name="image" label="Image" />
       <FormArtistListField
@@ -58,6 +58,8 @@ export function EditorAddLinkScreen() {
         name="sourceName"
         label="Published by"
         maximumLength={LIMITS.nameLength}
+        autoCapitalize="words"
+        enterKeyHint="next"
       />
       <FormChoiceField
         control={control}
@@ -75,7 +77,3 @@ export function EditorAddLinkScreen() {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: { minHeight: 72 },
-});

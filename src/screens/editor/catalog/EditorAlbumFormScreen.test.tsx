@@ -43,3 +43,22 @@ test('a malformed track length is rejected beside its field', async () => {
 
   expect(await screen.findByText('Like 3:25')).toBeOnTheScreen();
 });
+
+test.each(['2024. 5. 27.', '2024/5/27', '2024년 5월 27일'])(
+  'the release date %s is normalized',
+  async text => {
+    await renderForm();
+
+    fireEvent.changeText(screen.getByLabelText('Release date'), text);
+
+    expect((await submitForm()).releaseDate).toBe('2024-05-27');
+  },
+);
+
+test('a track length accepts a period as its separator', async () => {
+  await renderForm();
+
+  fireEvent.changeText(screen.getByLabelText('Length of track 1'), '3.25');
+
+  expect((await submitForm()).tracks[0].durationSeconds).toBe(205);
+});

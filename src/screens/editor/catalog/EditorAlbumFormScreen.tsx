@@ -61,7 +61,13 @@ function AlbumForm({ artistId, album }: { artistId: string; album?: AlbumDetail 
       />
       <SectionTitle title="Tracks" />
       <TrackListField control={control} />
-      {album && <DeleteRecordButton noun="album" onDelete={() => deletion.mutate(album.id)} />}
+      {album && (
+        <DeleteRecordButton
+          recordName="album"
+          isDeleting={deletion.isPending}
+          onDelete={() => deletion.mutate(album.id)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -2,6 +2,7 @@ import Disc3 from 'lucide-react-native/icons/disc-3';
 import { StyleSheet } from 'react-native';
 import { EditorListScreen } from '../../../components/editor/EditorListScreen';
 import { EditorRecordCard } from '../../../components/editor/EditorRecordCard';
+import { RECORD_THUMBNAIL_SIZE } from '../../../components/editor/RecordThumbnail';
 import { AlbumArtwork } from '../../../components/music/Artwork';
 import { useArtists } from '../../../hooks/catalog/useArtistCatalog';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
@@ -32,7 +33,7 @@ export function EditorArtistAlbumsScreen({ navigation, route }: ScreenProps<'Edi
         <EditorRecordCard
           title={album.title}
           detail={formatAlbumDetails(album)}
-          leading={
+          thumbnail={
             <AlbumArtwork
               url={album.coverUrl}
               artistId={artistId}
@@ -48,5 +49,5 @@ export function EditorArtistAlbumsScreen({ navigation, route }: ScreenProps<'Edi
 }
 
 const styles = StyleSheet.create({
-  cover: { width: 56, borderRadius: radii.md },
+  cover: { width: RECORD_THUMBNAIL_SIZE, borderRadius: radii.md },
 });

@@ -6,6 +6,7 @@ import { useDebounce } from 'use-debounce';
 import { ArtistAvatar } from '../../../components/catalog/ArtistAvatar';
 import { EditorListScreen } from '../../../components/editor/EditorListScreen';
 import { EditorRecordCard } from '../../../components/editor/EditorRecordCard';
+import { RECORD_THUMBNAIL_SIZE } from '../../../components/editor/RecordThumbnail';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { EditorArtistSummary } from '../../../services/api/generated';
 import { listEditorArtistsInfiniteOptions } from '../../../services/api/generated/@tanstack/react-query.gen';
@@ -51,6 +52,7 @@ export function EditorArtistsScreen() {
     <EditorListScreen
       title="Artists"
       query={artists}
+      skeletonLayout="artist"
       creation={{ label: 'New artist', onPress: () => openForm() }}
       emptyState={EMPTY_STATES[tab]}
       search={{
@@ -63,7 +65,7 @@ export function EditorArtistsScreen() {
         <EditorRecordCard
           title={item.name}
           detail={describeArtist(item)}
-          leading={<ArtistAvatar artist={item} size={56} />}
+          thumbnail={<ArtistAvatar artist={item} size={RECORD_THUMBNAIL_SIZE} />}
           onPress={() => openForm(item.id)}
         />
       )}

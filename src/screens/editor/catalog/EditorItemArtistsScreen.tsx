@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { ItemSummary } from '../../../components/editor/sources/ItemSummary';
 import { FormArtistListField } from '../../../components/forms/FormArtistField';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { FormSkeleton } from '../../../components/forms/FormSkeleton';
 import { Card } from '../../../components/ui/Card';
 import { QueryScreen } from '../../../components/ui/QueryScreen';
 import { useContentItem } from '../../../hooks/content/useContentItem';
@@ -17,7 +18,7 @@ export function EditorItemArtistsScreen({ route }: ScreenProps<'EditorItemArtist
   const query = useContentItem(route.params.itemId);
 
   return (
-    <QueryScreen title={TITLE} query={query}>
+    <QueryScreen title={TITLE} query={query} skeleton={<FormSkeleton />}>
       {item => <ItemArtistsForm item={item} />}
     </QueryScreen>
   );

@@ -1,6 +1,6 @@
 import { DeleteRecordButton } from '../../../components/editor/DeleteRecordButton';
 import { RecordLoader } from '../../../components/editor/RecordLoader';
-import { FormAddressField } from '../../../components/editor/sources/FormAddressField';
+import { FormUrlField } from '../../../components/editor/sources/FormUrlField';
 import { SourcePreview } from '../../../components/editor/sources/SourcePreview';
 import { SourceStatusCard } from '../../../components/editor/sources/SourceStatusCard';
 import { SOURCE_TYPE_OPTIONS } from '../../../components/editor/sources/sourceDisplay';
@@ -48,7 +48,7 @@ function SourceForm({ source }: { source?: SourceOutput }) {
       shouldClose={deletion.isSuccess}
     >
       {source && <SourceStatusCard source={source} />}
-      <FormAddressField
+      <FormUrlField
         control={control}
         name="url"
         label="Feed address"
@@ -108,8 +108,9 @@ function SourceForm({ source }: { source?: SourceOutput }) {
       </ListGroup>
       {source && (
         <DeleteRecordButton
-          noun="source"
-          consequence="No new items will arrive from it. The ones already in the feed stay."
+          recordName="source"
+          confirmationMessage="No new items will arrive from it. The ones already in the feed stay."
+          isDeleting={deletion.isPending}
           onDelete={() => deletion.mutate(source.id)}
         />
       )}

@@ -31,7 +31,7 @@ export function EditorBlockedTermsScreen({ navigation }: ScreenProps<'EditorBloc
     <EditorListScreen
       title="Blocked terms"
       query={terms}
-      rowGap={spacing.sm}
+      skeletonLayout="icon"
       creation={{ label: 'New term', onPress: () => navigation.navigate('EditorBlockedTermForm') }}
       header={
         <Text variant="caption" color="textMuted" style={styles.explanation}>

@@ -2,31 +2,30 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Reply from 'lucide-react-native/icons/reply';
 import { Linking, StyleSheet, View } from 'react-native';
 import { EditorListScreen } from '../../../components/editor/EditorListScreen';
-import { Avatar } from '../../../components/ui/Avatar';
+import { UserRecordCard } from '../../../components/editor/UserRecordCard';
 import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
 import { StatusTag } from '../../../components/ui/StatusTag';
 import { Text } from '../../../components/ui/Text';
-import { useFeedbackInbox } from '../../../hooks/editor/useEditorRecords';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { FeedbackEntry } from '../../../services/api/generated';
+import { listFeedbackInfiniteOptions } from '../../../services/api/generated/@tanstack/react-query.gen';
 import { showErrorToast } from '../../../services/toasts';
 import { spacing } from '../../../theme';
-import { formatDateTime } from '../../../utils/dates';
-import { formatUserName } from '../../../utils/userNames';
 
 export function EditorFeedbackScreen() {
-  const inbox = useFeedbackInbox();
+  const query = usePagedQuery({ ...listFeedbackInfiniteOptions(), staleTime: 0 });
 
   return (
     <EditorListScreen
       title="Feedback"
-      query={inbox}
+      query={query}
+      skeletonLayout="userText"
       renderItem={({ item }) => <FeedbackEntryCard entry={item} />}
       emptyState={{
         icon: Inbox,
         title: 'No feedback yet',
         message: 'Questions and artist requests arrive here, and by mail.',
-        action: { label: 'Check again', variant: 'outline', onPress: inbox.refresh },
+        action: { label: 'Check again', variant: 'outline', onPress: query.refresh },
       }}
     />
   );
@@ -42,32 +41,33 @@ function FeedbackEntryCard({ entry }: { entry: FeedbackEntry }) {
   const { replyEmail } = entry;
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.byline}>
-        <Avatar user={entry} />
-        <View style={styles.sender}>
-          <Text variant="bodyStrong">{formatUserName(entry)}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatDateTime(entry.createdAt)}
-          </Text>
-        </View>
-        {!entry.mailedAt && <StatusTag label="Not mailed yet" />}
-      </View>
+    <UserRecordCard user={entry} createdAt={entry.createdAt}>
       <Text selectable>{entry.text}</Text>
-      {replyEmail && (
-        <Button
-          label={`Reply to ${replyEmail}`}
-          icon={Reply}
-          variant="outline"
-          onPress={() => composeReply(replyEmail)}
-        />
+      {!entry.mailedAt && (
+        <View style={styles.row}>
+          <StatusTag label="Not mailed to support yet" />
+        </View>
       )}
-    </Card>
+      {replyEmail && (
+        <View style={styles.row}>
+          <Text selectable variant="caption" color="textMuted" style={styles.email}>
+            {replyEmail}
+          </Text>
+          <Button
+            label="Reply"
+            aria-label={`Reply to ${replyEmail}`}
+            icon={Reply}
+            variant="outline"
+            size="small"
+            onPress={() => composeReply(replyEmail)}
+          />
+        </View>
+      )}
+    </UserRecordCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  byline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  sender: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  email: { flexGrow: 1, flexShrink: 1 },
 });

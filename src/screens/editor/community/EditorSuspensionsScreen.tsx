@@ -1,13 +1,15 @@
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import { StyleSheet } from 'react-native';
 import { EditorListScreen } from '../../../components/editor/EditorListScreen';
-import { Avatar } from '../../../components/ui/Avatar';
+import { UserRow } from '../../../components/profile/UserRow';
 import { Button } from '../../../components/ui/Button';
-import { ListGroup } from '../../../components/ui/ListGroup';
-import { ListRow } from '../../../components/ui/ListRow';
+import { Card } from '../../../components/ui/Card';
+import { Text } from '../../../components/ui/Text';
 import { useLiftSuspension, useSuspensions } from '../../../hooks/editor/useModeration';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import type { SuspensionOutput } from '../../../services/api/generated';
 import { requestConfirmation } from '../../../stores/confirmationStore';
+import { spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { formatUserName } from '../../../utils/userNames';
 
@@ -29,12 +31,11 @@ export function EditorSuspensionsScreen({ navigation }: ScreenProps<'EditorSuspe
     <EditorListScreen
       title="Suspended fans"
       query={suspensions}
+      skeletonLayout="userText"
       renderItem={({ item: user }) => (
-        <ListGroup>
-          <ListRow
-            leading={<Avatar user={user} />}
-            label={formatUserName(user)}
-            description={user.suspensionReason}
+        <Card role="article" style={styles.card}>
+          <UserRow
+            user={user}
             accessory={
               <Button
                 label="Lift"
@@ -45,7 +46,8 @@ export function EditorSuspensionsScreen({ navigation }: ScreenProps<'EditorSuspe
               />
             }
           />
-        </ListGroup>
+          <Text color="textMuted">{user.suspensionReason}</Text>
+        </Card>
       )}
       emptyState={{
         icon: UserRoundCheck,
@@ -56,3 +58,7 @@ export function EditorSuspensionsScreen({ navigation }: ScreenProps<'EditorSuspe
     />
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.sm },
+});

@@ -46,7 +46,11 @@ function AnnouncementForm({ announcement }: { announcement?: AnnouncementOutput 
       />
       <FormKstField control={form.control} name="pinnedUntil" label="Pinned until" />
       {announcement && (
-        <DeleteRecordButton noun="announcement" onDelete={() => deletion.mutate(announcement.id)} />
+        <DeleteRecordButton
+          recordName="announcement"
+          isDeleting={deletion.isPending}
+          onDelete={() => deletion.mutate(announcement.id)}
+        />
       )}
     </FormScreen>
   );

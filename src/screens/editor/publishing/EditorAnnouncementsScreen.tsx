@@ -2,10 +2,10 @@ import { isFuture } from 'date-fns/isFuture';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { ArtistRecordCard } from '../../../components/editor/ArtistRecordCard';
 import { EditorListScreen } from '../../../components/editor/EditorListScreen';
+import { formatRecordTime } from '../../../components/editor/recordDates';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { listEditorAnnouncementsInfiniteOptions } from '../../../services/api/generated/@tanstack/react-query.gen';
 import type { ScreenProps } from '../../../types/navigation';
-import { formatKstDateTime } from '../../../utils/koreanTime';
 
 export function EditorAnnouncementsScreen({ navigation }: ScreenProps<'EditorAnnouncements'>) {
   const query = usePagedQuery(listEditorAnnouncementsInfiniteOptions());
@@ -14,6 +14,7 @@ export function EditorAnnouncementsScreen({ navigation }: ScreenProps<'EditorAnn
     <EditorListScreen
       title="Announcements"
       query={query}
+      skeletonLayout="artist"
       creation={{
         label: 'New announcement',
         onPress: () => navigation.navigate('EditorAnnouncementForm', {}),
@@ -27,7 +28,7 @@ export function EditorAnnouncementsScreen({ navigation }: ScreenProps<'EditorAnn
         <ArtistRecordCard
           artistId={announcement.artistId}
           title={announcement.text}
-          detail={`Until ${formatKstDateTime(announcement.pinnedUntil)}`}
+          detail={`Until ${formatRecordTime(announcement.pinnedUntil)}`}
           status={
             isFuture(announcement.pinnedUntil)
               ? { label: 'Pinned', color: 'success' }

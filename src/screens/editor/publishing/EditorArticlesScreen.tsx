@@ -1,12 +1,13 @@
 import Feather from 'lucide-react-native/icons/feather';
 import { EditorListScreen } from '../../../components/editor/EditorListScreen';
 import { EditorRecordCard } from '../../../components/editor/EditorRecordCard';
+import { RecordThumbnail } from '../../../components/editor/RecordThumbnail';
+import { formatRecordTime } from '../../../components/editor/recordDates';
 import type { StatusTagProps } from '../../../components/ui/StatusTag';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { ArticleStatus } from '../../../services/api/generated';
 import { listEditorArticlesInfiniteOptions } from '../../../services/api/generated/@tanstack/react-query.gen';
 import type { ScreenProps } from '../../../types/navigation';
-import { formatKstDateTime } from '../../../utils/koreanTime';
 
 const STATUS_TAGS: Record<ArticleStatus, StatusTagProps> = {
   draft: { label: 'Draft' },
@@ -33,9 +34,9 @@ export function EditorArticlesScreen({ navigation }: ScreenProps<'EditorArticles
       renderItem={({ item }) => (
         <EditorRecordCard
           title={item.title}
-          imageUrl={item.coverUrl}
+          thumbnail={<RecordThumbnail url={item.coverUrl} icon={Feather} />}
           status={STATUS_TAGS[item.status]}
-          detail={formatKstDateTime(item.publishedAt ?? item.updatedAt)}
+          detail={formatRecordTime(item.publishedAt ?? item.updatedAt)}
           onPress={() => navigation.navigate('EditorArticleForm', { articleId: item.id })}
         />
       )}

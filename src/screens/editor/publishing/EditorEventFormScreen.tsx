@@ -75,8 +75,9 @@ function EventForm({ event }: { event?: EventOutput }) {
       )}
       {event && (
         <DeleteRecordButton
-          noun="event"
-          consequence="It leaves the calendar, along with fans’ reminders for it."
+          recordName="event"
+          confirmationMessage="It leaves the calendar, along with fans’ reminders for it."
+          isDeleting={deletion.isPending}
           onDelete={() => deletion.mutate(event.id)}
         />
       )}

@@ -1,14 +1,12 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { ArtistRecordCard } from '../../../components/editor/ArtistRecordCard';
 import { EditorListScreen } from '../../../components/editor/EditorListScreen';
+import { formatRecordDate, formatRecordTime } from '../../../components/editor/recordDates';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { listEditorEventsInfiniteOptions } from '../../../services/api/generated/@tanstack/react-query.gen';
 import type { ScreenProps } from '../../../types/navigation';
 import type { Option } from '../../../types/options';
-import { formatKstDateTime } from '../../../utils/koreanTime';
 
 type Period = 'upcoming' | 'past';
 
@@ -26,6 +24,7 @@ export function EditorEventsScreen({ navigation }: ScreenProps<'EditorEvents'>) 
       title="Events"
       tabs={{ options: PERIOD_OPTIONS, value: period, onChange: setPeriod }}
       query={query}
+      skeletonLayout="artist"
       creation={{ label: 'New event', onPress: () => navigation.navigate('EditorEventForm', {}) }}
       emptyState={{
         icon: CalendarDays,
@@ -36,11 +35,7 @@ export function EditorEventsScreen({ navigation }: ScreenProps<'EditorEvents'>) 
         <ArtistRecordCard
           artistId={event.artistId}
           title={event.title}
-          detail={
-            event.startsAt
-              ? formatKstDateTime(event.startsAt)
-              : format(parseISO(event.date), 'MMM d')
-          }
+          detail={event.startsAt ? formatRecordTime(event.startsAt) : formatRecordDate(event.date)}
           onPress={() => navigation.navigate('EditorEventForm', { eventId: event.id })}
         />
       )}

@@ -4,13 +4,14 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { ContentCardsSkeleton } from '../../../components/content/ContentCardsSkeleton';
 import { DeleteRecordButton } from '../../../components/editor/DeleteRecordButton';
+import { EditorScreen } from '../../../components/editor/EditorScreen';
 import { AwardCard } from '../../../components/editor/giveaways/AwardCard';
 import { GiveawayRules } from '../../../components/giveaways/GiveawayRules';
 import { GiveawaySummary } from '../../../components/giveaways/GiveawaySummary';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { QueryView } from '../../../components/ui/QueryView';
-import { Screen } from '../../../components/ui/Screen';
+import { ScreenFooter } from '../../../components/ui/ScreenFooter';
 import { ScreenScrollView } from '../../../components/ui/ScreenScrollView';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { useEditorGiveaway, useGiveawayActions } from '../../../hooks/editor/useGiveawayEditing';
@@ -24,45 +25,49 @@ function GiveawayManagement({ giveaway }: { giveaway: EditorGiveawayOutput }) {
   const guardWrite = useWriteGuard();
   const actions = useGiveawayActions(giveaway.id);
   const now = useNow();
-  const status = getGiveawayStatus(giveaway, now);
+  const nextStep = {
+    draft: { icon: DoorOpen, label: 'Open for entries', onPress: actions.openGiveaway },
+    open: null,
+    closed: { icon: Shuffle, label: 'Draw winners', onPress: actions.drawWinners },
+    drawn: null,
+  }[getGiveawayStatus(giveaway, now)];
 
   return (
-    <ScreenScrollView>
-      {giveaway.awards.length > 0 && <SectionTitle title="Winners and claims" />}
-      {giveaway.awards.map(award => (
-        <AwardCard key={award.id} award={award} />
-      ))}
-      <GiveawaySummary giveaway={giveaway} now={now} />
-      {status === 'draft' && (
+    <>
+      <ScreenScrollView>
+        {giveaway.awards.length > 0 && <SectionTitle title="Winners and claims" />}
+        {giveaway.awards.map(award => (
+          <AwardCard key={award.id} award={award} />
+        ))}
+        <GiveawaySummary giveaway={giveaway} now={now} />
         <Button
-          size="large"
-          icon={DoorOpen}
-          label="Open for entries"
-          isLoading={actions.isAdvancing}
-          {...guardWrite(actions.openGiveaway)}
+          variant="outline"
+          icon={Repeat}
+          label="Repeat next week"
+          isLoading={actions.isRepeating}
+          {...guardWrite(actions.repeatGiveaway)}
         />
+        <GiveawayRules rules={giveaway.rules} />
+        {giveaway.entryCount === 0 && (
+          <DeleteRecordButton
+            recordName="giveaway"
+            isDeleting={actions.isDeleting}
+            onDelete={actions.deleteGiveaway}
+          />
+        )}
+      </ScreenScrollView>
+      {nextStep && (
+        <ScreenFooter>
+          <Button
+            size="large"
+            icon={nextStep.icon}
+            label={nextStep.label}
+            isLoading={actions.isChangingStatus}
+            {...guardWrite(nextStep.onPress)}
+          />
+        </ScreenFooter>
       )}
-      {status === 'closed' && (
-        <Button
-          size="large"
-          icon={Shuffle}
-          label="Draw winners"
-          isLoading={actions.isAdvancing}
-          {...guardWrite(actions.drawWinners)}
-        />
-      )}
-      <Button
-        variant="outline"
-        icon={Repeat}
-        label="Repeat next week"
-        isLoading={actions.isRepeating}
-        {...guardWrite(actions.repeatGiveaway)}
-      />
-      <GiveawayRules rules={giveaway.rules} />
-      {giveaway.entryCount === 0 && (
-        <DeleteRecordButton noun="giveaway" onDelete={actions.deleteGiveaway} />
-      )}
-    </ScreenScrollView>
+    </>
   );
 }
 
@@ -70,19 +75,21 @@ export function EditorGiveawayScreen({ navigation, route }: ScreenProps<'EditorG
   const query = useEditorGiveaway(route.params.giveawayId);
 
   return (
-    <Screen
+    <EditorScreen
       title="Manage giveaway"
       actions={
-        <IconButton
-          icon={Pencil}
-          label="Edit giveaway"
-          onPress={() => navigation.navigate('EditorGiveawayForm', route.params)}
-        />
+        query.data && (
+          <IconButton
+            icon={Pencil}
+            label="Edit giveaway"
+            onPress={() => navigation.navigate('EditorGiveawayForm', route.params)}
+          />
+        )
       }
     >
       <QueryView query={query} skeleton={<ContentCardsSkeleton cardCount={1} />}>
         {giveaway => <GiveawayManagement giveaway={giveaway} />}
       </QueryView>
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -2,6 +2,8 @@ import Gift from 'lucide-react-native/icons/gift';
 import { StyleSheet } from 'react-native';
 import { EditorListScreen } from '../../../components/editor/EditorListScreen';
 import { EditorRecordCard } from '../../../components/editor/EditorRecordCard';
+import { RECORD_THUMBNAIL_SIZE } from '../../../components/editor/RecordThumbnail';
+import { formatRecordTime } from '../../../components/editor/recordDates';
 import { GiveawayImage } from '../../../components/giveaways/GiveawayImage';
 import { GIVEAWAY_STATUS_TAGS } from '../../../components/giveaways/GiveawaySummary';
 import type { StatusTagProps } from '../../../components/ui/StatusTag';
@@ -10,7 +12,6 @@ import type { EditorGiveawaySummary } from '../../../services/api/generated';
 import { listEditorGiveawaysInfiniteOptions } from '../../../services/api/generated/@tanstack/react-query.gen';
 import { radii } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
-import { formatKstDateTime } from '../../../utils/koreanTime';
 
 function getStatusTag({ status, hasPrizeToSend }: EditorGiveawaySummary): StatusTagProps {
   if (status === 'closed') return { label: 'To draw', color: 'link' };
@@ -37,9 +38,9 @@ export function EditorGiveawaysScreen({ navigation }: ScreenProps<'EditorGiveawa
       renderItem={({ item }) => (
         <EditorRecordCard
           title={item.title}
-          leading={<GiveawayImage giveaway={item} iconSize={24} style={styles.image} />}
+          thumbnail={<GiveawayImage giveaway={item} iconSize={24} style={styles.image} />}
           status={getStatusTag(item)}
-          detail={formatKstDateTime(item.endsAt)}
+          detail={formatRecordTime(item.endsAt)}
           onPress={() => navigation.navigate('EditorGiveaway', { giveawayId: item.id })}
         />
       )}
@@ -48,5 +49,5 @@ export function EditorGiveawaysScreen({ navigation }: ScreenProps<'EditorGiveawa
 }
 
 const styles = StyleSheet.create({
-  image: { width: 56, height: 56, borderRadius: radii.md },
+  image: { width: RECORD_THUMBNAIL_SIZE, height: RECORD_THUMBNAIL_SIZE, borderRadius: radii.md },
 });

@@ -1,6 +1,8 @@
 import { DeleteRecordButton } from '../../../components/editor/DeleteRecordButton';
 import { EditorRecordCard } from '../../../components/editor/EditorRecordCard';
+import { RecordThumbnail } from '../../../components/editor/RecordThumbnail';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { FormSkeleton } from '../../../components/forms/FormSkeleton';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { QueryScreen } from '../../../components/ui/QueryScreen';
 import { useContentItem } from '../../../hooks/content/useContentItem';
@@ -13,13 +15,18 @@ import { formatAge } from '../../../utils/dates';
 
 function TrendingNoteForm({ item }: { item: ContentItemOutput }) {
   const openContentItem = useOpenContentItem();
-  const { form, saveNote, deleteNote, isDeleted } = useTrendingNoteForm(item);
+  const { form, saveNote, deletion } = useTrendingNoteForm(item);
 
   return (
-    <FormScreen title="Trending note" form={form} onSubmit={saveNote} shouldClose={isDeleted}>
+    <FormScreen
+      title="Trending note"
+      form={form}
+      onSubmit={saveNote}
+      shouldClose={deletion.isSuccess}
+    >
       <EditorRecordCard
         title={item.title}
-        imageUrl={item.thumbUrl}
+        thumbnail={<RecordThumbnail url={item.thumbUrl} />}
         detail={`${item.sourceName} · ${formatAge(item.publishedAt)}`}
         onPress={() => openContentItem(item)}
       />
@@ -31,7 +38,13 @@ function TrendingNoteForm({ item }: { item: ContentItemOutput }) {
         maximumLength={LIMITS.noteLength}
         multiline
       />
-      {item.editorNote && <DeleteRecordButton noun="note" onDelete={deleteNote} />}
+      {item.editorNote && (
+        <DeleteRecordButton
+          recordName="note"
+          isDeleting={deletion.isPending}
+          onDelete={() => deletion.mutate({ path: { id: item.id } })}
+        />
+      )}
     </FormScreen>
   );
 }
@@ -40,7 +53,7 @@ export function EditorTrendingNoteFormScreen({ route }: ScreenProps<'EditorTrend
   const query = useContentItem(route.params.itemId);
 
   return (
-    <QueryScreen title="Trending note" query={query}>
+    <QueryScreen title="Trending note" query={query} skeleton={<FormSkeleton />}>
       {item => <TrendingNoteForm item={item} />}
     </QueryScreen>
   );

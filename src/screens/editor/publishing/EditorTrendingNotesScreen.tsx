@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { EditorNote } from '../../../components/content/EditorNote';
 import { EditorListScreen } from '../../../components/editor/EditorListScreen';
 import { EditorRecordCard } from '../../../components/editor/EditorRecordCard';
+import { RecordThumbnail } from '../../../components/editor/RecordThumbnail';
 import { useUnfilteredTrendingItems } from '../../../hooks/discover/useTrendingItems';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { listTrendingNotesInfiniteOptions } from '../../../services/api/generated/@tanstack/react-query.gen';
@@ -45,7 +46,7 @@ export function EditorTrendingNotesScreen({ navigation }: ScreenProps<'EditorTre
       renderItem={({ item, index }) => (
         <EditorRecordCard
           title={item.title}
-          imageUrl={item.thumbUrl}
+          thumbnail={<RecordThumbnail url={item.thumbUrl} />}
           status={segment === 'trending' ? { label: `No. ${index + 1}`, color: 'link' } : undefined}
           detail={item.editorNote ? formatAge(item.publishedAt) : 'Tap to add a note'}
           onPress={() => navigation.navigate('EditorTrendingNoteForm', { itemId: item.id })}

@@ -45,7 +45,7 @@ function CountTile({ label, count, icon, onPress }: CountTileProps) {
   );
 }
 
-export function AttentionTiles({ overview }: { overview: EditorOverview }) {
+export function PendingTaskTiles({ overview }: { overview: EditorOverview }) {
   const navigation = useNavigation();
   const openGiveaways = () => navigation.navigate('EditorGiveaways');
 
@@ -91,7 +91,7 @@ export function AttentionTiles({ overview }: { overview: EditorOverview }) {
   );
 }
 
-export function AttentionTilesSkeleton() {
+export function PendingTaskTilesSkeleton() {
   return (
     <Skeleton style={styles.grid}>
       {Array.from({ length: TILE_COUNT }, (_, index) => (

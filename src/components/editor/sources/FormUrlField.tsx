@@ -16,7 +16,7 @@ interface PreviewProps {
 }
 
 /** A web address, with a button that has the server read it. */
-export function FormAddressField<Values extends FieldValues, Output>({
+export function FormUrlField<Values extends FieldValues, Output>({
   previewLabel,
   preview,
   onPreview,

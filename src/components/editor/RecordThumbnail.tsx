@@ -1,19 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { StyleSheet, View } from 'react-native';
-import { createThemedStyles } from '../../../context/ThemeContext';
-import { useImageFallback } from '../../../hooks/content/useImageFallback';
-import { radii } from '../../../theme';
-import { Icon } from '../../ui/Icon';
-import { RemoteImage } from '../../ui/RemoteImage';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { useImageFallback } from '../../hooks/content/useImageFallback';
+import { radii } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { RemoteImage } from '../ui/RemoteImage';
 
-interface ItemThumbnailProps {
+export const RECORD_THUMBNAIL_SIZE = 56;
+
+interface RecordThumbnailProps {
   url?: string | null;
-  /** Shown when there is no image. */
+  /** Shown when url is missing or fails to load. */
   icon?: LucideIcon;
 }
 
-export function ItemThumbnail({ url = null, icon = Newspaper }: ItemThumbnailProps) {
+export function RecordThumbnail({ url = null, icon = Newspaper }: RecordThumbnailProps) {
   const styles = useStyles();
   const image = useImageFallback(url);
 
@@ -30,8 +32,8 @@ export function ItemThumbnail({ url = null, icon = Newspaper }: ItemThumbnailPro
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
-    width: 56,
-    height: 56,
+    width: RECORD_THUMBNAIL_SIZE,
+    height: RECORD_THUMBNAIL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

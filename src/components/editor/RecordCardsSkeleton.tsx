@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../theme';
+import { Card } from '../ui/Card';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { RECORD_THUMBNAIL_SIZE } from './RecordThumbnail';
+
+const LAYOUTS = {
+  thumbnail: { cardCount: 6, size: RECORD_THUMBNAIL_SIZE, radius: radii.md, bodyHeight: 0 },
+  artist: { cardCount: 6, size: RECORD_THUMBNAIL_SIZE, radius: radii.pill, bodyHeight: 0 },
+  icon: { cardCount: 6, size: 36, radius: radii.md, bodyHeight: 0 },
+  userText: { cardCount: 4, size: 44, radius: radii.pill, bodyHeight: 56 },
+};
+
+export type SkeletonLayout = keyof typeof LAYOUTS;
+
+export function RecordCardsSkeleton({ layout }: { layout: SkeletonLayout }) {
+  const { cardCount, size, radius, bodyHeight } = LAYOUTS[layout];
+
+  return (
+    <Skeleton style={styles.list}>
+      {Array.from({ length: cardCount }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <View style={styles.row}>
+            <SkeletonBlock width={size} height={size} radius={radius} />
+            <View style={styles.lines}>
+              <SkeletonBlock width="70%" />
+              <SkeletonBlock width="45%" height={12} />
+            </View>
+          </View>
+          {bodyHeight > 0 && <SkeletonBlock height={bodyHeight} radius={radii.lg} />}
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  card: { gap: spacing.md, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
+});
