@@ -13,7 +13,7 @@ function reloadCurrentUser() {
   void queryClient.invalidateQueries(matchOperation('getCurrentUser'), { cancelRefetch: false });
 }
 
-/** A fan who signed in during onboarding has no picks for a guest's feed. */
+/** Restarts onboarding when the session ends and the guest store has no artistIds. */
 function subscribeToSessionEnd(): () => void {
   return useSessionStore.subscribe(({ session }) => {
     if (session === null && useGuestStore.getState().artistIds.length === 0) {
@@ -22,7 +22,7 @@ function subscribeToSessionEnd(): () => void {
   });
 }
 
-/** Opens the screen that the account's state calls for, wherever the user is. */
+/** Opens SignIn, Suspension or ChooseHandle when the account's state requires it. */
 export function AccountSync() {
   const navigation = useNavigation();
   const user = useCurrentUser();

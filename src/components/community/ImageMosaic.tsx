@@ -5,7 +5,7 @@ import { MediaBadge } from '../ui/MediaBadge';
 import { Pressable } from '../ui/Pressable';
 import { RemoteImage } from '../ui/RemoteImage';
 import { Text } from '../ui/Text';
-import { getFrameAspectRatio } from './mediaShape';
+import { getFrameAspectRatio } from './frameAspectRatio';
 
 const TILE_GAP = 3;
 const MAXIMUM_TILE_COUNT = 4;

@@ -7,7 +7,7 @@ import { mediaColors, radii, spacing } from '../../theme';
 import { MediaBadge } from '../ui/MediaBadge';
 import { Pressable } from '../ui/Pressable';
 import { RemoteImage } from '../ui/RemoteImage';
-import { getFrameAspectRatio } from './mediaShape';
+import { getFrameAspectRatio } from './frameAspectRatio';
 
 interface ImagePagerProps {
   images: MediaOutput[];

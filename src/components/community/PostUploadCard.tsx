@@ -14,7 +14,7 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-function describeSentFiles({ draft: { files }, confirmedFileCount }: PostUpload): string {
+function formatSentFileCount({ draft: { files }, confirmedFileCount }: PostUpload): string {
   if (files[0]?.kind === 'video') return '1 video to send';
   return `${confirmedFileCount} of ${formatQuantity(files.length, 'photo')} sent`;
 }
@@ -57,7 +57,7 @@ export function PostUploadCard({ upload }: { upload: PostUpload }) {
             {isStopped ? 'Upload stopped' : `Posting… ${sentPercentage}%`}
           </Text>
           <Text variant="caption" color="textMuted">
-            {describeSentFiles(upload)}
+            {formatSentFileCount(upload)}
           </Text>
         </View>
         <IconButton

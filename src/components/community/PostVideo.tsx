@@ -8,9 +8,9 @@ import { FilePlayer } from '../media/FilePlayer';
 import { MediaBadge, PlayBadge } from '../ui/MediaBadge';
 import { Pressable } from '../ui/Pressable';
 import { RemoteImage } from '../ui/RemoteImage';
-import { getFrameAspectRatio } from './mediaShape';
+import { getFrameAspectRatio } from './frameAspectRatio';
 
-/** A poster that plays in place. No player exists until it is tapped. */
+/** Shows video.thumbUrl, and mounts an inline player when it is pressed. */
 export function PostVideo({ video }: { video: MediaOutput }) {
   const { frameRef, isPlaying, startPlayback, stopPlayback } = useExclusivePlayback(video.url);
 

@@ -25,7 +25,7 @@ export function AddMediaTile({ icon, label, hint, isBusy, onPress, style }: AddM
       onPress={onPress}
       style={[styles.tile, style]}
     >
-      <View style={styles.emblem}>
+      <View style={styles.iconCircle}>
         {isBusy ? (
           <ActivityIndicator aria-hidden color={colors.link} />
         ) : (
@@ -53,7 +53,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  emblem: {
+  iconCircle: {
     width: 52,
     height: 52,
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { Button, type ButtonProps } from '../ui/Button';
 
 interface FollowButtonProps extends Pick<ButtonProps, 'size' | 'style'> {
   user: { id: string; handle: string | null; isFollowing: boolean };
-  /** The look before following. It is outlined afterwards. */
+  /** The variant while user.isFollowing is false; otherwise it is 'outline'. */
   variant?: ButtonProps['variant'];
 }
 

@@ -4,7 +4,7 @@ import type { MediaFiles } from '../../services/adapters/mediaFiles';
 import { usePostDraftStore } from '../../stores/postDraftStore';
 import { usePostUploadStore } from '../../stores/postUploadStore';
 
-function listUsedNames(): string[] {
+function listReferencedFileNames(): string[] {
   const drafts = [
     ...Object.values(usePostDraftStore.getState().draftByUserId),
     ...usePostUploadStore.getState().uploads.map(upload => upload.draft),
@@ -13,8 +13,8 @@ function listUsedNames(): string[] {
 }
 
 function deleteUnusedFiles(mediaFiles: MediaFiles, names: string[]): void {
-  const usedNames = listUsedNames();
-  const unusedNames = names.filter(name => !usedNames.includes(name));
+  const referencedNames = listReferencedFileNames();
+  const unusedNames = names.filter(name => !referencedNames.includes(name));
   // The next start repeats a deletion that fails.
   void Promise.allSettled(unusedNames.map(name => mediaFiles.deleteFile(name)));
 }
@@ -27,10 +27,10 @@ export function useDraftFileCleanup(): void {
   const { mediaFiles } = useAdapters();
 
   useEffect(() => {
-    let previousNames = listUsedNames();
+    let previousNames = listReferencedFileNames();
     function handleChange() {
       deleteUnusedFiles(mediaFiles, previousNames);
-      previousNames = listUsedNames();
+      previousNames = listReferencedFileNames();
     }
     void mediaFiles.listNames().then(names => deleteUnusedFiles(mediaFiles, names));
     const unsubscribeFromDrafts = usePostDraftStore.subscribe(handleChange);

@@ -11,16 +11,15 @@ import {
   useTransferStore,
 } from '../../stores/postUploadStore';
 
-/** The server would refuse the same draft again. */
-const REJECTION_CODES = [...Object.keys(draftRejectionMessages), 'blocked_term', 'invalid_input'];
+const NON_RETRYABLE_CODES = [...Object.keys(draftRejectionMessages), 'blocked_term', 'invalid_input'];
 
-function abandonUpload({ clientPostId, postId }: PostUpload): void {
+function cancelUpload({ clientPostId, postId }: PostUpload): void {
   removePostUpload(clientPostId);
   // If this request is lost, the server purges the unfinished post by itself.
   if (postId) void deletePost({ path: { id: postId }, throwOnError: false });
 }
 
-function describeFailure({ errorCode }: PostUpload): string | undefined {
+function getFailureMessage({ errorCode }: PostUpload): string | undefined {
   // The offline banner explains a lost connection, for as long as it lasts.
   if (!errorCode || errorCode === 'unreachable') return undefined;
   return getErrorMessage(new CodedError(errorCode));
@@ -50,7 +49,7 @@ export function usePostUploadControls(upload: PostUpload) {
       cancelLabel: 'Keep',
       isDestructive: true,
     });
-    if (isConfirmed) abandonUpload(upload);
+    if (isConfirmed) cancelUpload(upload);
   }
 
   async function editUpload() {
@@ -64,14 +63,14 @@ export function usePostUploadControls(upload: PostUpload) {
       }));
     if (!canReplaceDraft) return;
     savePostDraft(userId, draft);
-    abandonUpload(upload);
+    cancelUpload(upload);
     navigation.navigate('Composer');
   }
 
   return {
     sentPercentage: useSentPercentage(upload),
-    errorMessage: describeFailure(upload),
-    canRetry: !REJECTION_CODES.includes(errorCode),
+    errorMessage: getFailureMessage(upload),
+    canRetry: !NON_RETRYABLE_CODES.includes(errorCode),
     retryUpload: () => updatePostUpload(clientPostId, { errorCode: undefined }),
     discardUpload,
     editUpload,

@@ -42,7 +42,7 @@ async function runUpload(mediaFiles: MediaFiles, upload: PostUpload, signal: Abo
   }
 }
 
-/** Tells the server about stopped uploads, as soon as it can be reached. */
+/** Reports each upload with an errorCode to the server while isOnline is true. */
 function useFailureReports(uploads: PostUpload[], isOnline: boolean): void {
   const failedPostIds = uploads.flatMap(({ errorCode, postId }) => (errorCode && postId) || []);
   const reportFailures = useEffectEvent(() =>

@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GoogleSignInButton } from '../../components/account/GoogleSignInButton';
-import { LightstickOcean } from '../../components/account/LightstickOcean';
+import { ConcertIllustration } from '../../components/account/ConcertIllustration';
 import { FormError } from '../../components/forms/FormError';
 import { BackButton } from '../../components/ui/BackButton';
 import { Icon } from '../../components/ui/Icon';
@@ -44,7 +44,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       {isFocused && <StatusBar style="light" />}
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.hero}>
-          <LightstickOcean />
+          <ConcertIllustration />
           <View style={[styles.brand, { marginTop: insets.top }]}>
             <Wordmark variant="display" style={styles.wordmark} />
           </View>

@@ -159,10 +159,10 @@ test('the upload of another account is neither shown nor sent', async () => {
 test.each([
   ['sign-out drops', endSession, 0],
   ['an expired session keeps', expireSession, 1],
-])('%s the upload', async (_title, leaveSession, expectedCount) => {
+])('%s the upload', async (_title, terminateSession, expectedCount) => {
   await renderWithStalledPut();
 
-  act(leaveSession);
+  act(terminateSession);
 
   expect(usePostUploadStore.getState().uploads).toHaveLength(expectedCount);
 });

@@ -2,7 +2,7 @@ import { LIMITS } from '../limits';
 
 const MEGABYTE = 1024 * 1024;
 
-/** The failures that the same draft would meet again, so the fan has to change it. */
+/** Errors that a retry of the same draft would repeat. */
 export const draftRejectionMessages = {
   image_too_large: `Photos can be up to ${LIMITS.imageBytes / MEGABYTE} MB.`,
   too_many_hashtags: `Use up to ${LIMITS.postHashtagCount} hashtags.`,

@@ -4,7 +4,7 @@ import { accentColors, brandColors, mediaColors, themes } from '../../theme';
 
 const WIDTH = 390;
 const HEIGHT = 400;
-const HORIZON = 215;
+const HORIZON_Y = 215;
 const GLOW_COLORS = [themes.dark.colors.like, accentColors.violet, brandColors.star];
 const BEAM_TIP_POSITIONS = [-70, 45, 150, 240, 345, 460];
 
@@ -14,12 +14,12 @@ const VERTICAL_STEP = 0.569840291;
 
 const CROWD_LIGHTS = Array.from({ length: 260 }, (_, index) => {
   const horizontalPosition = (index * HORIZONTAL_STEP) % 1;
-  const nearness = ((index * VERTICAL_STEP) % 1) ** 1.8;
-  const standRise = (horizontalPosition - 0.5) ** 2 * 220 * (1 - nearness);
+  const proximity = ((index * VERTICAL_STEP) % 1) ** 1.8;
+  const edgeElevation = (horizontalPosition - 0.5) ** 2 * 220 * (1 - proximity);
   return {
     cx: horizontalPosition * WIDTH + Math.sin(index ** 2) * 6,
-    cy: HORIZON + nearness * (HEIGHT - HORIZON) - standRise,
-    r: 3 + nearness * 12,
+    cy: HORIZON_Y + proximity * (HEIGHT - HORIZON_Y) - edgeElevation,
+    r: 3 + proximity * 12,
   };
 });
 
@@ -51,7 +51,7 @@ function Lightstick({ index }: { index: number }) {
 }
 
 /** A concert crowd at night, which fills its parent in every theme. */
-export function LightstickOcean() {
+export function ConcertIllustration() {
   return (
     <Svg
       aria-hidden
@@ -77,11 +77,11 @@ export function LightstickOcean() {
         </RadialGradient>
       </Defs>
       <Rect width={WIDTH} height={HEIGHT} fill={themes.dark.colors.background} />
-      <Ellipse cx={WIDTH / 2} cy={HORIZON} rx={340} ry={250} fill="url(#stageLight)" />
+      <Ellipse cx={WIDTH / 2} cy={HORIZON_Y} rx={340} ry={250} fill="url(#stageLight)" />
       {BEAM_TIP_POSITIONS.map(x => (
         <Path
           key={x}
-          d={`M${WIDTH / 2} ${HORIZON}L${x - 20} 0H${x + 20}Z`}
+          d={`M${WIDTH / 2} ${HORIZON_Y}L${x - 20} 0H${x + 20}Z`}
           fill={mediaColors.text}
           opacity={0.06}
         />
