@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { PropsWithChildren } from 'react';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SupportContactRow } from './SupportContactRow';
 
-export function SupportGroup() {
+export function SupportGroup({ children }: PropsWithChildren) {
   const navigation = useNavigation();
 
   return (
@@ -15,6 +16,7 @@ export function SupportGroup() {
         onPress={() => navigation.navigate('CommunityRules')}
       />
       <SupportContactRow />
+      {children}
     </ListGroup>
   );
 }

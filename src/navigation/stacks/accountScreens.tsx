@@ -6,6 +6,7 @@ import { FollowedArtistsScreen } from '../../screens/profile/FollowedArtistsScre
 import { ProfileFollowsScreen } from '../../screens/profile/ProfileFollowsScreen';
 import { ProfileFormScreen } from '../../screens/profile/ProfileFormScreen';
 import { ProfileScreen } from '../../screens/profile/ProfileScreen';
+import { AboutScreen } from '../../screens/settings/AboutScreen';
 import { BlockListScreen } from '../../screens/settings/BlockListScreen';
 import { CommunityRulesScreen } from '../../screens/settings/CommunityRulesScreen';
 import { FeedbackScreen } from '../../screens/settings/FeedbackScreen';
@@ -20,6 +21,7 @@ export const accountScreens = (
     <RootStack.Screen name="FollowedArtists" component={FollowedArtistsScreen} />
     <RootStack.Screen name="Settings" component={SettingsScreen} />
     <RootStack.Screen name="CommunityRules" component={CommunityRulesScreen} />
+    <RootStack.Screen name="About" component={AboutScreen} />
     <RootStack.Screen name="Feedback" component={FeedbackScreen} />
     <RootStack.Group screenLayout={({ children }) => <AccountGate>{children}</AccountGate>}>
       <RootStack.Screen name="Suspension" component={SuspensionScreen} options={SLIDE_UP_OPTIONS} />

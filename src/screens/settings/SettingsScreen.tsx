@@ -1,4 +1,4 @@
-import Constants from 'expo-constants';
+import Info from 'lucide-react-native/icons/info';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { PushSettingsGroup } from '../../components/notifications/PushSettingsGroup';
@@ -11,7 +11,6 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
-import { Text } from '../../components/ui/Text';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useFollowedArtistIds } from '../../hooks/account/useFollowedArtistIds';
 import { useCurrentUserId } from '../../stores/sessionStore';
@@ -60,11 +59,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         </ListGroup>
         {isSignedIn && <PushSettingsGroup />}
         {isSignedIn && <PrivacyGroup />}
-        <SupportGroup />
+        <SupportGroup>
+          <ListRow
+            icon={Info}
+            label="About"
+            description="Version and credits"
+            onPress={() => navigation.navigate('About')}
+          />
+        </SupportGroup>
         {isSignedIn && <AccountActionsGroup />}
-        <Text variant="caption" color="textMuted" align="center">
-          Fanchant {Constants.expoConfig?.version}
-        </Text>
       </ScreenScrollView>
     </Screen>
   );

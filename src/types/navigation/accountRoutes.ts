@@ -11,5 +11,6 @@ export type AccountRoutes = {
   Settings: undefined;
   BlockList: undefined;
   CommunityRules: undefined;
+  About: undefined;
   Feedback: { initialText?: string } | undefined;
 };
