@@ -2,6 +2,7 @@ import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAppStateEvent } from '../../hooks/media/useAppStateEvent';
 
 interface FilePlayerProps {
   url: string;
@@ -15,11 +16,18 @@ export function FilePlayer({ url, isAnimation = false, onError }: FilePlayerProp
   const player = useVideoPlayer(url, newPlayer => {
     newPlayer.loop = isAnimation;
     newPlayer.muted = isAnimation;
+    newPlayer.keepScreenOnWhilePlaying = !isAnimation;
+    // The iOS default, 'doNotMix', interrupts other apps' audio even for a muted player.
+    newPlayer.audioMixingMode = 'auto';
   });
 
   useEffect(() => {
     player.play();
   }, [player]);
+  // expo-video pauses in the background, and an animation has no play control.
+  useAppStateEvent('active', () => {
+    if (isAnimation) player.play();
+  });
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
   });
