@@ -1,4 +1,4 @@
-import { callApi, createFan, openAsFan } from './support/accounts';
+import { callApi, createFan, openAsFan, pressButton } from './support/accounts';
 import { pickSampleMedia } from './support/media';
 import { composePhotoPost, createNetworkControl, createPost } from './support/posts';
 import { expect, test } from './support/test';
@@ -153,4 +153,21 @@ test('the picker opens a tab for an artist whom the fan does not follow', async 
 
   await expect(page.getByRole('tab', { name: 'ITZY', selected: true })).toBeVisible();
   await expect(getPostCard(page, fan)).toBeVisible();
+});
+
+test('Following shows the posts of a fan who was followed on another screen', async ({ page }) => {
+  // Suggestions rank by artists in common.
+  const artistIds = ['itzy', 'ive', 'iu', 'ateez'];
+  const [fan, author] = await Promise.all([createFan({ artistIds }), createFan({ artistIds })]);
+  await createPost(author);
+  await openAsFan(page, fan, '/community');
+  await page.getByRole('link', { name: author.handle }).click();
+  await expect(page.getByRole('tab', { name: 'Liked' })).toBeVisible();
+  const followResponse = page.waitForResponse(/\/follows$/);
+  await pressButton(page, `Follow @${author.handle}`);
+  await followResponse;
+
+  await pressButton(page, 'Back');
+
+  await expect(getPostCard(page, author)).toBeVisible();
 });

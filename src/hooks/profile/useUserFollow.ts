@@ -6,6 +6,7 @@ import {
   updateCachedEntity,
 } from '../../services/api/queryCache';
 import { queryClient } from '../../services/api/queryClient';
+import { invalidateFollowingPosts } from '../community/useCommunityPosts';
 
 const MUTATION_KEY = ['userFollows'];
 
@@ -36,6 +37,7 @@ function reloadAfterLastChange() {
   // A refetch while another change is pending would show the state before that change.
   if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 1) return;
   void invalidateOperations('getProfile', 'listFollowers', 'listFollowing', 'listMutuals');
+  invalidateFollowingPosts();
 }
 
 /** Returns a function that follows or unfollows, optimistically in every cached list and detail. */
