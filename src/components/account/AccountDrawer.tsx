@@ -13,11 +13,9 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
-import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
-import { Text } from '../ui/Text';
 import { DrawerArtists } from './DrawerArtists';
+import { DrawerHeader } from './DrawerHeader';
 
 export function AccountDrawer({ navigation: drawer }: DrawerContentComponentProps) {
   const styles = useStyles();
@@ -26,8 +24,6 @@ export function AccountDrawer({ navigation: drawer }: DrawerContentComponentProp
   const { navigate } = navigation;
   const userId = useCurrentUserId();
   const user = useCurrentUser();
-  const greeting = userId === null ? 'Hello, guest' : 'Hello';
-  const note = userId === null ? 'Sign in to like, post and chat with other fans.' : user?.bio;
 
   // Every row opens a screen above the tabs, and the drawer closes underneath it.
   useEffect(() => navigation.addListener('blur', () => drawer.closeDrawer()), [navigation, drawer]);
@@ -37,20 +33,7 @@ export function AccountDrawer({ navigation: drawer }: DrawerContentComponentProp
       style={{ marginTop: insets.top }}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
     >
-      <View style={styles.header}>
-        <Avatar user={user} size={64} />
-        <Text variant="heading" numberOfLines={1} style={styles.name}>
-          {user?.handle ? `@${user.handle}` : greeting}
-        </Text>
-        {note ? (
-          <Text variant="caption" color="textMuted" numberOfLines={3}>
-            {note}
-          </Text>
-        ) : null}
-        {userId === null && (
-          <Button label="Sign in" onPress={() => navigate('SignIn')} style={styles.signInButton} />
-        )}
-      </View>
+      <DrawerHeader />
       <View style={styles.section}>
         {user?.suspensionReason ? (
           <ListRow
@@ -84,8 +67,5 @@ export function AccountDrawer({ navigation: drawer }: DrawerContentComponentProp
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  header: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
-  name: { marginTop: spacing.sm },
-  signInButton: { marginTop: spacing.md },
   section: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
 }));

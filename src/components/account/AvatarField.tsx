@@ -1,8 +1,14 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
+import {
+  type FieldPath,
+  type FieldValues,
+  useController,
+  type UseControllerProps,
+} from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
-import type { useImageUpload } from '../../hooks/media/useImageUpload';
+import { useImageUpload } from '../../hooks/media/useImageUpload';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { MediaOutput } from '../../services/api/generated';
 import { mediaColors, radii, spacing } from '../../theme';
@@ -12,19 +18,16 @@ import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
-interface AvatarFieldProps {
-  savedUrl: string | null;
-  /** The form owns the upload, because it cannot be submitted during one. */
-  upload: ReturnType<typeof useImageUpload>;
-  /** Receives the key of an uploaded photo, or null when the photo is removed. */
-  onChange: (avatarKey: string | null) => void;
-}
-
-export function AvatarField({ savedUrl, upload, onChange }: AvatarFieldProps) {
+/** Uploads a photo when it is picked. The field's value is its key, or null after a removal. */
+export function AvatarField<Values extends FieldValues, Output>({
+  savedUrl,
+  ...binding
+}: UseControllerProps<Values, FieldPath<Values>, Output> & { savedUrl: string | null }) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const [avatarUrl, setAvatarUrl] = useState(savedUrl);
-  const { isUploading, progress } = upload;
+  const { pickAndUploadImage, isUploading, progress } = useImageUpload('avatar');
+  const { onChange } = useController(binding).field;
 
   function changePhoto(media: MediaOutput | null) {
     setAvatarUrl(media?.url ?? null);
@@ -32,7 +35,7 @@ export function AvatarField({ savedUrl, upload, onChange }: AvatarFieldProps) {
   }
 
   async function choosePhoto() {
-    const media = await upload.pickAndUploadImage();
+    const media = await pickAndUploadImage();
     if (media) changePhoto(media);
   }
 

@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, Ellipse, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { accentColors, brandColors, mediaColors, themes } from '../../theme';
@@ -31,16 +32,12 @@ const LIGHTSTICK_TRANSFORMS = [
   'translate(354 340) rotate(16) scale(0.7)',
 ];
 
-function getGlowFill(index: number): string {
-  return `url(#glow${index % GLOW_COLORS.length})`;
-}
-
-function Lightstick({ index }: { index: number }) {
+function Lightstick({ index, glowFill }: { index: number; glowFill: string }) {
   const color = GLOW_COLORS[index % GLOW_COLORS.length];
 
   return (
     <G transform={LIGHTSTICK_TRANSFORMS[index]}>
-      <Circle r={74} fill={getGlowFill(index)} />
+      <Circle r={74} fill={glowFill} />
       <Rect x={-7} y={20} width={14} height={120} rx={5} fill={themes.dark.colors.background} />
       <Rect x={-11} y={19} width={22} height={11} rx={4} fill={themes.dark.colors.background} />
       <Circle cy={44} r={2.5} fill={color} />
@@ -52,6 +49,9 @@ function Lightstick({ index }: { index: number }) {
 
 /** A concert crowd at night, which fills its parent in every theme. */
 export function ConcertIllustration() {
+  const idPrefix = useId();
+  const getGlowFill = (index: number) => `url(#${idPrefix}glow${index % GLOW_COLORS.length})`;
+
   return (
     <Svg
       aria-hidden
@@ -63,21 +63,21 @@ export function ConcertIllustration() {
     >
       <Defs>
         {GLOW_COLORS.map((color, index) => (
-          <RadialGradient key={color} id={`glow${index}`}>
+          <RadialGradient key={color} id={`${idPrefix}glow${index}`}>
             <Stop offset={0.1} stopColor={mediaColors.text} />
             <Stop offset={0.3} stopColor={color} stopOpacity={0.9} />
             <Stop offset={0.55} stopColor={color} stopOpacity={0.3} />
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </RadialGradient>
         ))}
-        <RadialGradient id="stageLight">
+        <RadialGradient id={`${idPrefix}stage`}>
           <Stop offset={0} stopColor={themes.dark.colors.like} stopOpacity={0.85} />
           <Stop offset={0.35} stopColor={accentColors.violet} stopOpacity={0.55} />
           <Stop offset={1} stopColor={accentColors.violet} stopOpacity={0} />
         </RadialGradient>
       </Defs>
       <Rect width={WIDTH} height={HEIGHT} fill={themes.dark.colors.background} />
-      <Ellipse cx={WIDTH / 2} cy={HORIZON_Y} rx={340} ry={250} fill="url(#stageLight)" />
+      <Ellipse cx={WIDTH / 2} cy={HORIZON_Y} rx={340} ry={250} fill={`url(#${idPrefix}stage)`} />
       {BEAM_TIP_POSITIONS.map(x => (
         <Path
           key={x}
@@ -90,7 +90,7 @@ export function ConcertIllustration() {
         <Circle key={index} {...light} fill={getGlowFill(index)} />
       ))}
       {LIGHTSTICK_TRANSFORMS.map((transform, index) => (
-        <Lightstick key={transform} index={index} />
+        <Lightstick key={transform} index={index} glowFill={getGlowFill(index)} />
       ))}
     </Svg>
   );

@@ -1,23 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import {
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+  type UseControllerProps,
+} from 'react-hook-form';
 import { Field } from '../forms/Field';
 import { CheckMark } from '../ui/CheckMark';
 import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 
-interface ConsentFieldProps {
-  value: boolean;
-  error?: string;
-  onChange: (hasConsented: boolean) => void;
-}
-
 /** Confirms the minimum age and the community rules. */
-export function ConsentField({ value, error, onChange }: ConsentFieldProps) {
+export function ConsentField<Values extends FieldValues, Output>(
+  binding: UseControllerProps<Values, FieldPathByValue<Values, boolean>, Output>,
+) {
   const navigation = useNavigation();
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController(binding);
 
   return (
-    <Field label="Before you join" error={error}>
+    <Field label="Before you join" error={error?.message}>
       <ListGroup>
         <ListRow
           role="checkbox"

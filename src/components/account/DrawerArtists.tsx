@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { useFollowedArtistIds } from '../../hooks/account/useFollowedArtistIds';
 import { useArtists } from '../../hooks/catalog/useArtistCatalog';
@@ -6,14 +7,15 @@ import { spacing } from '../../theme';
 import { ArtistAvatar } from '../catalog/ArtistAvatar';
 import { ListRow } from '../ui/ListRow';
 import { SectionTitle } from '../ui/SectionTitle';
-import { Text } from '../ui/Text';
 
 const MAXIMUM_ROW_COUNT = 12;
 
 /** Shortcuts to the pages of the followed artists. */
 export function DrawerArtists() {
   const navigation = useNavigation();
-  const artists = useArtists(useFollowedArtistIds() ?? []);
+  const artistIds = useFollowedArtistIds();
+  const artists = useArtists(artistIds ?? []);
+  const openFollowedArtists = () => navigation.navigate('FollowedArtists');
 
   return (
     <View>
@@ -22,7 +24,7 @@ export function DrawerArtists() {
         action={{
           label: 'Manage',
           'aria-label': 'Manage followed artists',
-          onPress: () => navigation.navigate('FollowedArtists'),
+          onPress: openFollowedArtists,
         }}
         style={styles.title}
       />
@@ -36,9 +38,10 @@ export function DrawerArtists() {
         />
       ))}
       {artists.length > MAXIMUM_ROW_COUNT && (
-        <Text variant="caption" color="textMuted" style={styles.remainder}>
-          {`and ${artists.length - MAXIMUM_ROW_COUNT} more`}
-        </Text>
+        <ListRow label={`See all ${artists.length}`} onPress={openFollowedArtists} />
+      )}
+      {artistIds?.length === 0 && (
+        <ListRow icon={Plus} label="Follow an artist" onPress={openFollowedArtists} />
       )}
     </View>
   );
@@ -46,5 +49,4 @@ export function DrawerArtists() {
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: spacing.md },
-  remainder: { padding: spacing.lg },
 });

@@ -5,7 +5,6 @@ import { radii, spacing } from '../../theme';
 import type { ButtonProps } from '../ui/Button';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
-
 const GOOGLE_LOGO = require('../../../assets/google-logo.svg');
 
 type GoogleSignInButtonProps = Pick<ButtonProps, 'isLoading' | 'disabled' | 'onPress'>;

@@ -1,11 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type FieldValues, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { handleSchema, useHandleStatus } from '../../hooks/account/useHandleStatus';
 import { accountMessages } from '../../services/api/errors/accountMessages';
 import type { HandleStatus } from '../../services/api/generated';
 import { LIMITS } from '../../services/api/limits';
 import { spacing } from '../../theme';
-import { TextField, type TextFieldProps } from '../forms/TextField';
+import { FormTextField } from '../forms/FormTextField';
+import type { FormFieldProps } from '../forms/formField';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -14,30 +16,40 @@ const ERROR_BY_STATUS: Partial<Record<HandleStatus, string>> = {
   reserved: accountMessages.handle_reserved,
 };
 
-interface HandleFieldProps extends Pick<TextFieldProps, 'value' | 'error' | 'onChangeText'> {
+interface HandleFieldProps<Values extends FieldValues, Output> extends Pick<
+  FormFieldProps<Values, Output, string>,
+  'control' | 'name'
+> {
   /** The account's handle, which needs no check. */
   currentHandle?: string | null;
 }
 
 /** A text field that checks the handle's availability as the user types. */
-export function HandleField({ currentHandle, error, ...props }: HandleFieldProps) {
-  const { data: validHandle = null, error: parseError } = handleSchema.safeParse(props.value);
+export function HandleField<Values extends FieldValues, Output>({
+  control,
+  name,
+  currentHandle,
+}: HandleFieldProps<Values, Output>) {
+  const text = useWatch({ control, name });
+  const { data: validHandle = null, error: parseError } = handleSchema.safeParse(text);
   // Every handle is too short at first, so that error waits for the form's validation.
   const typingError = parseError?.issues.find(issue => issue.code !== 'too_small')?.message;
   const status = useHandleStatus(validHandle === currentHandle ? null : validHandle);
 
   return (
     <View>
-      <TextField
+      <FormTextField
+        control={control}
+        name={name}
         label="Handle"
         placeholder="your_handle"
         hint={`${LIMITS.handleMinimumLength}–${LIMITS.handleLength} lowercase letters, numbers or underscores`}
-        error={error ?? typingError ?? (status && ERROR_BY_STATUS[status])}
+        error={typingError ?? (status && ERROR_BY_STATUS[status])}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         keyboardType="ascii-capable"
-        {...props}
+        returnKeyType="done"
       />
       <View aria-live="polite" style={styles.availability}>
         {status === 'available' && (

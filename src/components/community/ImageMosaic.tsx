@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { MediaOutput } from '../../services/api/generated';
-import { mediaColors, radii } from '../../theme';
+import { mediaColors, radii, spacing } from '../../theme';
 import { MediaBadge } from '../ui/MediaBadge';
 import { Pressable } from '../ui/Pressable';
 import { RemoteImage } from '../ui/RemoteImage';
@@ -61,7 +61,7 @@ export function ImageMosaic({ images, onPressImage }: ImageMosaicProps) {
         {image.isAnimated && <MediaBadge label="GIF" />}
         {hiddenCount > 0 && index === MAXIMUM_TILE_COUNT - 1 && (
           <View style={styles.overflow}>
-            <Text variant="title" style={styles.overflowCount}>{`+${hiddenCount}`}</Text>
+            <Text variant="bodyStrong" style={styles.overflowCount}>{`+${hiddenCount}`}</Text>
           </View>
         )}
       </Pressable>
@@ -88,5 +88,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: mediaColors.scrim,
   },
-  overflowCount: { color: mediaColors.text },
+  overflowCount: {
+    overflow: 'hidden',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+    backgroundColor: mediaColors.strongScrim,
+    color: mediaColors.text,
+  },
 });

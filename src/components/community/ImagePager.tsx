@@ -33,7 +33,11 @@ export function ImagePager({ images, initialIndex = 0 }: ImagePagerProps) {
         onPress={() => setViewerIndex(index)}
         style={{ width, aspectRatio }}
       >
-        <RemoteImage url={image.thumbUrl} blurRadius={24} style={StyleSheet.absoluteFill} />
+        <RemoteImage
+          url={image.thumbUrl}
+          blurRadius={24}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
         {Math.abs(index - pageIndex) <= 1 && (
           <RemoteImage url={image.url} contentFit="contain" style={styles.image} />
         )}
@@ -85,6 +89,7 @@ export function ImagePager({ images, initialIndex = 0 }: ImagePagerProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { overflow: 'hidden', borderRadius: radii.lg, backgroundColor: colors.surfaceMuted },
+  backdrop: { backgroundColor: mediaColors.letterbox },
   image: { flex: 1, backgroundColor: mediaColors.scrim },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 5, marginTop: spacing.md },
   dot: { width: 6, height: 6, borderRadius: radii.pill, backgroundColor: colors.border },

@@ -15,9 +15,16 @@ export function PostsSkeleton({ postCount = 2 }: { postCount?: number }) {
               <SkeletonBlock width={40} height={11} />
             </View>
           </View>
-          <SkeletonBlock width="90%" />
+          <View style={styles.caption}>
+            <SkeletonBlock width="95%" />
+            <SkeletonBlock width="55%" />
+          </View>
           <SkeletonBlock aspectRatio={5 / 4} radius={radii.lg} />
           <SkeletonBlock width={76} height={24} radius={radii.pill} />
+          <View style={styles.actions}>
+            <SkeletonBlock width={48} height={18} />
+            <SkeletonBlock width={48} height={18} />
+          </View>
         </Card>
       ))}
     </Skeleton>
@@ -29,4 +36,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   byline: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   names: { gap: 6 },
+  caption: { gap: spacing.sm, paddingVertical: 2 },
+  actions: { flexDirection: 'row', gap: spacing.lg, marginTop: spacing.md },
 });

@@ -9,6 +9,7 @@ import type { PostDraft } from '../../stores/postDraftStore';
 import { spacing } from '../../theme';
 import { ArtistField } from '../catalog/ArtistField';
 import { Chip } from '../ui/Chip';
+import { Text } from '../ui/Text';
 
 const SUGGESTION_COUNT = 6;
 
@@ -33,6 +34,9 @@ export function DraftArtistsField({ control }: { control: Control<PostDraft> }) 
       />
       {hasSuggestions && (
         <View style={styles.suggestions}>
+          <Text variant="overline" color="textMuted" style={styles.label}>
+            Suggested
+          </Text>
           {suggestions.slice(0, SUGGESTION_COUNT).map(artist => (
             <Chip
               key={artist.id}
@@ -50,5 +54,6 @@ export function DraftArtistsField({ control }: { control: Control<PostDraft> }) 
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  label: { paddingLeft: spacing.xs },
 });

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import type { LocalMediaFile } from '../../services/adapters/mediaFiles';
-import { mediaColors, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { COMPACT_FONT_SCALE, mediaColors, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { LocalMediaPreview } from '../media/LocalMediaPreview';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -52,7 +52,11 @@ export function DraftPhotoTile({ file, index, isLast, onRemove, onMove }: DraftP
     <Animated.View layout={LinearTransition.duration(200)} style={[styles.tile, styles.photo]}>
       <LocalMediaPreview file={file} />
       <View style={styles.position}>
-        <Text variant="smallStrong" style={styles.positionText}>
+        <Text
+          variant="smallStrong"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.positionText}
+        >
           {index === 0 ? 'Cover' : index + 1}
         </Text>
       </View>

@@ -49,7 +49,7 @@ export function EmptyProfileGrid({ profile, tab, restriction }: EmptyProfileGrid
   return tab === 'posts' ? (
     <StatusMessage
       {...visitorMessage}
-      message="Share a concert photo, a meme or a dance cover."
+      message="Share a photo, a meme or a dance cover."
       action={{ label: 'Create a post', ...guardWrite(() => navigation.navigate('Composer')) }}
     />
   ) : (

@@ -37,7 +37,12 @@ export function ProfileBanner({ profile }: { profile: ProfileOutput }) {
   return (
     <View style={[styles.banner, { height: insets.top + BANNER_HEIGHT }]}>
       {profile.bannerUrl ? (
-        <RemoteImage url={profile.bannerUrl} style={StyleSheet.absoluteFill} />
+        <RemoteImage
+          url={profile.bannerUrl}
+          // Faces are usually in the upper part of a portrait photo.
+          contentPosition={{ top: '25%', left: '50%' }}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <ArtistGradient artistIds={profile.followedArtistIds} />
       )}

@@ -9,17 +9,17 @@ import { ListRow } from '../ui/ListRow';
 export function AccountActionsGroup() {
   const guardWrite = useWriteGuard();
   const confirmSignOut = useSignOut();
-  const confirmDeletion = useDeleteAccount();
+  const { confirmDeletion, isDeleting } = useDeleteAccount();
 
   return (
     <ListGroup title="Account">
       <ListRow icon={LogOut} label="Sign out" accessory={null} onPress={confirmSignOut} />
       <ListRow
         icon={Trash}
-        label="Delete account"
+        label={isDeleting ? 'Deleting…' : 'Delete account'}
         isDestructive
         accessory={null}
-        {...guardWrite(confirmDeletion)}
+        {...(!isDeleting && guardWrite(confirmDeletion))}
       />
     </ListGroup>
   );

@@ -5,10 +5,10 @@ import { showToast } from '../../services/toasts';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { endSession } from '../../stores/sessionStore';
 
-/** Returns a function that asks for confirmation, deletes the account and returns to the tabs. */
-export function useDeleteAccount(): () => Promise<void> {
+/** confirmDeletion asks for confirmation, deletes the account and returns to the tabs. */
+export function useDeleteAccount() {
   const navigation = useNavigation();
-  const { mutate: deleteAccount } = useMutation({
+  const { mutate: deleteAccount, isPending } = useMutation({
     ...deleteCurrentUserMutation(),
     onSuccess() {
       navigation.dispatch(StackActions.popTo('Main'));
@@ -17,7 +17,7 @@ export function useDeleteAccount(): () => Promise<void> {
     },
   });
 
-  return async () => {
+  async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
       title: 'Delete your account?',
       message:
@@ -26,5 +26,7 @@ export function useDeleteAccount(): () => Promise<void> {
       isDestructive: true,
     });
     if (isConfirmed) deleteAccount({});
-  };
+  }
+
+  return { confirmDeletion, isDeleting: isPending };
 }

@@ -26,6 +26,11 @@ function countHashtags({ caption, hashtagText }: PostDraft): number {
   return new Set([...extractHashtags(caption), ...parseHashtagList(hashtagText)]).size;
 }
 
+function addHashtag(draft: PostDraft, hashtag?: string): PostDraft {
+  if (!hashtag || parseHashtagList(draft.hashtagText).includes(hashtag)) return draft;
+  return { ...draft, hashtagText: `${draft.hashtagText} #${hashtag}`.trimStart() };
+}
+
 const draftSchema = z
   .object({
     files: z.array(z.custom<LocalMediaFile>()).min(1, 'Add at least one photo or a video'),
@@ -45,13 +50,13 @@ function showFirstError({ files, caption, artistIds, hashtagText }: FieldErrors<
 }
 
 /** The account's draft as a form. Every change is saved, so closing Composer loses nothing. */
-export function useComposerForm(userId: string) {
+export function useComposerForm(userId: string, initialHashtag?: string) {
   const navigation = useNavigation();
   const openCommunity = useOpenCommunity();
   const hasDraft = usePostDraftStore(state => state.draftByUserId[userId] !== undefined);
   const form = useForm<PostDraft>({
     resolver: zodResolver(draftSchema),
-    defaultValues: getPostDraft(userId),
+    defaultValues: addHashtag(getPostDraft(userId), initialHashtag),
   });
 
   useEffect(

@@ -11,7 +11,11 @@ import {
   useTransferStore,
 } from '../../stores/postUploadStore';
 
-const NON_RETRYABLE_CODES = [...Object.keys(draftRejectionMessages), 'blocked_term', 'invalid_input'];
+const NON_RETRYABLE_CODES = [
+  ...Object.keys(draftRejectionMessages),
+  'blocked_term',
+  'invalid_input',
+];
 
 function cancelUpload({ clientPostId, postId }: PostUpload): void {
   removePostUpload(clientPostId);

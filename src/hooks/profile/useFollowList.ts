@@ -14,7 +14,8 @@ export function useFollowList(
   kind: FollowListKind,
   searchText: string,
 ): PagedQuery<FanSummary> {
-  const [query] = useDebounce(searchText.trim(), DEBOUNCE_DELAY_MS);
+  // Handles have no spaces, so "nova jay" means nova_jay.
+  const [query] = useDebounce(searchText.trim().replace(/\s+/g, '_'), DEBOUNCE_DELAY_MS);
   const request = { path: { id: userId }, query: { query } };
   const followers = usePagedQuery({
     ...listFollowersInfiniteOptions(request),

@@ -32,7 +32,7 @@ function buildPostPreview(post: PostOutput): TargetPreview {
     byline: `@${post.author.handle}`,
     authorId: post.author.id,
     thumbUrl: post.thumbUrl,
-    mediaKind: null,
+    mediaKind: post.media[0]?.kind === 'video' ? 'video' : null,
     sourceType: null,
     artistIds: post.artistIds,
   };

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { AvatarField } from '../../components/account/AvatarField';
 import { ConsentField } from '../../components/account/ConsentField';
@@ -15,7 +15,7 @@ import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { handleSchema } from '../../hooks/account/useHandleStatus';
 import { signOut } from '../../hooks/account/useSignOut';
 import { useUpdateProfile } from '../../hooks/account/useUpdateProfile';
-import { useImageUpload } from '../../hooks/media/useImageUpload';
+import { useIsUploadingImage } from '../../hooks/media/useImageUpload';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/api/errors';
 import { requestConfirmation } from '../../stores/confirmationStore';
@@ -45,7 +45,7 @@ export function ChooseHandleScreen({ navigation }: ScreenProps<'ChooseHandle'>) 
   const hasHandle = Boolean(useCurrentUser()?.handle);
   const isFinished = isGuest || hasHandle;
   const updateProfile = useUpdateProfile();
-  const avatarUpload = useImageUpload('avatar');
+  const isUploadingAvatar = useIsUploadingImage('avatar');
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { handle: '', hasConsented: false },
@@ -68,41 +68,15 @@ export function ChooseHandleScreen({ navigation }: ScreenProps<'ChooseHandle'>) 
         <Text color="textMuted" align="center">
           This is how other fans will know you.
         </Text>
-        <Controller
-          control={control}
-          name="avatarKey"
-          render={({ field }) => (
-            <AvatarField savedUrl={null} upload={avatarUpload} onChange={field.onChange} />
-          )}
-        />
-        <Controller
-          control={control}
-          name="handle"
-          render={({ field, fieldState }) => (
-            <HandleField
-              value={field.value}
-              error={fieldState.error?.message}
-              onChangeText={field.onChange}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="hasConsented"
-          render={({ field, fieldState }) => (
-            <ConsentField
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <AvatarField control={control} name="avatarKey" savedUrl={null} />
+        <HandleField control={control} name="handle" />
+        <ConsentField control={control} name="hasConsented" />
         {formState.errors.root?.message && <FormError message={formState.errors.root.message} />}
         <Button
           label="Join Fanchant"
           size="large"
           isLoading={formState.isSubmitting}
-          disabled={!isOnline || avatarUpload.isUploading}
+          disabled={!isOnline || isUploadingAvatar}
           onPress={() => submitForm()}
         />
       </ScreenScrollView>

@@ -6,8 +6,8 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GoogleSignInButton } from '../../components/account/GoogleSignInButton';
 import { ConcertIllustration } from '../../components/account/ConcertIllustration';
+import { GoogleSignInButton } from '../../components/account/GoogleSignInButton';
 import { FormError } from '../../components/forms/FormError';
 import { BackButton } from '../../components/ui/BackButton';
 import { Icon } from '../../components/ui/Icon';
@@ -56,7 +56,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           <Text color="textMuted" style={styles.subtitle}>
             {hasSessionExpired
               ? 'Your session has ended. Sign in to pick up where you left off.'
-              : 'The artists you picked come with you.'}
+              : 'Any artists you picked come with you.'}
           </Text>
           {BENEFITS.map(({ icon, text }) => (
             <View key={text} style={styles.benefit}>

@@ -26,7 +26,7 @@ export function SuspensionScreen({ navigation }: ScreenProps<'Suspension'>) {
         <StatusMessage
           icon={ShieldAlert}
           title="Your account is suspended"
-          message="You can keep reading, but you can’t post, like, follow or chat. If this is a mistake, contact support."
+          message="You can keep reading, but you can’t post, like, follow or chat. To appeal, contact support."
         />
         <ListGroup title="Reason">
           <Text selectable style={styles.reason}>

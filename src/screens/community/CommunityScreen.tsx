@@ -1,6 +1,5 @@
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SignInInvitation } from '../../components/account/SignInInvitation';
+import { CommunityInvitation } from '../../components/community/CommunityInvitation';
 import { CommunityPostList } from '../../components/community/CommunityPostList';
 import { CommunityTabs } from '../../components/community/CommunityTabs';
 import { TabScreen } from '../../components/shell/TabScreen';
@@ -16,11 +15,7 @@ export function CommunityScreen() {
       <TabScreen title="Community">
         {({ contentContainerStyle }) => (
           <ScrollView contentContainerStyle={[styles.invitation, contentContainerStyle]}>
-            <SignInInvitation
-              icon={UsersRound}
-              title="Meet your fandom"
-              message="Share concert photos, memes and fancams, and follow the fans who love who you love."
-            />
+            <CommunityInvitation />
           </ScrollView>
         )}
       </TabScreen>
@@ -34,5 +29,5 @@ export function CommunityScreen() {
 }
 
 const styles = StyleSheet.create({
-  invitation: { flexGrow: 1, justifyContent: 'center' },
+  invitation: { flexGrow: 1 },
 });

@@ -13,11 +13,11 @@ import { EMPTY_DRAFT, getPostDraft, savePostDraft } from '../../stores/postDraft
 import { usePostUploadStore } from '../../stores/postUploadStore';
 import { ComposerScreen } from './ComposerScreen';
 
-async function renderComposer(draft = EMPTY_DRAFT) {
+async function renderComposer(draft = EMPTY_DRAFT, params) {
   const mediaFiles = createFakeMediaFiles();
   signInAsFan();
   savePostDraft(FAN_ID, draft);
-  await renderScreen(ComposerScreen, { adapters: { mediaFiles } });
+  await renderScreen(ComposerScreen, { adapters: { mediaFiles }, params });
   return mediaFiles;
 }
 
@@ -122,4 +122,10 @@ test('a draft is discarded after confirmation', async () => {
   await pressButton('Discard');
 
   expect(getPostDraft(FAN_ID)).toEqual(EMPTY_DRAFT);
+});
+
+test('the hashtag parameter is added to those of the draft', async () => {
+  await renderComposer(buildPostDraft({ hashtagText: '#encore' }), { hashtag: 'fancam' });
+
+  expect(screen.getByLabelText('Hashtags')).toHaveDisplayValue('#encore #fancam');
 });

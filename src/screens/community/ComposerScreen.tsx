@@ -1,6 +1,6 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { StyleSheet } from 'react-native';
-import { SignInInvitation } from '../../components/account/SignInInvitation';
+import { GuestScreen } from '../../components/account/GuestScreen';
 import { DraftArtistsField } from '../../components/composer/DraftArtistsField';
 import { DraftMediaField } from '../../components/composer/DraftMediaField';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -12,12 +12,13 @@ import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { LIMITS } from '../../services/api/limits';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
+import type { ScreenProps } from '../../types/navigation';
 
 const TITLE = 'New post';
 
-function ComposerForm({ userId }: { userId: string }) {
+function ComposerForm({ userId, hashtag }: { userId: string; hashtag?: string }) {
   const guardWrite = useWriteGuard();
-  const { form, hasDraft, submitDraft, discardDraft } = useComposerForm(userId);
+  const { form, hasDraft, submitDraft, discardDraft } = useComposerForm(userId, hashtag);
   const { control } = form;
 
   return (
@@ -43,10 +44,11 @@ function ComposerForm({ userId }: { userId: string }) {
           control={control}
           name="hashtagText"
           label="Hashtags"
-          placeholder="#comeback #fancam"
+          placeholder="Such as #fancam"
           hint="Hashtags in your caption count too."
           autoCapitalize="none"
           autoCorrect={false}
+          keyboardType="twitter"
         />
         {hasDraft && <Button label="Discard draft" variant="plain" onPress={discardDraft} />}
       </ScreenScrollView>
@@ -54,20 +56,17 @@ function ComposerForm({ userId }: { userId: string }) {
   );
 }
 
-export function ComposerScreen() {
+export function ComposerScreen({ route }: ScreenProps<'Composer'>) {
   const userId = useCurrentUserId();
 
-  if (userId) return <ComposerForm key={userId} userId={userId} />;
+  if (userId) return <ComposerForm key={userId} userId={userId} hashtag={route.params?.hashtag} />;
   return (
-    <Screen title={TITLE}>
-      <ScreenScrollView>
-        <SignInInvitation
-          icon={ImagePlus}
-          title="Sign in to post"
-          message="Your draft will be here when you’re back."
-        />
-      </ScreenScrollView>
-    </Screen>
+    <GuestScreen
+      screenTitle={TITLE}
+      icon={ImagePlus}
+      title="Sign in to post"
+      message="Your draft will be here when you’re back."
+    />
   );
 }
 

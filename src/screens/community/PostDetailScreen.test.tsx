@@ -43,11 +43,14 @@ test('a photo opens the viewer at its index', async () => {
 test.each([
   ['Delete post', 'Report post', { id: FAN_ID }],
   ['Report post', 'Delete post', {}],
-])('the options offer "%s" and not "%s" for author %j', async (expectedLabel, excludedLabel, author) => {
-  await renderDetail(buildPost({ author }));
+])(
+  'the options offer "%s" and not "%s" for author %j',
+  async (expectedLabel, excludedLabel, author) => {
+    await renderDetail(buildPost({ author }));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Post options' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Post options' }));
 
-  expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: excludedLabel })).toBeNull();
-});
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: excludedLabel })).toBeNull();
+  },
+);

@@ -1,5 +1,6 @@
 import Images from 'lucide-react-native/icons/images';
-import { SignInInvitation } from '../../components/account/SignInInvitation';
+import { StyleSheet } from 'react-native';
+import { GuestScreen } from '../../components/account/GuestScreen';
 import { CommentThreads } from '../../components/comments/CommentThreads';
 import { ImagePager } from '../../components/community/ImagePager';
 import { PostCaption } from '../../components/community/PostCaption';
@@ -13,6 +14,7 @@ import { useOpenCommunity } from '../../hooks/community/useOpenCommunity';
 import { usePost } from '../../hooks/community/usePost';
 import type { PostOutput } from '../../services/api/generated';
 import { useCurrentUserId } from '../../stores/sessionStore';
+import { spacing } from '../../theme';
 import type { RootRoutes, ScreenProps } from '../../types/navigation';
 
 function PostWithComments({ postId, mediaIndex, commentId }: RootRoutes['PostDetail']) {
@@ -46,7 +48,7 @@ function PostWithComments({ postId, mediaIndex, commentId }: RootRoutes['PostDet
   }
 
   return (
-    <QueryView query={query} skeleton={<PostsSkeleton postCount={1} />}>
+    <QueryView query={query} skeleton={<PostsSkeleton postCount={1} />} statusStyle={styles.status}>
       {renderPost}
     </QueryView>
   );
@@ -55,19 +57,23 @@ function PostWithComments({ postId, mediaIndex, commentId }: RootRoutes['PostDet
 export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>) {
   const isGuest = useCurrentUserId() === null;
 
+  if (isGuest) {
+    return (
+      <GuestScreen
+        screenTitle="Post"
+        icon={Images}
+        title="Sign in to see this post"
+        message="Fans share their posts with other members of Fanchant."
+      />
+    );
+  }
   return (
     <Screen title="Post">
-      {isGuest ? (
-        <ScreenScrollView>
-          <SignInInvitation
-            icon={Images}
-            title="Sign in to see this post"
-            message="Fans share their posts with other members of Fanchant."
-          />
-        </ScreenScrollView>
-      ) : (
-        <PostWithComments key={route.params.postId} {...route.params} />
-      )}
+      <PostWithComments key={route.params.postId} {...route.params} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,15 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { AvatarField } from '../../components/account/AvatarField';
 import { HandleField } from '../../components/account/HandleField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { ProfileFormSkeleton } from '../../components/profile/ProfileSkeletons';
 import { QueryScreen } from '../../components/ui/QueryScreen';
 import { useCurrentUserQuery } from '../../hooks/account/useCurrentUser';
 import { handleSchema } from '../../hooks/account/useHandleStatus';
 import { useUpdateProfile } from '../../hooks/account/useUpdateProfile';
-import { useImageUpload } from '../../hooks/media/useImageUpload';
+import { useIsUploadingImage } from '../../hooks/media/useImageUpload';
 import type { CurrentUserOutput } from '../../services/api/generated';
 import { LIMITS } from '../../services/api/limits';
 import { createTextSchema } from '../../utils/textLength';
@@ -24,7 +25,7 @@ const formSchema = z.object({
 
 function ProfileForm({ user }: { user: CurrentUserOutput }) {
   const updateProfile = useUpdateProfile();
-  const avatarUpload = useImageUpload('avatar');
+  const isUploadingAvatar = useIsUploadingImage('avatar');
   const form = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onChange',
@@ -32,31 +33,9 @@ function ProfileForm({ user }: { user: CurrentUserOutput }) {
   });
 
   return (
-    <FormScreen
-      title={TITLE}
-      form={form}
-      canSubmit={!avatarUpload.isUploading}
-      onSubmit={updateProfile}
-    >
-      <Controller
-        control={form.control}
-        name="avatarKey"
-        render={({ field }) => (
-          <AvatarField savedUrl={user.avatarUrl} upload={avatarUpload} onChange={field.onChange} />
-        )}
-      />
-      <Controller
-        control={form.control}
-        name="handle"
-        render={({ field, fieldState }) => (
-          <HandleField
-            currentHandle={user.handle}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChangeText={field.onChange}
-          />
-        )}
-      />
+    <FormScreen title={TITLE} form={form} canSubmit={!isUploadingAvatar} onSubmit={updateProfile}>
+      <AvatarField control={form.control} name="avatarKey" savedUrl={user.avatarUrl} />
+      <HandleField control={form.control} name="handle" currentHandle={user.handle} />
       <FormTextField
         control={form.control}
         name="bio"
@@ -73,7 +52,7 @@ export function ProfileFormScreen() {
   const query = useCurrentUserQuery();
 
   return (
-    <QueryScreen title={TITLE} query={query}>
+    <QueryScreen title={TITLE} query={query} skeleton={<ProfileFormSkeleton />}>
       {user => <ProfileForm user={user} />}
     </QueryScreen>
   );

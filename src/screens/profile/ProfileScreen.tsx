@@ -1,9 +1,9 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { SignInInvitation } from '../../components/account/SignInInvitation';
+import { GuestScreen } from '../../components/account/GuestScreen';
 import { ProfileSkeleton } from '../../components/profile/ProfileSkeletons';
 import { ProfileView } from '../../components/profile/ProfileView';
 import { QueryScreen } from '../../components/ui/QueryScreen';
-import { Screen } from '../../components/ui/Screen';
+import { getLoadStatus } from '../../hooks/loadStatus';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import type { ScreenProps } from '../../types/navigation';
@@ -15,17 +15,17 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>) {
 
   if (isGuest) {
     return (
-      <Screen title="Profile">
-        <SignInInvitation
-          icon={UsersRound}
-          title="Meet the fans"
-          message="Sign in to see this fan’s posts and likes, and to follow them."
-        />
-      </Screen>
+      <GuestScreen
+        screenTitle="Profile"
+        icon={UsersRound}
+        title="Meet the fans"
+        message="Sign in to see this fan’s posts and likes, and to follow them."
+      />
     );
   }
+  if (getLoadStatus(query) === 'loading') return <ProfileSkeleton />;
   return (
-    <QueryScreen title="Profile" query={query} skeleton={<ProfileSkeleton />}>
+    <QueryScreen title="Profile" query={query}>
       {profile => <ProfileView key={profile.id} profile={profile} />}
     </QueryScreen>
   );

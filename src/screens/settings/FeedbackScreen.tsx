@@ -4,17 +4,17 @@ import MessageSquareHeart from 'lucide-react-native/icons/message-square-heart';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { SignInInvitation } from '../../components/account/SignInInvitation';
+import { GuestScreen } from '../../components/account/GuestScreen';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SupportContactRow } from '../../components/settings/SupportContactRow';
 import { ListGroup } from '../../components/ui/ListGroup';
-import { Screen } from '../../components/ui/Screen';
-import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
+import { Text } from '../../components/ui/Text';
 import { createFeedbackMutation } from '../../services/api/generated/@tanstack/react-query.gen';
 import { LIMITS } from '../../services/api/limits';
 import { showToast } from '../../services/toasts';
 import { useCurrentUserId } from '../../stores/sessionStore';
+import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { createTextSchema } from '../../utils/textLength';
 
@@ -45,6 +45,9 @@ function FeedbackForm({ initialText = '' }: { initialText?: string }) {
       form={form}
       onSubmit={body => sendFeedback({ body })}
     >
+      <Text color="textMuted" style={styles.introduction}>
+        Tell us what to fix or who to add next. Your message goes straight to the Fanchant team.
+      </Text>
       <FormTextField
         control={form.control}
         name="text"
@@ -64,6 +67,7 @@ function FeedbackForm({ initialText = '' }: { initialText?: string }) {
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
+        returnKeyType="done"
       />
     </FormScreen>
   );
@@ -74,21 +78,20 @@ export function FeedbackScreen({ route }: ScreenProps<'Feedback'>) {
 
   if (isSignedIn) return <FeedbackForm initialText={route.params?.initialText} />;
   return (
-    <Screen title="Feedback">
-      <ScreenScrollView>
-        <SignInInvitation
-          icon={MessageSquareHeart}
-          title="We’d love to hear from you"
-          message="Sign in to send feedback or ask for an artist from the app."
-        />
-        <ListGroup title="Or write to us">
-          <SupportContactRow />
-        </ListGroup>
-      </ScreenScrollView>
-    </Screen>
+    <GuestScreen
+      screenTitle="Feedback"
+      icon={MessageSquareHeart}
+      title="We’d love to hear from you"
+      message="Sign in to send feedback or ask for an artist from the app."
+    >
+      <ListGroup title="Or write to us">
+        <SupportContactRow />
+      </ListGroup>
+    </GuestScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: spacing.xs },
   message: { minHeight: 180 },
 });

@@ -1,4 +1,4 @@
 export type CommunityRoutes = {
-  Composer: undefined;
+  Composer: { hashtag?: string } | undefined;
   PostDetail: { postId: string; mediaIndex?: number; commentId?: string };
 };
