@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { callApi } from './accounts';
+import { callApi, createFan } from './accounts';
 import { getSampleMediaPath, pickSampleMedia } from './media';
 
 const SLOW_UPLOAD_BYTES_PER_SECOND = 30_000;
@@ -24,6 +24,19 @@ export async function createPost(fan, { fileNames = ['stage_1.jpg'], ...fields }
     mediaKeys: await Promise.all(fileNames.map(fileName => uploadSampleMedia(fan, fileName))),
     ...fields,
   });
+}
+
+/** Creates a fan with the longest handle and a long Hangul bio, and a post with the most tags. */
+export async function createLongTextFan() {
+  const text = '오늘 콘서트 마지막 앵콜에서 응원봉 물결을 보고 눈물이 멈추지 않았어요. '.repeat(3);
+  const artistIds = ['zerobaseone', 'boynextdoor', 'le-sserafim', 'babymonster', 'entertainment'];
+  const fan = await createFan({ handlePrefix: 'woodam_meadow', artistIds, bio: text });
+  await createPost(fan, {
+    caption: text.repeat(2),
+    artistIds,
+    fileNames: ['solo_1.jpg', 'crowd_1.jpg', 'city_1.jpg', 'solo_2.jpg', 'crowd_2.jpg'],
+  });
+  return fan;
 }
 
 /** Opens Composer, and fills it with three photos, caption and one artist tag. */
