@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useImageFallback } from '../../hooks/content/useImageFallback';
+import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { useOpenContentItem } from '../../hooks/content/useOpenContentItem';
 import type { ContentItemOutput } from '../../services/api/generated';
 import { openMuteSourceSheet } from '../../stores/muteSourceStore';
@@ -27,7 +28,7 @@ export const ContentItemCard = memo(function ContentItemCard({
 }) {
   const openContentItem = useOpenContentItem();
   const { url, onError } = useImageFallback(item.thumbUrl);
-  const Body = BODY_BY_MEDIA_KIND[item.mediaKind];
+  const Body = useIsTextEnlarged() ? MediaCardBody : BODY_BY_MEDIA_KIND[item.mediaKind];
   const onPress = () => openContentItem(item);
   const onLongPress = item.sourceId ? () => openMuteSourceSheet(item) : undefined;
   const pressProps = { onPress, onLongPress };

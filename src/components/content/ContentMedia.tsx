@@ -6,6 +6,7 @@ import { InlinePlayer } from '../media/InlinePlayer';
 import { MediaBadge } from '../ui/MediaBadge';
 import { Pressable } from '../ui/Pressable';
 import { RemoteImage } from '../ui/RemoteImage';
+import { CROP_POSITION } from './imageCrop';
 
 /** The media at the top of Content Detail. */
 export function ContentMedia({ item }: { item: ContentItemOutput }) {
@@ -23,6 +24,7 @@ export function ContentMedia({ item }: { item: ContentItemOutput }) {
         <RemoteImage
           url={url}
           onError={onError}
+          contentPosition={CROP_POSITION}
           style={{ aspectRatio: item.mediaKind === 'photo' ? 1 : 16 / 10 }}
         />
         {item.mediaKind === 'gif' && <MediaBadge label="GIF" />}

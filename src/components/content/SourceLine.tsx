@@ -32,7 +32,11 @@ export function SourceLine({ item }: { item: ContentItemOutput }) {
         <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
           {item.sourceName}
         </Text>
-        <Text variant="caption" color="textMuted">{`· ${formatAge(item.publishedAt)}`}</Text>
+        <Text
+          variant="caption"
+          color="textMuted"
+          style={styles.age}
+        >{`· ${formatAge(item.publishedAt)}`}</Text>
       </View>
       {item.additionalSourceCount > 0 && (
         <Text variant="label" color="link">
@@ -47,4 +51,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   source: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
+  age: { flexShrink: 0 },
 });

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useArtists } from '../../hooks/catalog/useArtistCatalog';
+import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { useDigest } from '../../hooks/home/useDigest';
 import { radii } from '../../theme';
 import { formatQuantity } from '../../utils/numbers';
@@ -17,6 +18,7 @@ const AVATAR_OVERLAP = 10;
 export function DigestBanner({ since, style }: { since: string; style: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isTextEnlarged = useIsTextEnlarged();
   const { data: sections = [] } = useDigest(since);
   const artists = useArtists(sections.slice(0, 3).map(section => section.artistId));
   const storyCount = sections.flatMap(section => section.items).length;
@@ -25,13 +27,15 @@ export function DigestBanner({ since, style }: { since: string; style: StyleProp
   return (
     <Pressable onPress={() => navigation.navigate('Digest', { since })} style={style}>
       <Card style={styles.card}>
-        <View style={styles.avatars}>
-          {artists.map(artist => (
-            <View key={artist.id} style={styles.avatarRing}>
-              <ArtistAvatar artist={artist} size={28} />
-            </View>
-          ))}
-        </View>
+        {!isTextEnlarged && (
+          <View style={styles.avatars}>
+            {artists.map(artist => (
+              <View key={artist.id} style={styles.avatarRing}>
+                <ArtistAvatar artist={artist} size={28} />
+              </View>
+            ))}
+          </View>
+        )}
         <View style={styles.text}>
           <Text variant="subheading">While you were away</Text>
           <Text variant="caption" color="textMuted">

@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import { getArtistTint } from '../../theme/artistColors';
 import { formatCount } from '../../utils/numbers';
 import { ArtistAvatar } from '../catalog/ArtistAvatar';
-import { HeadlineRow } from '../search/HeadlineRow';
+import { HeadlineRow } from '../content/HeadlineRow';
 import { ListGroup } from '../ui/ListGroup';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';

@@ -2,17 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet } from 'react-native';
+import { hasMatches } from '../../hooks/search/useSearchResults';
 import type { SearchResults } from '../../services/api/generated';
 import { spacing } from '../../theme';
 import { extractHashtags } from '../../utils/hashtags';
 import { HashtagChips } from '../content/HashtagChips';
+import { HeadlineRow } from '../content/HeadlineRow';
 import { FollowButton } from '../profile/FollowButton';
 import { UserRow } from '../profile/UserRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { StatusMessage } from '../ui/StatusMessage';
 import { ArtistMatches } from './ArtistMatches';
-import { HeadlineRow } from './HeadlineRow';
 import { SearchSection } from './SearchSection';
 
 interface ResultGroupsProps {
@@ -37,7 +38,7 @@ export function ResultGroups({ query, results, onShowAllHeadlines }: ResultGroup
       navigation.navigate('Feedback', { initialText: `Please add this artist: ${query}` }),
   };
 
-  if ([artists, hashtags, items, fans].every(matches => matches.length === 0)) {
+  if (!hasMatches(results) && hashtags.length === 0) {
     return (
       <StatusMessage
         icon={SearchX}

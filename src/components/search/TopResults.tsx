@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useArtistCatalog } from '../../hooks/catalog/useArtistCatalog';
 import { useSearchResults } from '../../hooks/search/useSearchResults';
 import { filterArtists } from '../../utils/artistSearch';
+import { Card } from '../ui/Card';
 import { QueryView } from '../ui/QueryView';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
 import { RowsSkeleton } from '../ui/Skeleton';
@@ -30,9 +31,13 @@ export function TopResults(props: TopResultsProps) {
       {!resultsQuery.data && <CachedArtistMatches query={props.query} />}
       <QueryView
         query={resultsQuery}
-        skeleton={<RowsSkeleton />}
+        skeleton={
+          <Card style={styles.skeleton}>
+            <RowsSkeleton rowCount={5} />
+          </Card>
+        }
         failureTitle="Couldn’t search"
-        statusStyle={styles.status}
+        statusStyle={null}
       >
         {results => <ResultGroups {...props} results={results} />}
       </QueryView>
@@ -41,5 +46,5 @@ export function TopResults(props: TopResultsProps) {
 }
 
 const styles = StyleSheet.create({
-  status: { padding: 0 },
+  skeleton: { paddingVertical: 0 },
 });

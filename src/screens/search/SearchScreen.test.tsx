@@ -47,6 +47,18 @@ test('fast typing sends one request', async () => {
   expect(requests.map(request => request.params.query)).toEqual(['loona']);
 });
 
+test('a new query does not show the previous one’s empty result', async () => {
+  await renderSearch();
+  typeQuery('tuor');
+  await screen.findByText('No results');
+  apiMock.onGet('/search').reply(() => new Promise(() => {}));
+
+  typeQuery('tour');
+
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+  expect(screen.queryByText('No results')).not.toBeOnTheScreen();
+});
+
 test('a missing artist is requested through Feedback', async () => {
   await renderSearch();
   typeQuery('Loona');

@@ -1,15 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { useImageFallback } from '../../hooks/content/useImageFallback';
+import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { useOpenContentItem } from '../../hooks/content/useOpenContentItem';
 import type { ContentItemOutput } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
-import { SourceLine } from '../content/SourceLine';
 import { Pressable } from '../ui/Pressable';
 import { RemoteImage } from '../ui/RemoteImage';
 import { Text } from '../ui/Text';
+import { SourceLine } from './SourceLine';
+import { CROP_POSITION } from './imageCrop';
+
+export const HEADLINE_THUMBNAIL_SIZE = 64;
 
 export function HeadlineRow({ item }: { item: ContentItemOutput }) {
   const openItem = useOpenContentItem();
+  const isTextEnlarged = useIsTextEnlarged();
   const { url, onError } = useImageFallback(item.thumbUrl);
 
   return (
@@ -20,7 +25,15 @@ export function HeadlineRow({ item }: { item: ContentItemOutput }) {
           {item.title}
         </Text>
       </View>
-      {url && <RemoteImage url={url} autoplay={false} onError={onError} style={styles.thumbnail} />}
+      {url && !isTextEnlarged && (
+        <RemoteImage
+          url={url}
+          autoplay={false}
+          contentPosition={CROP_POSITION}
+          onError={onError}
+          style={styles.thumbnail}
+        />
+      )}
     </Pressable>
   );
 }
@@ -34,5 +47,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: spacing.xs },
-  thumbnail: { width: 64, height: 64, borderRadius: radii.md },
+  thumbnail: {
+    width: HEADLINE_THUMBNAIL_SIZE,
+    height: HEADLINE_THUMBNAIL_SIZE,
+    borderRadius: radii.md,
+  },
 });
