@@ -10,17 +10,23 @@ import { useFeedControls } from '../feedControls/useFeedControls';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 import { dropUnlistedItems, mergeOfflineItems, selectOfflineItems } from './offlineItems';
 
-const OFFLINE_ITEMS_KEY = ['offlineFeedItems'];
+export const OFFLINE_ITEMS_KEY = ['offlineFeedItems'];
+const STALE_TIME_MS = 5 * 60_000;
+/** A refetch moves the visible cards, so a scrolled feed is refetched less often. */
+const SCROLLED_STALE_TIME_MS = 60 * 60_000;
 
-/** The Home feed. Stored items stand in until its first page arrives. */
-export function useHomeItems(filter: FeedFilter): PagedQuery<ContentItemOutput> {
+/** The Home feed. It returns the stored items until its first page arrives. */
+export function useHomeItems(
+  filter: FeedFilter,
+  isScrolled: () => boolean,
+): PagedQuery<ContentItemOutput> {
   const artistIds = useFollowedArtistIds();
   const { data: controls } = useFeedControls();
   const feed = usePagedQuery({
     ...getFeedInfiniteOptions({
       query: { artists: artistIds, kind: filter === 'all' ? undefined : filter },
     }),
-    staleTime: 5 * 60_000,
+    staleTime: () => (isScrolled() ? SCROLLED_STALE_TIME_MS : STALE_TIME_MS),
   });
   // They are in the query cache, so that likes reach them and a sign-out clears them.
   const { data: storedItems = [] } = useQuery<ContentItemOutput[]>({

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useRef } from 'react';
 import { ContentItemList } from '../../components/content/ContentItemList';
+import { EmptyFeed } from '../../components/home/EmptyFeed';
 import { HomeHighlights } from '../../components/home/HomeHighlights';
 import { TabScreen } from '../../components/shell/TabScreen';
 import { Chip } from '../../components/ui/Chip';
@@ -10,8 +12,12 @@ import { ChipTabs } from '../../components/ui/ChipTabs';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { useFeedFilter } from '../../hooks/account/useFeedFilter';
 import { useHomeItems } from '../../hooks/home/useHomeItems';
+import type { ContentItemOutput } from '../../services/api/generated';
 import type { FeedFilter } from '../../types/feed';
 import type { Option } from '../../types/options';
+
+/** The scroll offset beyond which the first card is out of view. */
+const SCROLLED_OFFSET = 400;
 
 const FILTER_OPTIONS: Option<FeedFilter>[] = [
   { value: 'all', label: 'All' },
@@ -26,7 +32,11 @@ const FILTER_OPTIONS: Option<FeedFilter>[] = [
 export function HomeScreen() {
   const navigation = useNavigation();
   const [filter, setFilter] = useFeedFilter();
-  const feed = useHomeItems(filter);
+  const listRef = useRef<FlashListRef<ContentItemOutput>>(null);
+  const feed = useHomeItems(
+    filter,
+    () => (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) > SCROLLED_OFFSET,
+  );
   const followAction = {
     label: 'Follow more artists',
     onPress: () => navigation.navigate('FollowedArtists'),
@@ -49,16 +59,11 @@ export function HomeScreen() {
           // Each filter starts at the top.
           key={filter}
           {...scrollProps}
+          listRef={listRef}
           query={feed}
           header={filter === 'all' && <HomeHighlights />}
-          emptyState={
-            <StatusMessage
-              icon={Sparkles}
-              title="Nothing here yet"
-              message="New items arrive through the day. More artists make a livelier feed."
-              action={followAction}
-            />
-          }
+          failureTitle="Couldn’t load your feed"
+          emptyState={<EmptyFeed filter={filter} action={followAction} />}
           endMarker={
             <StatusMessage
               icon={CheckCheck}
