@@ -21,13 +21,13 @@ interface CommentComposerProps {
 
 /** Holds the draft itself, so a keystroke renders no comment row. */
 export function CommentComposer({ ref, onSend }: CommentComposerProps) {
-  const input = useRef<TextInput>(null);
+  const inputRef = useRef<TextInput>(null);
   const draft = useCommentDraft(onSend);
 
   useImperativeHandle(ref, () => ({
     startComment(parent) {
       draft.changeParent(parent);
-      input.current?.focus();
+      inputRef.current?.focus();
     },
   }));
 
@@ -42,7 +42,7 @@ export function CommentComposer({ ref, onSend }: CommentComposerProps) {
         />
       )}
       <SendField
-        ref={input}
+        ref={inputRef}
         aria-label="Comment"
         placeholder={draft.parent ? 'Add a reply' : 'Add a comment'}
         value={draft.text}

@@ -16,6 +16,9 @@ import { Pressable } from '../ui/Pressable';
 import { StatusTag } from '../ui/StatusTag';
 import { Text } from '../ui/Text';
 
+export const ROOT_AVATAR_SIZE = 40;
+const REPLY_AVATAR_SIZE = 28;
+
 /** What every row of one list has in common. */
 export interface SharedCommentProps {
   linkedCommentId?: string;
@@ -60,7 +63,7 @@ export function CommentRow({
         hitSlop={spacing.sm}
         onPress={() => openProfile(author.id)}
       >
-        <Avatar user={author} size={comment.parentId ? 28 : 40} />
+        <Avatar user={author} size={comment.parentId ? REPLY_AVATAR_SIZE : ROOT_AVATAR_SIZE} />
       </Pressable>
       <View style={styles.body}>
         <View style={styles.byline}>
@@ -108,7 +111,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.lg,
   },
-  highlighted: { backgroundColor: colors.primaryTint },
+  highlighted: { borderWidth: 1, borderColor: colors.link, backgroundColor: colors.surface },
   body: { flex: 1 },
   byline: {
     minHeight: 22,

@@ -15,10 +15,10 @@ import { formatQuantity } from '../../utils/numbers';
 import { Button } from '../ui/Button';
 import { PagedList } from '../ui/PagedList';
 import { SectionTitle } from '../ui/SectionTitle';
-import { RowsSkeleton } from '../ui/Skeleton';
 import { StatusMessage } from '../ui/StatusMessage';
 import { CommentComposer, type CommentComposerHandle } from './CommentComposer';
 import { CommentMenu } from './CommentMenu';
+import { CommentsSkeleton } from './CommentsSkeleton';
 import { ThreadListItem } from './ThreadListItem';
 
 interface CommentThreadsProps {
@@ -29,11 +29,12 @@ interface CommentThreadsProps {
   renderHeader: (startComment: () => void) => ReactNode;
 }
 
-function ThreadsHeader({
-  target: { commentCount },
-  renderHeader,
-  onStartComment,
-}: Pick<CommentThreadsProps, 'target' | 'renderHeader'> & { onStartComment: () => void }) {
+interface ThreadsHeaderProps extends Pick<CommentThreadsProps, 'renderHeader'> {
+  commentCount: number;
+  onStartComment: () => void;
+}
+
+function ThreadsHeader({ commentCount, renderHeader, onStartComment }: ThreadsHeaderProps) {
   const styles = useStyles();
   const title = commentCount > 0 ? formatQuantity(commentCount, 'comment') : 'Comments';
 
@@ -56,19 +57,20 @@ export function CommentThreads({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isGuest = useCurrentUserId() === null;
-  const composer = useRef<CommentComposerHandle>(null);
+  const composerRef = useRef<CommentComposerHandle>(null);
   const [expandedThreadIds, setExpandedThreadIds] = useState<string[]>([]);
   const [menu, setMenu] = useState<{ comment: CommentOutput; isOpen: boolean }>();
 
   const reference = { targetType, targetId: target.id };
   const { sentComments, sendComment, deleteComment } = useCommentWrites(reference);
   const threads = useCommentThreads(reference, sentComments, linkedCommentId);
-  const list = useScrollToComment(threads, sentComments[0]?.id ?? linkedCommentId);
+  const listRef = useScrollToComment(threads, sentComments[0]?.id ?? linkedCommentId);
+  const isEmpty = threads.status === 'loaded' && threads.items.length === 0;
 
   const rowHandlers = useMemo(
     () => ({
       onExpand: (threadId: string) => setExpandedThreadIds(ids => [...ids, threadId]),
-      onReply: (comment: CommentOutput) => composer.current?.startComment(comment),
+      onReply: (comment: CommentOutput) => composerRef.current?.startComment(comment),
       onOpenMenu: (comment: CommentOutput) => setMenu({ comment, isOpen: true }),
     }),
     [],
@@ -76,9 +78,9 @@ export function CommentThreads({
 
   function startComment() {
     // The section title above the first comment is one touch target high.
-    const offset = (list.current?.getFirstItemOffset() ?? 0) - TOUCH_TARGET_SIZE;
-    list.current?.scrollToOffset({ offset, animated: true });
-    composer.current?.startComment(null);
+    const offset = (listRef.current?.getFirstItemOffset() ?? 0) - TOUCH_TARGET_SIZE;
+    listRef.current?.scrollToOffset({ offset, animated: true });
+    composerRef.current?.startComment(null);
   }
 
   return (
@@ -90,18 +92,19 @@ export function CommentThreads({
       style={styles.container}
     >
       <PagedList
-        listRef={list}
+        listRef={listRef}
         query={threads}
         rowGap={spacing.xs}
         extraData={expandedThreadIds}
         header={
           <ThreadsHeader
-            target={target}
+            // commentCount includes the comments of blocked fans, which the list omits.
+            commentCount={isEmpty ? 0 : target.commentCount}
             renderHeader={renderHeader}
             onStartComment={startComment}
           />
         }
-        skeleton={<RowsSkeleton rowCount={3} />}
+        skeleton={<CommentsSkeleton />}
         failureTitle="Couldn’t load the comments"
         emptyState={
           <StatusMessage
@@ -128,7 +131,7 @@ export function CommentThreads({
             onPress={() => navigation.navigate('SignIn')}
           />
         ) : (
-          <CommentComposer ref={composer} onSend={sendComment} />
+          <CommentComposer ref={composerRef} onSend={sendComment} />
         )}
       </View>
       {menu && (

@@ -32,11 +32,11 @@ export function useCommentThreads(
     gcTime: 0,
   });
   // A query keeps its data after a failed refetch, such as the one that follows a block.
-  const linked = linkedQuery.isError ? undefined : linkedQuery.data;
+  const linkedContext = linkedQuery.isError ? undefined : linkedQuery.data;
   const threads = useMemo(() => {
-    const linkedComments = linked ? [linked.root, linked.comment] : [];
+    const linkedComments = linkedContext ? [linkedContext.root, linkedContext.comment] : [];
     return buildThreads([...sentComments, ...linkedComments, ...roots.items]);
-  }, [sentComments, linked, roots.items]);
+  }, [sentComments, linkedContext, roots.items]);
 
   function refresh() {
     roots.refresh();
@@ -60,11 +60,10 @@ export function useThreadReplies({ root, pinnedReplies }: Thread, isExpanded: bo
   );
   const hasFirstPage = query.status === 'loaded';
   const status = hasFirstPage ? query.nextPageStatus : query.status;
-  const storedReplyCount = replies.filter(reply => !reply.isPending).length;
 
   return {
     replies,
-    hiddenReplyCount: isExpanded && status === 'loaded' ? 0 : root.replyCount - storedReplyCount,
+    hiddenReplyCount: isExpanded && status === 'loaded' ? 0 : root.replyCount - replies.length,
     isLoading: isExpanded && query.status === 'loading',
     hasFailed: isExpanded && status === 'failed',
     loadMoreReplies: hasFirstPage ? query.loadNextPage : query.refresh,

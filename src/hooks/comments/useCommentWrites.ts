@@ -39,7 +39,7 @@ function buildPendingComment(reference: TargetInput, attempt: CommentAttempt): D
 }
 
 /**
- * Sends and deletes a target's comments optimistically. sentComments holds those of this visit,
+ * Sends and deletes a target's comments optimistically. sentComments holds those sent since mount,
  * newest first, because a new reply may belong on a page that is not loaded.
  */
 export function useCommentWrites(reference: TargetInput) {
@@ -60,7 +60,7 @@ export function useCommentWrites(reference: TargetInput) {
     }
   }
 
-  const creation = useMutation({
+  const createMutation = useMutation({
     mutationFn: ({ clientCommentId, text, parent }: CommentAttempt) =>
       createComment({ body: { ...reference, clientCommentId, text, parentId: parent?.id } }),
     onMutate(attempt) {
@@ -76,7 +76,7 @@ export function useCommentWrites(reference: TargetInput) {
     meta: { hasInlineError: true },
   });
 
-  const deletion = useMutation({
+  const deleteMutation = useMutation({
     mutationFn: (comment: CommentOutput) => deleteComment({ path: { id: comment.id } }),
     onMutate(comment) {
       updateComment(comment.id, stored => ({ ...stored, author: null, status: 'removed' }));
@@ -90,10 +90,13 @@ export function useCommentWrites(reference: TargetInput) {
 
   async function sendComment(draft: CommentDraft): Promise<void> {
     // The server may have stored the failed attempt, so repeating it keeps its clientCommentId.
-    const failed = creation.isError ? creation.variables : undefined;
-    const isRetry = failed?.text === draft.text && failed.parent?.id === draft.parent?.id;
-    await creation.mutateAsync(isRetry ? failed : { ...draft, clientCommentId: randomUUID() });
+    const failedAttempt = createMutation.isError ? createMutation.variables : undefined;
+    const isRetry =
+      failedAttempt?.text === draft.text && failedAttempt.parent?.id === draft.parent?.id;
+    await createMutation.mutateAsync(
+      isRetry ? failedAttempt : { ...draft, clientCommentId: randomUUID() },
+    );
   }
 
-  return { sentComments, sendComment, deleteComment: deletion.mutate };
+  return { sentComments, sendComment, deleteComment: deleteMutation.mutate };
 }

@@ -119,6 +119,17 @@ describe('a fan', () => {
     await waitFor(() => expect(getPostedBodies()).toMatchObject([{ parentId: root.id }]));
   });
 
+  test('is not offered a pending reply as a hidden one', async () => {
+    apiMock.onPost('/comments').reply(() => new Promise(() => {}));
+    await renderDetail();
+    await pressButton('Reply to @nova_jay');
+
+    await sendComment('Encore!');
+
+    await screen.findByText('3 comments');
+    expect(screen.getByRole('button', { name: 'View 1 more reply' })).toBeOnTheScreen();
+  });
+
   test('starts a reply to a reply with its author’s handle', async () => {
     await renderDetail();
     await pressButton('View 1 reply');
@@ -139,7 +150,7 @@ describe('a fan', () => {
 
   test('deletes an own comment', async () => {
     apiMock.onDelete(`/comments/${ownComment.id}`).reply(204);
-    await renderDetail({ comments: [ownComment] });
+    await renderDetail({ comments: [ownComment, root] });
 
     await deleteOwnComment();
 

@@ -28,7 +28,11 @@ export function ContentDetailScreen({ route }: ScreenProps<'ContentDetail'>) {
         )
       }
     >
-      <QueryView query={query} skeleton={<ContentCardsSkeleton cardCount={1} />}>
+      <QueryView
+        query={query}
+        skeleton={<ContentCardsSkeleton cardCount={1} />}
+        statusStyle={styles.status}
+      >
         {item => (
           <CommentThreads
             key={item.id}
@@ -49,5 +53,6 @@ export function ContentDetailScreen({ route }: ScreenProps<'ContentDetail'>) {
 }
 
 const styles = StyleSheet.create({
+  status: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   header: { gap: spacing.lg },
 });
