@@ -1,15 +1,17 @@
 import { format } from 'date-fns/format';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import WholeWord from 'lucide-react-native/icons/whole-word';
+import X from 'lucide-react-native/icons/x';
 import { useDeleteMute } from '../../hooks/feedControls/useFeedControls';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { MuteOutput } from '../../services/api/generated';
-import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 
 export function MuteRow({ mute }: { mute: MuteOutput }) {
   const guardWrite = useWriteGuard();
-  const deletion = useDeleteMute();
+  const deleteMute = useDeleteMute();
+  const unmuteControl = guardWrite(() => deleteMute.mutate({ path: { id: mute.id } }));
 
   return (
     <ListRow
@@ -19,13 +21,13 @@ export function MuteRow({ mute }: { mute: MuteOutput }) {
         mute.expiresAt ? `Until ${format(mute.expiresAt, 'MMM d, h:mm a')}` : 'Until you unmute'
       }
       accessory={
-        <Button
-          label="Unmute"
-          aria-label={`Unmute ${mute.label}`}
-          variant="outline"
-          size="small"
-          isLoading={deletion.isPending}
-          {...guardWrite(() => deletion.mutate({ path: { id: mute.id } }))}
+        <IconButton
+          icon={X}
+          label={`Unmute ${mute.label}`}
+          iconSize={18}
+          color="textMuted"
+          disabled={unmuteControl.disabled || deleteMute.isPending}
+          onPress={unmuteControl.onPress}
         />
       }
     />

@@ -1,13 +1,13 @@
 import { buildContentItem } from '../../../test/factories/content';
 import { applyFeedControls } from './applyFeedControls';
 
-const rumour = buildContentItem({ title: 'A Spoiler', sourceId: 'wire' });
-const teaser = buildContentItem({ title: 'Teaser', sourceType: 'official' });
+const newsItem = buildContentItem({ title: 'A Spoiler', sourceId: 'wire' });
+const officialItem = buildContentItem({ title: 'Teaser', sourceType: 'official' });
 
 function filterItems(controls) {
   const defaults = { mutes: [], officialOnlyArtistIds: [] };
   return applyFeedControls(
-    [rumour, teaser],
+    [newsItem, officialItem],
     ['twice'],
     { ...defaults, ...controls },
     new Date('2027-01-08'),
@@ -15,19 +15,19 @@ function filterItems(controls) {
 }
 
 test('a muted word hides a stored item', () => {
-  expect(filterItems({ mutes: [{ wordPattern: 'spoiler' }] })).toEqual([teaser]);
+  expect(filterItems({ mutes: [{ wordPattern: 'spoiler' }] })).toEqual([officialItem]);
 });
 
 test('a muted source hides a stored item', () => {
-  expect(filterItems({ mutes: [{ sourceId: 'wire' }] })).toEqual([teaser]);
+  expect(filterItems({ mutes: [{ sourceId: 'wire' }] })).toEqual([officialItem]);
 });
 
 test('an expired mute hides nothing', () => {
   const mute = { sourceId: 'wire', expiresAt: '2027-01-07T00:00:00Z' };
 
-  expect(filterItems({ mutes: [mute] })).toEqual([rumour, teaser]);
+  expect(filterItems({ mutes: [mute] })).toEqual([newsItem, officialItem]);
 });
 
 test('official only hides the other stored items', () => {
-  expect(filterItems({ officialOnlyArtistIds: ['twice'] })).toEqual([teaser]);
+  expect(filterItems({ officialOnlyArtistIds: ['twice'] })).toEqual([officialItem]);
 });

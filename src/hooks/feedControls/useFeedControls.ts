@@ -32,7 +32,9 @@ export function useUpdateFeedPreferences(): (changes: Partial<FeedPreferences>) 
   const { mutate } = useMutation({
     scope: { id: 'feedPreferences' },
     mutationFn: (changes: Partial<FeedPreferences>) => updateFeedControls({ body: changes }),
-    onMutate(changes) {
+    async onMutate(changes) {
+      // The response of a running request would overwrite the changes.
+      await queryClient.cancelQueries({ queryKey });
       const previous = queryClient.getQueryData(queryKey);
       queryClient.setQueryData(queryKey, previous && { ...previous, ...changes });
       return previous;

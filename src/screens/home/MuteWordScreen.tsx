@@ -16,7 +16,7 @@ const muteSchema = z.object({
 });
 
 export function MuteWordScreen() {
-  const creation = useCreateMute({ hasInlineError: true });
+  const createMute = useCreateMute({ hasInlineError: true });
   const form = useForm<z.infer<typeof muteSchema>>({
     resolver: zodResolver(muteSchema),
     defaultValues: { word: '', duration: 'week' },
@@ -27,13 +27,14 @@ export function MuteWordScreen() {
       title="Mute a word"
       submitLabel="Mute"
       form={form}
-      onSubmit={body => creation.mutateAsync({ body })}
+      onSubmit={body => createMute.mutateAsync({ body })}
     >
       <FormTextField
         control={form.control}
         name="word"
         label="Word or phrase"
-        hint="Items that mention it stay out of Home, Trending and your catch-up."
+        placeholder="Setlist, spoiler, #hashtag…"
+        hint="Items that mention it stay out of Home, Trending and “While you were away”."
         autoCapitalize="none"
         autoFocus
       />
