@@ -23,5 +23,5 @@ test('Saved filters by artist', async ({ page }) => {
 
   await page.getByRole('tab', { name: 'Entertainment' }).click();
 
-  await expect(page.getByText('Nothing saved here')).toBeVisible();
+  await expect(page.getByText('Nothing saved for Entertainment')).toBeVisible();
 });
