@@ -4,12 +4,11 @@ import Link from 'lucide-react-native/icons/link';
 import Share from 'lucide-react-native/icons/share';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { useAdapters } from '../../context/AdaptersContext';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useShareLink } from '../../hooks/engagement/useShareLink';
 import type { TargetInput } from '../../services/api/generated';
 import type { EngagementTarget } from '../../services/api/targetCache';
 import { buildAppLink, copyLink } from '../../services/links';
-import { showErrorToast } from '../../services/toasts';
 import { closeEngagementSheet } from '../../stores/engagementSheetStore';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { openShareCard } from '../../stores/shareCardStore';
@@ -72,15 +71,11 @@ function ShareSection({ title, children }: PropsWithChildren<{ title: string }>)
 
 export function ShareOptions({ target }: { target: EngagementTarget }) {
   const styles = useStyles();
-  const { sharing } = useAdapters();
+  const shareLink = useShareLink();
   const isSignedIn = useCurrentUserId() !== null;
   const isPost = 'author' in target;
   const reference: TargetInput = { targetType: isPost ? 'post' : 'content', targetId: target.id };
   const link = buildShareLink(target);
-
-  function shareLink() {
-    sharing.shareLink(link).catch(() => showErrorToast('Couldn’t share that link'));
-  }
 
   return (
     <View style={styles.options}>
@@ -88,7 +83,7 @@ export function ShareOptions({ target }: { target: EngagementTarget }) {
         {link.title}
       </Text>
       <View style={[styles.actions, styles.inset]}>
-        <ShareAction icon={Share} label="Share via…" onSelect={shareLink} />
+        <ShareAction icon={Share} label="Share via…" onSelect={() => shareLink(link)} />
         <ShareAction icon={Link} label="Copy link" onSelect={() => copyLink(link.url)} />
         {isPost && (
           <ShareAction

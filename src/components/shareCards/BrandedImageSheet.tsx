@@ -30,8 +30,8 @@ export function BrandedImageSheet() {
 }
 
 function BrandedImage({ subject }: { subject: ShareCardSubject }) {
-  const image = useRef<View>(null);
-  const sharing = useShareAsImage(image);
+  const imageRef = useRef<View>(null);
+  const shareImage = useShareAsImage(imageRef);
   const [artist] = useArtists(
     'event' in subject ? [subject.event.artistId] : subject.post.artistIds,
   );
@@ -41,7 +41,7 @@ function BrandedImage({ subject }: { subject: ShareCardSubject }) {
     <View style={styles.content}>
       <View style={styles.preview}>
         {/* Android removes a view that only lays out children, which could then not be captured. */}
-        <View ref={image} collapsable={false}>
+        <View ref={imageRef} collapsable={false}>
           <LinearGradient colors={gradient} locations={[0, 0.75]} style={styles.frame}>
             {'event' in subject ? (
               <CountdownArtwork event={subject.event} />
@@ -50,7 +50,12 @@ function BrandedImage({ subject }: { subject: ShareCardSubject }) {
             )}
             <View style={styles.footer}>
               <Wordmark variant="heading" style={styles.footerText} />
-              <Text variant="labelStrong" numberOfLines={1} style={styles.footerText}>
+              <Text
+                variant="labelStrong"
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={styles.footerText}
+              >
                 {artist?.name}
               </Text>
             </View>
@@ -61,8 +66,8 @@ function BrandedImage({ subject }: { subject: ShareCardSubject }) {
         label="Share image"
         size="large"
         icon={Share2}
-        isLoading={sharing.isPending}
-        onPress={() => sharing.mutate()}
+        isLoading={shareImage.isPending}
+        onPress={() => shareImage.mutate()}
       />
     </View>
   );

@@ -15,13 +15,17 @@ export function PostArtwork({ post }: { post: PostOutput }) {
       {post.thumbUrl && <RemoteImage url={post.thumbUrl} autoplay={false} style={styles.image} />}
       <View style={styles.body}>
         {post.caption !== '' && (
-          <Text variant="subheading" numberOfLines={3}>
+          <Text variant="subheading" numberOfLines={3} allowFontScaling={false}>
             {post.caption}
           </Text>
         )}
         <View style={styles.author}>
           <Avatar user={post.author} size={24} />
-          <Text variant="label" color="textMuted">{`@${post.author.handle}`}</Text>
+          <Text
+            variant="label"
+            color="textMuted"
+            allowFontScaling={false}
+          >{`@${post.author.handle}`}</Text>
         </View>
       </View>
     </View>
@@ -30,7 +34,7 @@ export function PostArtwork({ post }: { post: PostOutput }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   artwork: { overflow: 'hidden', borderRadius: radii.xl, backgroundColor: colors.surface },
-  image: { aspectRatio: 4 / 3 },
-  body: { gap: spacing.sm, padding: spacing.lg },
+  image: { aspectRatio: 3 / 2 },
+  body: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

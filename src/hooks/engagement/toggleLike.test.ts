@@ -28,10 +28,10 @@ beforeEach(() => {
 });
 
 test('shows a like before the server answers', async () => {
-  const toggling = pressLike();
+  const pendingToggle = pressLike();
 
   expect(getCachedState()).toEqual({ isLiked: true, likeCount: 5 });
-  await toggling;
+  await pendingToggle;
 });
 
 test('takes the count of the response', async () => {
@@ -70,11 +70,11 @@ test('rolls back a failed unlike to the confirmed like', async () => {
 });
 
 test('ignores a response that arrives after sign-out', async () => {
-  const toggling = pressLike();
+  const pendingToggle = pressLike();
   endSession();
   queryClient.setQueryData(['item'], item);
 
-  await toggling;
+  await pendingToggle;
 
   expect(getCachedState().isLiked).toBe(false);
 });
