@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { colord } from 'colord';
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ArtistGrid } from '../../components/catalog/ArtistGrid';
 import { Button } from '../../components/ui/Button';
+import { OfflineBanner } from '../../components/ui/OfflineBanner';
 import { Text } from '../../components/ui/Text';
 import { Wordmark } from '../../components/ui/Wordmark';
-import { createThemedStyles } from '../../context/ThemeContext';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { useArtistFollows } from '../../hooks/account/useArtistFollow';
 import { completeOnboarding } from '../../stores/guestStore';
 import { useCurrentUserId } from '../../stores/sessionStore';
@@ -13,15 +16,17 @@ import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 
 export function OnboardingScreen() {
   const styles = useStyles();
+  const { background } = useTheme().colors;
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isGuest = useCurrentUserId() === null;
   const { artistIds, toggleArtist } = useArtistFollows();
-  const hasPicks = artistIds.length > 0;
+  const hasSelection = artistIds.length > 0;
   const continueLabel = isGuest ? 'Continue as guest' : 'Continue';
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <OfflineBanner message="Offline – reconnect to load your feed" />
       <View style={styles.introduction}>
         <View style={styles.brandRow}>
           <Wordmark />
@@ -37,10 +42,14 @@ export function OnboardingScreen() {
         </Text>
       </View>
       <ArtistGrid selectedIds={artistIds} onPressArtist={toggleArtist} />
+      <LinearGradient
+        colors={[colord(background).alpha(0).toHex(), background]}
+        style={styles.fade}
+      />
       <Button
         size="large"
-        label={hasPicks ? `${continueLabel} · ${artistIds.length} picked` : continueLabel}
-        disabled={!hasPicks}
+        label={hasSelection ? `${continueLabel} · ${artistIds.length} picked` : continueLabel}
+        disabled={!hasSelection}
         onPress={completeOnboarding}
         style={styles.continueButton}
       />
@@ -57,5 +66,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  continueButton: { marginHorizontal: spacing.xl, marginVertical: spacing.sm },
+  fade: { height: spacing.xxxl, marginTop: -spacing.xxxl, pointerEvents: 'none' },
+  continueButton: { marginHorizontal: spacing.xl, marginBottom: spacing.sm },
 }));
