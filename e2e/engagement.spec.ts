@@ -85,8 +85,8 @@ test('a comment that is sent again after a lost response is stored once', async 
 test('a long thread loads page by page', async ({ page }) => {
   const { author, reader, post } = await createPostWithReader();
   const root = await commentOnPost(author, post, 'Roll call');
-  for (let number = 1; number <= 23; number++) {
-    await commentOnPost(reader, post, `Seat ${number}`, root.id);
+  for (let index = 0; index < 23; index++) {
+    await commentOnPost(reader, post, `Seat ${index}`, root.id);
   }
   await openAsFan(page, author, `/posts/${post.id}`);
 

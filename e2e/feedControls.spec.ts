@@ -1,4 +1,4 @@
-import { callApi, createFan, openAsFan } from './support/accounts';
+import { callApi, createFan, openAsFan, pressButton } from './support/accounts';
 import { expect, test } from './support/test';
 
 async function openFeed(page) {
@@ -10,10 +10,6 @@ async function openFeed(page) {
   const card = page.getByTestId(`content-item-${item.id}`);
   await expect(card).toBeVisible();
   return { item, card };
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 test('muting a source removes its card', async ({ page }) => {

@@ -30,3 +30,8 @@ export async function sendComment(page, text) {
   await page.getByRole('textbox', { name: 'Comment' }).fill(text);
   await page.getByRole('button', { name: 'Send comment' }).click();
 }
+
+/** Scrolls the element of locator to the top of its list. */
+export function scrollToTop(locator) {
+  return locator.evaluate(element => element.scrollIntoView());
+}

@@ -9,8 +9,8 @@ configure({ testingLibrary: 'react-native' });
 jest.useFakeTimers();
 
 /** Runs the pending responses, timers and animations. */
-export async function settleScreen() {
-  for (let round = 0; round < 3; round += 1) {
+async function flushTimers() {
+  for (let iteration = 0; iteration < 3; iteration += 1) {
     await act(() => jest.advanceTimersByTimeAsync(200));
   }
 }
@@ -30,9 +30,9 @@ export async function countCommits(component, params, interact) {
         writeFile: false,
         beforeEach: () => queryClient.clear(),
         async scenario() {
-          await settleScreen();
+          await flushTimers();
           action();
-          await settleScreen();
+          await flushTimers();
         },
       },
     );

@@ -14,7 +14,7 @@ test('a returning guest gets a section for each artist', async ({ page }) => {
   await expect(page.getByRole('link', { name: /^(TWICE|BTS) \d+ new$/ })).toHaveCount(2);
 });
 
-test('Home stops offering a digest that was read to its end', async ({ page }) => {
+test('Home stops offering a digest that was read', async ({ page }) => {
   await openDigest(page);
 
   await page.getByRole('button', { name: 'Back to my feed' }).click();
