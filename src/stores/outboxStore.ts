@@ -27,6 +27,10 @@ export function isAcknowledged(message: ChatMessage): message is MessageOutput {
   return 'sequenceNumber' in message;
 }
 
+export function hasMessageId(message: ChatMessage, messageId?: string | null): boolean {
+  return isAcknowledged(message) && message.id === messageId;
+}
+
 /** Identifies a message before and after its acknowledgement. */
 export function getMessageKey(message: ChatMessage): string {
   return `${message.senderId}:${message.clientMessageId}`;

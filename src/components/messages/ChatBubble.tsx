@@ -5,7 +5,7 @@ import { getSenderName } from '../../hooks/messages/labels';
 import type { TimelineRow } from '../../hooks/messages/timeline';
 import { spacing } from '../../theme';
 import { Text } from '../ui/Text';
-import { ChatMessageContent } from './ChatMessageContent';
+import { ChatMessageContent, type ChatMessageContentProps } from './ChatMessageContent';
 
 const BUBBLE_RADIUS = 20;
 const JOINED_RADIUS = 8;
@@ -20,7 +20,7 @@ function getCornerStyle({ isOwn, startsRun, endsRun }: TimelineRow) {
     : { borderTopLeftRadius: top, borderBottomLeftRadius: bottom };
 }
 
-export function ChatBubble(row: TimelineRow) {
+export function ChatBubble({ row, ...handlers }: ChatMessageContentProps) {
   const styles = useStyles();
   const { message, isOwn, labeledSender, statusLabel } = row;
   const time = format(message.sentAt, 'h:mm a');
@@ -37,7 +37,7 @@ export function ChatBubble(row: TimelineRow) {
           {labeledSender.role === 'editor' && ' · Editor'}
         </Text>
       )}
-      <ChatMessageContent message={message} isOwn={isOwn} />
+      <ChatMessageContent row={row} {...handlers} />
       <Text
         variant="small"
         color={isOwn ? 'onPrimary' : 'textMuted'}

@@ -42,8 +42,9 @@ export function ChatComposer({
   const { pickAndUploadImage, isUploading, progress } = useImageUpload('message');
   const announceTyping = useAnnounceTyping(conversationId);
   const isOnline = useIsOnline();
-  const length = getTextLength(text);
-  const canSend = (length > 0 || image !== null) && length <= LIMITS.messageLength && !isUploading;
+  const textLength = getTextLength(text);
+  const canSend =
+    (textLength > 0 || image !== null) && textLength <= LIMITS.messageLength && !isUploading;
   const replyToId = replyTo?.id;
 
   useEffect(() => {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getConversationTitle } from '../../hooks/messages/labels';
 import { useOpenProfile } from '../../hooks/profile/useOpenProfile';
-import type { ConversationDetail } from '../../services/api/generated';
+import type { ConversationOutput } from '../../services/api/generated';
 import { COMPACT_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { formatQuantity } from '../../utils/numbers';
 import { BackButton } from '../ui/BackButton';
@@ -16,9 +16,21 @@ import { Text } from '../ui/Text';
 import { ConversationAvatar } from './ConversationAvatar';
 import { ConversationMenu } from './ConversationMenu';
 
-export function ChatHeader({ conversation }: { conversation: ConversationDetail }) {
+function ChatTitle({ title }: { title: string }) {
+  return (
+    <Text
+      role="heading"
+      variant="headline"
+      numberOfLines={1}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    >
+      {title}
+    </Text>
+  );
+}
+
+function ConversationSummary({ conversation }: { conversation: ConversationOutput }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const openProfile = useOpenProfile();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -30,19 +42,11 @@ export function ChatHeader({ conversation }: { conversation: ConversationDetail 
   }
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
-      <BackButton />
+    <>
       <Pressable role="link" onPress={openDetails} style={styles.summary}>
         <ConversationAvatar conversation={conversation} size={40} />
         <View style={styles.text}>
-          <Text
-            role="heading"
-            variant="headline"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {getConversationTitle(conversation)}
-          </Text>
+          <ChatTitle title={getConversationTitle(conversation)} />
           <Text variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {peer ? 'Direct message' : formatQuantity(memberIds.length, 'member')}
           </Text>
@@ -55,6 +59,23 @@ export function ChatHeader({ conversation }: { conversation: ConversationDetail 
         onOpenDetails={openDetails}
         onClose={() => setIsMenuOpen(false)}
       />
+    </>
+  );
+}
+
+/** conversation is absent until it has loaded. */
+export function ChatHeader({ conversation }: { conversation?: ConversationOutput }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
+      <BackButton />
+      {conversation ? (
+        <ConversationSummary conversation={conversation} />
+      ) : (
+        <ChatTitle title="Chat" />
+      )}
     </View>
   );
 }

@@ -1,50 +1,34 @@
-import { Image } from 'expo-image';
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getExcerptText, getSenderName } from '../../hooks/messages/labels';
-import { renewMessageImage } from '../../hooks/messages/renewMessageImage';
-import type { MediaOutput } from '../../services/api/generated';
+import type { TimelineRow } from '../../hooks/messages/timeline';
 import { type ChatMessage, isAcknowledged } from '../../stores/outboxStore';
 import { brandColors, fonts, radii, spacing } from '../../theme';
-import { HashtagText } from '../content/HashtagText';
 import { TargetThumbnail } from '../engagement/TargetThumbnail';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
+import { ChatImage } from './ChatImage';
+import { ChatMessageText } from './ChatMessageText';
 
-function ChatImage({ message, image }: { message: ChatMessage; image: MediaOutput }) {
-  const styles = useStyles();
-  const [renewedImage, setRenewedImage] = useState<MediaOutput | null>(null);
-  const { key, isAnimated, url, thumbUrl } = renewedImage ?? image;
-  const aspectRatio = Math.min(Math.max(image.width / image.height, 0.75), 2);
-
-  return (
-    <Image
-      // Signed URLs differ in each response and expire, so the cache must not depend on them.
-      source={{ uri: isAnimated ? url : thumbUrl, cacheKey: key }}
-      accessibilityLabel="Photo"
-      transition={150}
-      onError={renewedImage ? undefined : () => renewMessageImage(message).then(setRenewedImage)}
-      style={[styles.image, { aspectRatio }]}
-    />
-  );
-}
-
-/** Describes an attachment that has no picture to show. */
+/** Describes an attachment that has no preview. */
 function getAttachmentPlaceholder(message: ChatMessage): string | null {
   if (!isAcknowledged(message)) return message.sharedTarget && 'Shared a link';
   if (message.imageKey) return message.image ? null : 'Photo not available';
   return message.text || message.sharedTarget ? null : 'Shared link not available';
 }
 
-interface ChatMessageContentProps {
-  message: ChatMessage;
-  isOwn: boolean;
+export interface ChatMessageContentProps {
+  row: TimelineRow;
+  onPressQuote?: () => void;
+  /** The quote and the links receive their own touches, which the bubble then does not. */
+  onLongPress?: (event: GestureResponderEvent) => void;
 }
 
 /** The quote, attachment and text inside a bubble. */
-export function ChatMessageContent({ message, isOwn }: ChatMessageContentProps) {
+export function ChatMessageContent({ row, onPressQuote, onLongPress }: ChatMessageContentProps) {
   const styles = useStyles();
   const attachmentWidth = Math.min(useWindowDimensions().width * 0.62, 320);
+  const { message, isOwn, linksUrls } = row;
   const { replyTo, image, text } = message;
   const sharedTarget = isAcknowledged(message) ? message.sharedTarget : null;
   const placeholder = getAttachmentPlaceholder(message);
@@ -54,7 +38,13 @@ export function ChatMessageContent({ message, isOwn }: ChatMessageContentProps) 
   return (
     <View style={[styles.content, (image || sharedTarget) && { width: attachmentWidth }]}>
       {replyTo && (
-        <View style={[styles.quote, isOwn && styles.ownQuote]}>
+        <Pressable
+          role={onPressQuote && 'link'}
+          hitSlop={spacing.sm}
+          onPress={onPressQuote}
+          onLongPress={onLongPress}
+          style={[styles.quote, isOwn && styles.ownQuote]}
+        >
           {tint}
           <Text variant="caption" color={color} numberOfLines={2}>
             <Text variant="label" color={color}>
@@ -62,7 +52,7 @@ export function ChatMessageContent({ message, isOwn }: ChatMessageContentProps) 
             </Text>
             {` · ${getExcerptText(replyTo)}`}
           </Text>
-        </View>
+        </Pressable>
       )}
       {image && <ChatImage key={image.key} message={message} image={image} />}
       {sharedTarget && (
@@ -84,14 +74,20 @@ export function ChatMessageContent({ message, isOwn }: ChatMessageContentProps) 
           {placeholder}
         </Text>
       )}
-      {text && <HashtagText color={color} text={text} />}
+      {text && (
+        <ChatMessageText
+          text={text}
+          isOwn={isOwn}
+          linksUrls={linksUrls}
+          onLongPress={onLongPress}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, isDark }) => ({
   content: { gap: spacing.xs },
-  image: { width: '100%', borderRadius: radii.md, backgroundColor: colors.surfaceMuted },
   tint: { backgroundColor: colors.surfaceMuted },
   ownTint: { backgroundColor: colors.onPrimary, opacity: 0.13 },
   quote: {

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import {
   ActivityIndicator,
   type NativeScrollEvent,
@@ -10,21 +10,29 @@ import {
 } from 'react-native';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import type { TimelineRow } from '../../hooks/messages/timeline';
+import { useMessageJump } from '../../hooks/messages/useMessageJump';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import type { MessageOutput } from '../../services/api/generated';
-import { getMessageKey, isAcknowledged } from '../../stores/outboxStore';
+import { getMessageKey, hasMessageId, isAcknowledged } from '../../stores/outboxStore';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { RecyclingList } from '../ui/RecyclingList';
 import { OfflineCard, RetryCard } from '../ui/RetryCard';
 import { Text } from '../ui/Text';
-import { type ChatMessageHandlers, ChatMessageRow } from './ChatMessageRow';
+import { ChatMessageRow, type ChatMessageRowProps } from './ChatMessageRow';
 import { ChatSkeleton } from './ChatSkeleton';
 
 const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
+// Autoscroll would return to the bottom when a jump measures the rows that it passes.
+const JUMP_SCROLL_BEHAVIOR = { startRenderingFromBottom: true };
 
-interface ChatMessageListProps extends ChatMessageHandlers {
+type ListRow = TimelineRow & { isHighlighted: boolean };
+
+interface ChatMessageListProps extends Pick<
+  ChatMessageRowProps,
+  'onOpenImage' | 'onOpenMenu' | 'onReply'
+> {
   history: PagedQuery<MessageOutput>;
   rows: TimelineRow[];
   emptyState: ReactNode;
@@ -52,8 +60,16 @@ function EarlierMessagesStatus({ history }: Pick<ChatMessageListProps, 'history'
 
 export function ChatMessageList({ history, rows, emptyState, ...handlers }: ChatMessageListProps) {
   const styles = useStyles();
-  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const listRef = useRef<FlashListRef<ListRow>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const { targetId, jumpToMessage } = useMessageJump(history, rows, index =>
+    listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.5 }),
+  );
+  // New data also makes FlashList run its pending autoscroll, before the jump instead of during it.
+  const listRows = useMemo(
+    () => rows.map(row => ({ ...row, isHighlighted: hasMessageId(row.message, targetId) })),
+    [rows, targetId],
+  );
   const lastMessage = rows.at(-1)?.message;
   const queuedKey = lastMessage && !isAcknowledged(lastMessage) ? getMessageKey(lastMessage) : null;
 
@@ -67,10 +83,10 @@ export function ChatMessageList({ history, rows, emptyState, ...handlers }: Chat
     setIsScrolledUp(contentSize.height - contentOffset.y > layoutMeasurement.height * 2);
   }
 
+  if (rows.length === 0 && history.status === 'loading') return <ChatSkeleton />;
   if (rows.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.status}>
-        {history.status === 'loading' && <ChatSkeleton />}
         {history.status === 'offline' && <OfflineCard />}
         {history.status === 'failed' && (
           <RetryCard title="Couldn’t load the chat" onRetry={history.refresh} />
@@ -83,12 +99,14 @@ export function ChatMessageList({ history, rows, emptyState, ...handlers }: Chat
     <View style={styles.container}>
       <RecyclingList
         ref={listRef}
-        data={rows}
+        data={listRows}
         keyExtractor={row => getMessageKey(row.message)}
         getItemType={row => (row.message.image ? 'image' : 'text')}
-        renderItem={({ item }) => <ChatMessageRow {...item} {...handlers} />}
+        renderItem={({ item }) => (
+          <ChatMessageRow {...item} {...handlers} onJumpToMessage={jumpToMessage} />
+        )}
         ListHeaderComponent={<EarlierMessagesStatus history={history} />}
-        maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+        maintainVisibleContentPosition={targetId ? JUMP_SCROLL_BEHAVIOR : SCROLL_BEHAVIOR}
         onStartReached={history.nextPageStatus === 'failed' ? undefined : history.loadNextPage}
         onStartReachedThreshold={0.5}
         onScroll={handleScroll}

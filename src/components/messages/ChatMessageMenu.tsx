@@ -43,7 +43,7 @@ export function ChatMessageMenu({ row, anchorY, onReply, onClose }: ChatMessageM
   const { text } = message;
   const copyAction = text !== null && { label: 'Copy', icon: Copy, onPress: () => copyText(text) };
 
-  const getStoredActions = ({ id, sender }: MessageOutput) => [
+  const getAcknowledgedActions = ({ id, sender }: MessageOutput) => [
     onReply !== undefined && { label: 'Reply', icon: Reply, onPress: () => onReply(id) },
     copyAction,
     isOwn && {
@@ -79,12 +79,14 @@ export function ChatMessageMenu({ row, anchorY, onReply, onClose }: ChatMessageM
   return (
     <PreviewMenu
       label="Message options"
-      actions={isAcknowledged(message) ? getStoredActions(message) : getOutboxActions(message)}
+      actions={
+        isAcknowledged(message) ? getAcknowledgedActions(message) : getOutboxActions(message)
+      }
       alignItems={isOwn ? 'flex-end' : 'flex-start'}
       anchorY={anchorY}
       onClose={onClose}
     >
-      <ChatBubble {...row} startsRun endsRun />
+      <ChatBubble row={{ ...row, startsRun: true, endsRun: true }} />
     </PreviewMenu>
   );
 }

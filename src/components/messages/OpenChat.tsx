@@ -1,8 +1,7 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useOpenChat } from '../../hooks/messages/useConversations';
-import { QueryView } from '../ui/QueryView';
 import { StatusMessage } from '../ui/StatusMessage';
-import { ChatSkeleton } from './ChatSkeleton';
+import { ChatQueryView } from './ChatQueryView';
 import { ChatView } from './ChatView';
 
 /** An artist's public chat. Its parent must fill the screen, and not scroll. */
@@ -10,7 +9,7 @@ export function OpenChat({ artistId }: { artistId: string }) {
   const query = useOpenChat(artistId);
 
   return (
-    <QueryView query={query} skeleton={<ChatSkeleton />} failureTitle="Couldn’t load the chat">
+    <ChatQueryView query={query}>
       {({ id }) => (
         <ChatView
           key={id}
@@ -24,6 +23,6 @@ export function OpenChat({ artistId }: { artistId: string }) {
           }
         />
       )}
-    </QueryView>
+    </ChatQueryView>
   );
 }

@@ -1,10 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import { type PropsWithChildren, useEffect } from 'react';
 import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { mediaColors, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
@@ -32,7 +33,7 @@ interface PreviewMenuProps extends PropsWithChildren {
 }
 
 /**
- * Dims its parent, and shows children above a list of actions. It is not a Modal, because iOS
+ * Covers its parent, and shows children above a list of actions. It is not a Modal, because iOS
  * cannot present an action's confirmation dialog while another Modal closes.
  */
 export function PreviewMenu({
@@ -45,16 +46,19 @@ export function PreviewMenu({
 }: PreviewMenuProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const { height } = useWindowDimensions();
   const anchorRatio = anchorY === undefined ? 0.5 : Math.min(anchorY / height, 1);
 
   useEffect(() => {
+    // A link in children can open another screen, whose back button this must not take.
+    if (!isFocused) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [isFocused, onClose]);
 
   function renderAction(action: PreviewMenuAction, index: number) {
     const color = action.isDestructive ? 'danger' : 'text';
@@ -103,17 +107,18 @@ export function PreviewMenu({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   // Above the screen's header.
   overlay: { zIndex: 2, gap: 10, paddingHorizontal: spacing.lg },
-  backdrop: { flex: 1, backgroundColor: isDark ? mediaColors.strongScrim : mediaColors.scrim },
+  backdrop: { flex: 1, opacity: 0.94, backgroundColor: colors.background },
   preview: { flexShrink: 1, maxWidth: '85%' },
   menu: {
-    width: 232,
+    minWidth: 232,
+    maxWidth: '100%',
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: isDark ? colors.surfaceMuted : colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.raised,
   },
   action: {
@@ -124,5 +129,5 @@ const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
     paddingHorizontal: spacing.lg,
   },
   dividedAction: { borderTopWidth: 1, borderTopColor: colors.border },
-  actionLabel: { flex: 1 },
+  actionLabel: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -18,7 +18,7 @@ export function RequestActions({ conversation }: { conversation: ConversationDet
   const userId = useCurrentUserId();
   const guardWrite = useWriteGuard();
   const blockUser = useBlockUser();
-  const acceptance = useAcceptRequest();
+  const acceptMutation = useAcceptRequest();
   const leaveConversation = useLeaveConversation(() => navigation.goBack());
   const { id, peer, adminId, members } = conversation;
   const inviter = peer ?? members.find(({ user }) => user.id === adminId)?.user;
@@ -34,9 +34,9 @@ export function RequestActions({ conversation }: { conversation: ConversationDet
       title={
         peer
           ? `${getConversationTitle(conversation)} wants to chat`
-          : 'You’re invited to this group'
+          : `You’re invited to ${canBlock ? `@${inviter.handle}’s` : 'this'} group`
       }
-      message="Photos stay hidden and no one sees that you’ve read this until you accept."
+      message="Until you accept, photos and links are off and no one sees that you’ve read this."
     >
       <View style={styles.buttons}>
         {canBlock && (
@@ -55,8 +55,8 @@ export function RequestActions({ conversation }: { conversation: ConversationDet
         />
         <Button
           label="Accept"
-          isLoading={acceptance.isPending}
-          {...guardWrite(() => acceptance.mutate({ path: { id } }))}
+          isLoading={acceptMutation.isPending}
+          {...guardWrite(() => acceptMutation.mutate({ path: { id } }))}
           style={styles.button}
         />
       </View>

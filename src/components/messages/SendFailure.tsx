@@ -3,7 +3,7 @@ import { CodedError, getErrorMessage } from '../../services/api/errors';
 import { prependToMessageDraft } from '../../stores/messageDraftStore';
 import { discardOutboxEntry, type OutboxEntry, retryOutboxEntry } from '../../stores/outboxStore';
 import { spacing } from '../../theme';
-import { Button } from '../ui/Button';
+import { Button, type ButtonProps } from '../ui/Button';
 import { Text } from '../ui/Text';
 
 function moveToComposer(entry: OutboxEntry): void {
@@ -11,20 +11,26 @@ function moveToComposer(entry: OutboxEntry): void {
   discardOutboxEntry(entry);
 }
 
+function getRecoveryAction(entry: OutboxEntry): ButtonProps {
+  switch (entry.errorCode) {
+    case 'blocked_term':
+      return { label: 'Edit', onPress: () => moveToComposer(entry) };
+    case 'conversation_frozen':
+      return { label: 'Delete', onPress: () => discardOutboxEntry(entry) };
+    default:
+      return { label: 'Retry', onPress: () => retryOutboxEntry(entry) };
+  }
+}
+
 /** Says why the server refused entry, and offers the next step. */
 export function SendFailure({ entry }: { entry: OutboxEntry }) {
   if (entry.errorCode === null) return null;
-  const action =
-    entry.errorCode === 'blocked_term'
-      ? { label: 'Edit', onPress: () => moveToComposer(entry) }
-      : { label: 'Retry', onPress: () => retryOutboxEntry(entry) };
-
   return (
     <View role="alert" style={styles.failure}>
       <Text variant="caption" color="danger" align="right" style={styles.reason}>
         {getErrorMessage(new CodedError(entry.errorCode))}
       </Text>
-      <Button variant="outline" size="small" {...action} />
+      <Button variant="outline" size="small" {...getRecoveryAction(entry)} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { InfiniteData, QueryFilters } from '@tanstack/react-query';
 import type {
   ConversationDetail,
+  ConversationOutput,
   MessageOutput,
   MessageReadEvent,
 } from '../../services/api/generated';
@@ -39,6 +40,13 @@ export function getCachedConversation(conversationId: string): ConversationDetai
   return queryClient.getQueryData(getConversationKey(conversationId));
 }
 
+export function findInboxConversation(conversationId: string): ConversationOutput | undefined {
+  return queryClient
+    .getQueriesData<Pages<ConversationOutput>>(matchOperation('listConversations'))
+    .flatMap(([, inbox]) => (inbox ? flattenPages(inbox) : []))
+    .find(conversation => conversation.id === conversationId);
+}
+
 /**
  * Applies a socket event to cached data. A response in flight may predate the event, so update
  * runs again after it and must be idempotent.
@@ -50,8 +58,8 @@ export function applyLiveUpdate<Data>(filters: QueryFilters, update: (data: Data
       const updatedData = data && update(data);
       const updatedAt = query.state.isInvalidated ? 0 : query.state.dataUpdatedAt;
       // Setting unchanged data would clear the query's error.
-      if (updatedData !== data)
-        queryClient.setQueryData(query.queryKey, updatedData, { updatedAt });
+      if (updatedData === data) return;
+      queryClient.setQueryData(query.queryKey, updatedData, { updatedAt });
     };
     applyUpdate();
     // A failed or cancelled request replaces no data.

@@ -65,3 +65,15 @@ test('an outbox entry that the history already holds is listed once', () => {
 
   expect(buildRows([message], { outboxEntries: [entry] })).toHaveLength(1);
 });
+
+test.each([
+  ['a peer in an accepted DM', true, PEER, buildConversation()],
+  ['a stranger in a request', false, PEER, buildConversation({ isRequest: true })],
+  ['a fan in an open chat', false, PEER, undefined],
+  ['an editor in an open chat', true, buildUserSummary({ role: 'editor' }), undefined],
+  ['the viewer in an open chat', true, VIEWER, undefined],
+])('a message from %s has linksUrls=%s', (_title, expectedValue, sender, conversation) => {
+  const [row] = buildRows([buildMessage(1, { sender })], { conversation });
+
+  expect(row.linksUrls).toBe(expectedValue);
+});

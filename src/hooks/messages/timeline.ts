@@ -8,6 +8,7 @@ import type { ConversationDetail, MessageOutput, UserSummary } from '../../servi
 import {
   type ChatMessage,
   getMessageKey,
+  hasMessageId,
   isAcknowledged,
   type OutboxEntry,
 } from '../../stores/outboxStore';
@@ -20,6 +21,7 @@ export interface TimelineRow {
   isOwn: boolean;
   /** The sender whose name and avatar the row shows. Null for an own message, and in a DM. */
   labeledSender: UserSummary | null;
+  linksUrls: boolean;
   /** Set on the first message of a day. */
   dayLabel: string | null;
   isFirstUnread: boolean;
@@ -56,6 +58,13 @@ function isSameRun(earlier?: ChatMessage, later?: ChatMessage): boolean {
   );
 }
 
+/** A stranger's URL in a request or an open chat stays plain text, because it may be phishing. */
+function isTrustedSender(message: ChatMessage, { conversation, viewerId }: TimelineInput): boolean {
+  if (message.senderId === viewerId) return true;
+  if (isAcknowledged(message) && message.sender.role === 'editor') return true;
+  return conversation !== undefined && !conversation.isRequest;
+}
+
 function getStatusLabel(message: ChatMessage, { conversation, isConnected }: TimelineInput) {
   if (!isAcknowledged(message)) {
     if (message.errorCode) return 'Not sent';
@@ -74,10 +83,10 @@ function getStatusLabel(message: ChatMessage, { conversation, isConnected }: Tim
 
 /** Lists the history oldest first, followed by the messages that are still in the outbox. */
 export function buildTimeline(input: TimelineInput): TimelineRow[] {
-  const storedKeys = new Set(input.messages.map(getMessageKey));
+  const acknowledgedKeys = new Set(input.messages.map(getMessageKey));
   const messages: ChatMessage[] = [
     ...[...input.messages].reverse(),
-    ...input.outboxEntries.filter(entry => !storedKeys.has(getMessageKey(entry))),
+    ...input.outboxEntries.filter(entry => !acknowledgedKeys.has(getMessageKey(entry))),
   ];
 
   return messages.map((message, index) => {
@@ -89,8 +98,9 @@ export function buildTimeline(input: TimelineInput): TimelineRow[] {
       message,
       isOwn,
       labeledSender: showsSender ? message.sender : null,
+      linksUrls: isTrustedSender(message, input),
       dayLabel: startsDay ? formatDayLabel(message.sentAt) : null,
-      isFirstUnread: isAcknowledged(message) && message.id === input.firstUnreadId,
+      isFirstUnread: hasMessageId(message, input.firstUnreadId),
       startsRun: !isSameRun(previous, message),
       endsRun: !isSameRun(message, messages[index + 1]),
       statusLabel: isOwn ? getStatusLabel(message, input) : null,

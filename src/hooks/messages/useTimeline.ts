@@ -8,6 +8,23 @@ import { useIsSocketConnected } from '../useSocketEvent';
 import { buildTimeline, type TimelineRow } from './timeline';
 import { getLastReadNumber } from './useReadReceipts';
 
+interface ReadState {
+  openedAt: Date;
+  lastReadNumber: number;
+}
+
+/** The messages before the viewer's latest own message count as read. */
+function findFirstUnread(
+  messages: MessageOutput[],
+  viewerId: string | null,
+  { openedAt, lastReadNumber }: ReadState,
+): MessageOutput | undefined {
+  const earlierMessages = messages.filter(message => isBefore(message.sentAt, openedAt));
+  const latestOwnMessage = earlierMessages.find(message => message.senderId === viewerId);
+  const readNumber = Math.max(lastReadNumber, latestOwnMessage?.sequenceNumber ?? 0);
+  return earlierMessages.filter(message => message.sequenceNumber > readNumber).at(-1);
+}
+
 export function useTimeline(
   conversationId: string,
   conversation: ConversationDetail | undefined,
@@ -23,25 +40,19 @@ export function useTimeline(
     ),
   );
   // The divider marks what was unread when the room opened, and stays there while it is read.
-  const [opening] = useState(() => ({
-    time: new Date(),
+  const [initialReadState] = useState(() => ({
+    openedAt: new Date(),
     lastReadNumber: getLastReadNumber(conversation, viewerId),
   }));
 
   return useMemo(() => {
-    const unreadMessages = messages.filter(
-      message =>
-        message.sequenceNumber > opening.lastReadNumber &&
-        message.senderId !== viewerId &&
-        isBefore(message.sentAt, opening.time),
-    );
     return buildTimeline({
       messages,
       outboxEntries,
       conversation,
       viewerId,
       isConnected,
-      firstUnreadId: unreadMessages.at(-1)?.id,
+      firstUnreadId: findFirstUnread(messages, viewerId, initialReadState)?.id,
     });
-  }, [messages, outboxEntries, conversation, viewerId, isConnected, opening]);
+  }, [messages, outboxEntries, conversation, viewerId, isConnected, initialReadState]);
 }
