@@ -1,19 +1,29 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { getConversationTitle, getPreviewText } from '../../hooks/messages/labels';
+import { getConversationTitle, getExcerptText, getPreviewText } from '../../hooks/messages/labels';
 import type { ConversationOutput } from '../../services/api/generated';
-import { useOutboxStore } from '../../stores/outboxStore';
+import { useMessageDraft } from '../../stores/messageDraftStore';
+import { type OutboxEntry, useOutboxStore } from '../../stores/outboxStore';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { fonts, radii, spacing } from '../../theme';
 import { formatAge } from '../../utils/dates';
 import { CountBadge } from '../ui/CountBadge';
 import { Pressable, type PressableProps } from '../ui/Pressable';
-import { StatusTag } from '../ui/StatusTag';
+import { StatusTag, type StatusTagProps } from '../ui/StatusTag';
 import { Text } from '../ui/Text';
 import { ConversationAvatar } from './ConversationAvatar';
 
 interface ConversationRowProps extends PressableProps {
   conversation: ConversationOutput;
+}
+
+function getStatusTag(
+  outboxEntry: OutboxEntry | undefined,
+  showsDraft: boolean,
+): StatusTagProps | null {
+  if (outboxEntry?.errorCode) return { label: 'Not sent', color: 'danger' };
+  if (showsDraft) return { label: 'Draft', color: 'link' };
+  return outboxEntry ? { label: 'Queued' } : null;
 }
 
 export function ConversationRow({ conversation, ...pressProps }: ConversationRowProps) {
@@ -22,14 +32,20 @@ export function ConversationRow({ conversation, ...pressProps }: ConversationRow
   const outboxEntry = useOutboxStore(({ entries }) =>
     entries.find(entry => entry.conversationId === conversation.id && entry.senderId === userId),
   );
+  const [draft] = useMessageDraft(userId ?? '', conversation.id);
   const unreadCount = conversation.isRequest ? 0 : conversation.unreadCount;
   const isUnread = unreadCount > 0;
   const title = getConversationTitle(conversation);
-  const preview = getPreviewText(conversation, userId);
+  const showsDraft = draft.trim() !== '' && !isUnread && !outboxEntry;
+  const preview = showsDraft
+    ? getExcerptText({ text: draft.trim(), hasImage: false })
+    : getPreviewText(conversation, userId);
+  const statusTag = getStatusTag(outboxEntry, showsDraft);
+  const labelParts = [title, isUnread && `${unreadCount} unread`, preview, statusTag?.label];
 
   return (
     <Pressable
-      aria-label={isUnread ? `${title}, ${unreadCount} unread, ${preview}` : `${title}, ${preview}`}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       {...pressProps}
       style={[styles.row, isUnread && styles.unreadRow]}
     >
@@ -53,8 +69,7 @@ export function ConversationRow({ conversation, ...pressProps }: ConversationRow
           >
             {preview}
           </Text>
-          {outboxEntry?.errorCode === null && <StatusTag label="Queued" />}
-          {outboxEntry?.errorCode && <StatusTag label="Not sent" color="danger" />}
+          {statusTag && <StatusTag {...statusTag} />}
           <CountBadge count={unreadCount} />
         </View>
       </View>

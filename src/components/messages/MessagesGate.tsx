@@ -3,17 +3,20 @@ import type { PropsWithChildren } from 'react';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { SignInInvitation } from '../account/SignInInvitation';
 import { Screen } from '../ui/Screen';
+import { ScreenScrollView } from '../ui/ScreenScrollView';
 
 /** Shows a guest the invitation to sign in instead of a messaging screen. */
 export function MessagesGate({ children }: PropsWithChildren) {
   if (useCurrentUserId() !== null) return children;
   return (
     <Screen title="Messages">
-      <SignInInvitation
-        icon={Mail}
-        title="Talk comebacks with friends"
-        message="Sign in to message the fans you follow and start group chats."
-      />
+      <ScreenScrollView>
+        <SignInInvitation
+          icon={Mail}
+          title="Talk comebacks with friends"
+          message="Sign in to message the fans you follow and start group chats."
+        />
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -13,19 +13,19 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { PUSH_TYPES } from './pushTypes';
 
-const PICTURE_SIZE = 48;
+const IMAGE_SIZE = 48;
 
 interface NotificationCardProps {
   notification: NotificationOutput;
 }
 
-function ActorPicture({ notification: { actor, type } }: NotificationCardProps) {
+function ActorAvatar({ notification: { actor, type } }: NotificationCardProps) {
   const styles = useStyles();
   const { icon: Glyph, color } = PUSH_TYPES[type];
 
   return (
-    <View aria-hidden style={styles.picture}>
-      {actor ? <Avatar user={actor} size={PICTURE_SIZE} /> : <BrandStar size={26} />}
+    <View aria-hidden style={styles.avatar}>
+      {actor ? <Avatar user={actor} size={IMAGE_SIZE} /> : <BrandStar size={26} />}
       <View style={[styles.typeBadge, { backgroundColor: color }]}>
         <Glyph size={12} strokeWidth={2.75} color={brandColors.onBadge} />
       </View>
@@ -46,7 +46,7 @@ export const NotificationCard = memo(function NotificationCard({
       onPress={() => openNotification(notification)}
       style={[styles.card, !notification.read && styles.unreadCard]}
     >
-      <ActorPicture notification={notification} />
+      <ActorAvatar notification={notification} />
       <View style={styles.body}>
         <Text style={styles.sentence}>
           <Text variant="bodyStrong" style={styles.sentence}>
@@ -66,7 +66,7 @@ export const NotificationCard = memo(function NotificationCard({
           </Text>
         </View>
       </View>
-      {notification.target && <TargetThumbnail target={notification.target} size={PICTURE_SIZE} />}
+      {notification.target && <TargetThumbnail target={notification.target} size={IMAGE_SIZE} />}
     </Pressable>
   );
 });
@@ -82,9 +82,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderColor: colors.border,
   },
   unreadCard: { backgroundColor: colors.surface, boxShadow: shadows.card },
-  picture: {
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
+  avatar: {
+    width: IMAGE_SIZE,
+    height: IMAGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -5,9 +5,9 @@ import { useNotifications } from '../../hooks/notifications/useNotifications';
 import type { NotificationType } from '../../services/api/generated';
 import { zNotificationType } from '../../services/api/generated/zod.gen';
 import { spacing } from '../../theme';
+import { CardRowsSkeleton } from '../ui/CardRowsSkeleton';
 import { ChipTabs } from '../ui/ChipTabs';
 import { PagedList } from '../ui/PagedList';
-import { RowsSkeleton } from '../ui/Skeleton';
 import { StatusMessage } from '../ui/StatusMessage';
 import { Text } from '../ui/Text';
 import { NotificationCard } from './NotificationCard';
@@ -49,7 +49,7 @@ export function NotificationList() {
         key={filter}
         query={notifications}
         rowGap={spacing.sm}
-        skeleton={<RowsSkeleton />}
+        skeleton={<CardRowsSkeleton />}
         emptyState={emptyState}
         endMarker={
           <Text variant="caption" color="textMuted" align="center">

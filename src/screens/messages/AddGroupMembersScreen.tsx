@@ -5,18 +5,19 @@ import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { useAddGroupMembers } from '../../hooks/messages/useConversationMutations';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import type { FanSummary } from '../../services/api/generated';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
 export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGroupMembers'>) {
   const { conversationId, memberIds } = route.params;
   const isOnline = useIsOnline();
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const addition = useAddGroupMembers();
+  const [selectedFans, setSelectedFans] = useState<FanSummary[]>([]);
+  const addMutation = useAddGroupMembers();
 
   function addMembers() {
-    addition.mutate(
-      { path: { id: conversationId }, body: { memberIds: selectedIds } },
+    addMutation.mutate(
+      { path: { id: conversationId }, body: { memberIds: selectedFans.map(fan => fan.id) } },
       { onSuccess: () => navigation.goBack() },
     );
   }
@@ -29,8 +30,8 @@ export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGro
         <Button
           label="Add"
           size="small"
-          isLoading={addition.isPending}
-          disabled={!isOnline || selectedIds.length === 0}
+          isLoading={addMutation.isPending}
+          disabled={!isOnline || selectedFans.length === 0}
           onPress={addMembers}
           style={styles.submitButton}
         />
@@ -38,8 +39,8 @@ export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGro
     >
       <GroupMemberPicker
         memberIds={memberIds}
-        selectedIds={selectedIds}
-        onChange={setSelectedIds}
+        selectedFans={selectedFans}
+        onChange={setSelectedFans}
       />
     </Screen>
   );

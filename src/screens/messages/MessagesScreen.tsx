@@ -5,11 +5,11 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SwipeableConversationRow } from '../../components/messages/SwipeableConversationRow';
+import { CardRowsSkeleton } from '../../components/ui/CardRowsSkeleton';
 import { IconButton } from '../../components/ui/IconButton';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
-import { RowsSkeleton } from '../../components/ui/Skeleton';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { Text } from '../../components/ui/Text';
 import { useLeaveConversation } from '../../hooks/messages/useConversationMutations';
@@ -76,7 +76,7 @@ export function MessagesScreen() {
           />
         )}
         rowGap={spacing.sm}
-        skeleton={<RowsSkeleton />}
+        skeleton={<CardRowsSkeleton />}
         emptyState={emptyState}
         failureTitle="Couldn’t load your chats"
       />

@@ -12,6 +12,7 @@ import { useCreateConversation } from '../../hooks/messages/useConversationMutat
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { getErrorMessage } from '../../services/api/errors';
+import { zFanSummary } from '../../services/api/generated/zod.gen';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
@@ -19,23 +20,26 @@ import { groupNameSchema } from './groupNameSchema';
 
 const groupSchema = z.object({
   name: groupNameSchema,
-  memberIds: z.array(z.string()).min(1, 'Pick at least one fan'),
+  members: z.array(zFanSummary).min(1, 'Pick at least one fan'),
 });
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
   const userId = useCurrentUserId();
   const guardWrite = useWriteGuard();
-  const creation = useCreateConversation();
+  const createMutation = useCreateConversation();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(groupSchema),
-    defaultValues: { name: '', memberIds: [] },
+    defaultValues: { name: '', members: [] },
   });
-  const members = useController({ control, name: 'memberIds' });
-  const conversationId = creation.data?.id;
+  const members = useController({ control, name: 'members' });
+  const conversationId = createMutation.data?.id;
   const errorMessage =
-    members.fieldState.error?.message ?? (creation.error && getErrorMessage(creation.error));
+    members.fieldState.error?.message ??
+    (createMutation.error && getErrorMessage(createMutation.error));
   const createGroup = handleSubmit(values =>
-    creation.mutate({ body: { kind: 'group', ...values } }),
+    createMutation.mutate({
+      body: { kind: 'group', name: values.name, memberIds: values.members.map(fan => fan.id) },
+    }),
   );
 
   useDiscardConfirmation(formState.isDirty && !conversationId);
@@ -51,7 +55,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
         <Button
           label="Create"
           size="small"
-          isLoading={creation.isPending}
+          isLoading={createMutation.isPending}
           {...guardWrite(createGroup)}
           style={styles.submitButton}
         />
@@ -63,7 +67,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
       </View>
       <GroupMemberPicker
         memberIds={userId ? [userId] : []}
-        selectedIds={members.field.value}
+        selectedFans={members.field.value}
         onChange={members.field.onChange}
       />
     </Screen>
