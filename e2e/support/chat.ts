@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { setTimeout } from 'node:timers/promises';
 import { io } from 'socket.io-client';
-import { callApi, createFan, followEachOther } from './accounts';
+import { callApi, createFan, followEachOther, pressButton } from './accounts';
 import { API_URL } from './addresses';
 import { getSampleMediaPath } from './media';
+
+export const LONG_GROUP_NAME = '새벽 여섯 시 컴백 티저를 함께 기다리는 사람들의 모임';
+
+const LONG_PRESS_DURATION_MS = 900;
 
 export async function createMutuals() {
   const fans = await Promise.all([createFan(), createFan()]);
@@ -31,7 +35,25 @@ export async function uploadSampleImage(fan, purpose, fileName) {
   return key;
 }
 
-/** Sends over a socket of its own, and waits out the rate limit. */
+async function createFanWithAvatar(handlePrefix, fileName) {
+  const fan = await createFan({ handlePrefix, bio: 'Awake for every teaser.' });
+  const avatarKey = await uploadSampleImage(fan, 'avatar', fileName);
+  await callApi(fan, 'PATCH', '/me', { avatarKey });
+  return fan;
+}
+
+/** Creates a group of three fans who have avatars. */
+export async function createSampleGroup() {
+  const [admin, ...members] = await Promise.all([
+    createFanWithAvatar('purple', 'solo_2.jpg'),
+    createFanWithAvatar('winter', 'solo_3.jpg'),
+    createFanWithAvatar('jay', 'crowd_5.jpg'),
+  ]);
+  await Promise.all(members.map(member => followEachOther(admin, member)));
+  return { admin, members, group: await createGroup(admin, members) };
+}
+
+/** Sends over a new socket, and retries after a rate_limited error. */
 export async function sendThroughApi(fan, conversation, text, fields = {}) {
   const socket = io(API_URL, {
     auth: { token: fan.token },
@@ -74,6 +96,18 @@ export function getMessageTexts(page) {
         .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
         .map(row => row.innerText.split('\n')[0]),
     );
+}
+
+export function confirmDialog(page, label) {
+  return pressButton(page.getByRole('dialog').filter({ hasText: 'Cancel' }), label);
+}
+
+export function getStoredText(page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+export function longPress(locator) {
+  return locator.click({ delay: LONG_PRESS_DURATION_MS });
 }
 
 /** Drags a finger 120 pixels to the left, from the right end of locator. */

@@ -50,3 +50,7 @@ export function buildMessage(sequenceNumber, { sender = PEER, ...fields } = {}) 
     ...fields,
   };
 }
+
+export function buildMessages(...sequenceNumbers) {
+  return sequenceNumbers.map(sequenceNumber => buildMessage(sequenceNumber));
+}

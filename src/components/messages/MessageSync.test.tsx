@@ -81,7 +81,7 @@ test('a rate-limited message is repeated after retryAfterMs', async () => {
   expect(getSentTexts()).toEqual(['First', 'First']);
 });
 
-test('a refused message does not hold up the queue', async () => {
+test('a refused message does not block the queue', async () => {
   socket.emitWithAck.mockResolvedValueOnce({ error: { code: 'blocked_term', retryAfterMs: null } });
   await renderOutbox(['Refused', 'Second']);
 

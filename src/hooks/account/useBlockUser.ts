@@ -3,7 +3,7 @@ import { blockUser, unblockUser, type UserSummary } from '../../services/api/gen
 import { queryClient } from '../../services/api/queryClient';
 import { showToast } from '../../services/toasts';
 import { requestConfirmation } from '../../stores/confirmationStore';
-import { eraseCachedMessages } from '../messages/eraseCachedMessages';
+import { eraseBlockedUserMessages } from '../messages/eraseCachedMessages';
 
 type BlockTarget = Pick<UserSummary, 'id' | 'handle'>;
 
@@ -21,7 +21,7 @@ export function useBlockUser(): (user: BlockTarget) => Promise<boolean> {
   const { mutateAsync } = useMutation({
     mutationFn: (user: BlockTarget) => blockUser({ body: { userId: user.id } }),
     onSuccess(_response, user) {
-      eraseCachedMessages(user.id);
+      eraseBlockedUserMessages(user.id);
       reloadAfterBlockChange(user.id);
       showToast(`Blocked @${user.handle}`);
     },

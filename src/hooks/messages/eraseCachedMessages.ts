@@ -65,7 +65,7 @@ function eraseSharedPosts(authorId: string): void {
 }
 
 /** Erases a blocked user's messages and shared posts, and removes their DM from the inbox. */
-export function eraseCachedMessages(senderId: string): void {
+export function eraseBlockedUserMessages(senderId: string): void {
   eraseMessages(message => message.sender.id === senderId);
   eraseSharedPosts(senderId);
   const removeDm = (conversations: ConversationOutput[]) =>
