@@ -11,7 +11,5 @@ def truncate_graphemes(text: str, maximum_length: int) -> str:
     """Shorten text to maximum_length grapheme clusters, the last being an ellipsis."""
     if len(text) <= maximum_length:
         return text
-    graphemes = GRAPHEME_PATTERN.findall(text)
-    if len(graphemes) <= maximum_length:
-        return text
-    return "".join(graphemes[: maximum_length - 1]).rstrip() + "…"
+    match = regex.match(rf"(\X{{{maximum_length - 1}}})\X\X", text)
+    return match[1].rstrip() + "…" if match else text
