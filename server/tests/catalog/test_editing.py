@@ -5,7 +5,7 @@ from fanchant.models.artists import ArtistType
 from fanchant.models.messages import Conversation
 from tests.catalog.requests import add_artist, build_artist_body, edit_artist
 from tests.factories import create_artist
-from tests.search.requests import search
+from tests.search.requests import request_search
 
 
 async def list_ids(client, path):
@@ -63,7 +63,7 @@ async def test_new_alias_is_searchable(editor_client, guest_client):
 
     await edit_artist(editor_client, aliases=["LSMB"])
 
-    assert [artist["id"] for artist in (await search(guest_client, "lsmb"))["artists"]] == [
+    assert [artist["id"] for artist in (await request_search(guest_client, "lsmb"))["artists"]] == [
         "loossemble"
     ]
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -8,6 +9,8 @@ from fanchant.models.content import ContentItem
 from tests.catalog.requests import add_artist, edit_artist
 from tests.factories import create_artist, create_content_item
 from tests.fixtures.application import NOW
+
+ALIAS_FIELDS = {"aliases": ["Macau"]}
 
 
 @pytest.fixture(autouse=True)
@@ -75,6 +78,86 @@ async def test_renamed_artist_gets_items_with_the_new_name(session, runtime, edi
     await retag_content(runtime, NOW)
 
     assert await get_artist_ids(session, item) == ["loossemble"]
+
+
+async def test_new_alias_of_a_soloist_tags_the_group_too(session, runtime, editor_client):
+    await add_artist(editor_client, name="Hyeju", type="solo")
+    await add_artist(editor_client, members=[{"name": "Hyeju", "soloArtistId": "hyeju"}])
+    await retag_content(runtime, NOW)
+    item = await create_item(session, title="Olivia Hye visits Macau")
+    await edit_artist(editor_client, "hyeju", name="Hyeju", type="solo", aliases=["Olivia Hye"])
+
+    await retag_content(runtime, NOW)
+
+    assert await get_artist_ids(session, item) == ["hyeju", "loossemble"]
+
+
+@pytest.fixture
+def add_and_remove_alias(runtime, editor_client):
+    async def add_and_remove_alias(fields=ALIAS_FIELDS):
+        await add_artist(editor_client, **fields)
+        await retag_content(runtime, NOW)
+        await edit_artist(editor_client)
+
+    return add_and_remove_alias
+
+
+@pytest.mark.parametrize("fields", [ALIAS_FIELDS, {"members": [{"name": "Vivi"} | ALIAS_FIELDS]}])
+async def test_removing_an_alias_removes_the_tags_that_it_added(
+    session, runtime, add_and_remove_alias, fields
+):
+    item = await create_item(session, title="A drama films in Macau", hashtags=["drama"])
+    await add_and_remove_alias(fields)
+
+    await retag_content(runtime, NOW)
+
+    item = await session.get(ContentItem, item.id)
+    assert (item.artist_ids, item.hashtags) == (["entertainment"], ["drama"])
+
+
+async def test_removing_an_alias_keeps_an_item_that_has_another_name(
+    session, runtime, add_and_remove_alias
+):
+    item = await create_item(session, title="Loossemble visit Macau")
+    await add_and_remove_alias()
+
+    await retag_content(runtime, NOW)
+
+    assert await get_artist_ids(session, item) == ["loossemble"]
+
+
+async def test_removing_an_alias_keeps_a_tag_that_it_did_not_add(
+    session, runtime, add_and_remove_alias
+):
+    await add_and_remove_alias()
+    item = await create_item(session, title="Encore night", artist_ids=["loossemble"])
+
+    await retag_content(runtime, NOW)
+
+    assert await get_artist_ids(session, item) == ["loossemble"]
+
+
+async def test_renamed_artist_keeps_items_with_the_previous_name(session, runtime, editor_client):
+    item = await create_item(session, artist_ids=["loossemble"])
+    await edit_artist(editor_client, name="Lunaria")
+
+    await retag_content(runtime, NOW)
+
+    assert await get_artist_ids(session, item) == ["loossemble"]
+
+
+async def test_story_is_split_when_only_some_of_its_items_gain_the_artist(
+    session, runtime, editor_client
+):
+    story_fields = {"story_id": uuid4(), "additional_source_count": 2}
+    titles = ["Loossemble visit Macau", "Loossemble in Macau", "Idols visit Macau"]
+    items = [await create_item(session, title=title, **story_fields) for title in titles]
+    await add_artist(editor_client)
+
+    await retag_content(runtime, NOW)
+
+    items = [await session.get(ContentItem, item.id) for item in items]
+    assert [item.additional_source_count for item in items] == [1, 1, 0]
 
 
 async def test_archiving_moves_items_of_any_age_to_entertainment(session, runtime, editor_client):

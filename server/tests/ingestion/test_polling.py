@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import httpx
 import pytest
-from sqlmodel import select
+from sqlmodel import select, update
 
 from fanchant.features.ingestion.service import get_retry_delay
 from fanchant.features.ingestion.tasks import ingest_due_sources
@@ -20,12 +20,12 @@ async def artists(session):
 
 
 @pytest.fixture
-def publish(session, network):
-    async def publish(*items, host="news.example", **source_fields):
+def publish_feed(session, network):
+    async def publish_feed(*items, host="news.example", **source_fields):
         network.set_response(host, text=build_rss(*items))
         return await create_source(session, host, **source_fields)
 
-    return publish
+    return publish_feed
 
 
 @pytest.fixture
@@ -52,8 +52,8 @@ def raise_unexpected_error(request):
     raise RuntimeError("unexpected")
 
 
-async def test_entry_appears_in_its_artists_feed(publish, run_ingestion, guest_client):
-    await publish(build_item(title="BTS announce a tour"))
+async def test_entry_appears_in_its_artists_feed(publish_feed, run_ingestion, guest_client):
+    await publish_feed(build_item(title="BTS announce a tour"))
 
     await run_ingestion()
 
@@ -61,59 +61,61 @@ async def test_entry_appears_in_its_artists_feed(publish, run_ingestion, guest_c
     assert [item["title"] for item in page["items"]] == ["BTS announce a tour"]
 
 
-async def test_hashtags_come_from_artists_categories_and_text(publish, run_ingestion, session):
-    await publish(build_item("<category>World Tour</category>", title="BTS return", body="#보라해"))
+async def test_hashtags_come_from_artists_categories_and_text(publish_feed, run_ingestion, session):
+    await publish_feed(
+        build_item("<category>World Tour</category>", title="BTS return", body="#보라해")
+    )
 
     await run_ingestion()
 
     assert (await get_only_item(session)).hashtags == ["bts", "worldtour", "보라해"]
 
 
-async def test_entry_without_an_artist_is_entertainment(publish, run_ingestion, session):
-    await publish(build_item(title="A new drama starts"))
+async def test_entry_without_an_artist_is_entertainment(publish_feed, run_ingestion, session):
+    await publish_feed(build_item(title="A new drama starts"))
 
     await run_ingestion()
 
     assert (await get_only_item(session)).artist_ids == ["entertainment"]
 
 
-async def test_source_can_drop_entries_without_an_artist(publish, run_ingestion, session):
-    await publish(build_item(title="A new drama starts"), drops_untagged_entries=True)
+async def test_source_can_drop_entries_without_an_artist(publish_feed, run_ingestion, session):
+    await publish_feed(build_item(title="A new drama starts"), drops_untagged_entries=True)
 
     await run_ingestion()
 
     assert await count_rows(session, ContentItem) == 0
 
 
-async def test_spellings_of_one_url_are_one_item(publish, run_ingestion, session):
+async def test_spellings_of_one_url_are_one_item(publish_feed, run_ingestion, session):
     links = [
         "http://news.example/a?id=1&utm_source=x",
         "https://news.example/a?id=1",
         "https://news.example/a?id=2",
     ]
-    await publish(*(build_item(link=link) for link in links))
+    await publish_feed(*(build_item(link=link) for link in links))
 
     await run_ingestion()
 
     assert await count_rows(session, ContentItem) == 2
 
 
-async def test_video_from_three_sources_has_all_their_artists(publish, run_ingestion, session):
+async def test_video_from_three_sources_has_all_their_artists(publish_feed, run_ingestion, session):
     link_by_artist_id = {
         "aespa": "https://www.youtube.com/watch?v=abcDEF12345",
         "ateez": "https://www.youtube.com/shorts/abcDEF12345",
         "bts": "https://youtu.be/abcDEF12345",
     }
     for artist_id, link in link_by_artist_id.items():
-        await publish(build_item(link=link), host=f"{artist_id}.example", artist_id=artist_id)
+        await publish_feed(build_item(link=link), host=f"{artist_id}.example", artist_id=artist_id)
 
     await run_ingestion()
 
     assert sorted((await get_only_item(session)).artist_ids) == ["aespa", "ateez", "bts"]
 
 
-async def test_undated_entry_keeps_its_first_seen_time(publish, run_ingestion, session):
-    await publish(build_item())
+async def test_undated_entry_keeps_its_first_seen_time(publish_feed, run_ingestion, session):
+    await publish_feed(build_item())
     await run_ingestion()
 
     await run_ingestion()
@@ -122,9 +124,9 @@ async def test_undated_entry_keeps_its_first_seen_time(publish, run_ingestion, s
 
 
 async def test_corrected_headline_moves_the_item_to_its_artist(
-    publish, run_ingestion, network, guest_client
+    publish_feed, run_ingestion, network, guest_client
 ):
-    await publish(build_item(title="A group returns"))
+    await publish_feed(build_item(title="A group returns"))
     await run_ingestion()
     network.set_response("news.example", text=build_rss(build_item(title="BTS return")))
 
@@ -134,8 +136,10 @@ async def test_corrected_headline_moves_the_item_to_its_artist(
     assert (item["title"], item["artistIds"]) == ("BTS return", ["bts"])
 
 
-async def test_editors_tags_survive_reingestion(publish, run_ingestion, session, editor_client):
-    await publish(build_item(title="BTS return"))
+async def test_editors_tags_survive_reingestion(
+    publish_feed, run_ingestion, session, editor_client
+):
+    await publish_feed(build_item(title="BTS return"))
     await run_ingestion()
     item_id = (await get_only_item(session)).id
     await editor_client.put(f"/editor/content/{item_id}/artists", json={"artistIds": ["aespa"]})
@@ -145,8 +149,8 @@ async def test_editors_tags_survive_reingestion(publish, run_ingestion, session,
     assert (await get_only_item(session)).artist_ids == ["aespa"]
 
 
-async def test_hidden_item_stays_hidden(publish, run_ingestion, session, editor_client):
-    await publish(build_item())
+async def test_hidden_item_stays_hidden(publish_feed, run_ingestion, session, editor_client):
+    await publish_feed(build_item())
     await run_ingestion()
     await editor_client.post(f"/editor/content/{(await get_only_item(session)).id}/hide")
 
@@ -155,8 +159,8 @@ async def test_hidden_item_stays_hidden(publish, run_ingestion, session, editor_
     assert (await get_only_item(session)).status == "hidden"
 
 
-async def test_new_items_queue_a_score_snapshot(publish, run_ingestion, adapters):
-    await publish(build_item())
+async def test_new_items_queue_a_score_snapshot(publish_feed, run_ingestion, adapters):
+    await publish_feed(build_item())
 
     await run_ingestion()
 
@@ -179,8 +183,23 @@ async def test_unchanged_source_costs_one_conditional_request(session, network, 
     assert request.headers["If-Modified-Since"] == validators["Last-Modified"]
 
 
-async def test_paused_source_is_not_fetched(publish, run_ingestion, network):
-    await publish(is_paused=True)
+async def test_feed_is_discarded_when_its_source_changes_during_the_fetch(
+    session, network, run_ingestion
+):
+    async def rename_source_and_respond(request):
+        await session.exec(update(Source).values(name="New name"))
+        return httpx.Response(200, text=build_rss(build_item()))
+
+    network.handler_by_host["news.example"] = rename_source_and_respond
+    await create_source(session)
+
+    await run_ingestion()
+
+    assert await count_rows(session, ContentItem) == 0
+
+
+async def test_paused_source_is_not_fetched(publish_feed, run_ingestion, network):
+    await publish_feed(is_paused=True)
 
     await run_ingestion()
 
@@ -197,11 +216,11 @@ async def test_paused_source_is_not_fetched(publish, run_ingestion, network):
     ],
 )
 async def test_failure_is_recorded_while_other_sources_ingest(
-    publish, run_ingestion, session, network, handler, expected_code
+    publish_feed, run_ingestion, session, network, handler, expected_code
 ):
     network.handler_by_host["broken.example"] = handler
     source = await create_source(session, "broken.example")
-    await publish(build_item())
+    await publish_feed(build_item())
 
     await run_ingestion()
 
@@ -225,8 +244,8 @@ def test_source_that_fails_for_days_is_retried_every_six_hours():
     assert get_retry_delay(failure_count=500) == timedelta(hours=6)
 
 
-async def test_success_clears_the_failure(publish, run_ingestion, session):
-    source = await publish(failure_count=9, last_error="status=404")
+async def test_success_clears_the_failure(publish_feed, run_ingestion, session):
+    source = await publish_feed(failure_count=9, last_error="status=404")
 
     await run_ingestion()
 

@@ -1,22 +1,20 @@
 import pytest
 
 from fanchant.features.catalog.service import load_catalog
-from fanchant.features.search.artists import rebuild_artist_search_keys
-from fanchant.models.artists import ArtistMember
-from tests.factories import create_artist, insert_row
-from tests.search.requests import search
+from tests.catalog.requests import add_artist
+from tests.search.requests import request_search
 
 
 @pytest.fixture
-async def artists(session):
-    await create_artist(session, "stray-kids", name="Stray Kids", korean_name="스트레이 키즈")
-    await create_artist(session, "stayc", name="STAYC", fandom_name="SWITH")
-    await insert_row(session, ArtistMember(artist_id="stray-kids", position=0, name="Felix"))
-    await rebuild_artist_search_keys(session, ["stray-kids", "stayc"])
+async def artists(editor_client):
+    await add_artist(
+        editor_client, name="Stray Kids", koreanName="스트레이 키즈", members=[{"name": "Felix"}]
+    )
+    await add_artist(editor_client, name="STAYC", fandomName="SWITH")
 
 
 async def search_artist_names(client, query):
-    return [artist["name"] for artist in (await search(client, query))["artists"]]
+    return [artist["name"] for artist in (await request_search(client, query))["artists"]]
 
 
 @pytest.mark.parametrize(
@@ -54,7 +52,7 @@ async def test_fandom_name_matches(artists, guest_client):
 
 
 async def test_member_match_names_the_member(artists, guest_client):
-    [artist] = (await search(guest_client, "felix"))["artists"]
+    [artist] = (await request_search(guest_client, "felix"))["artists"]
 
     assert (artist["id"], artist["memberName"]) == ("stray-kids", "Felix")
 

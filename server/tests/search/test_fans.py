@@ -2,11 +2,11 @@ import pytest
 
 from tests.factories import create_block, create_user
 from tests.fixtures.application import NOW
-from tests.search.requests import search
+from tests.search.requests import request_search
 
 
 async def search_handles(client, query):
-    return [fan["handle"] for fan in (await search(client, query))["fans"]]
+    return [fan["handle"] for fan in (await request_search(client, query))["fans"]]
 
 
 @pytest.mark.parametrize("query", ["pu", "@Purple", "hour", "purple hour"])

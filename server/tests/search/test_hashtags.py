@@ -2,7 +2,7 @@ from fanchant.features.search.tasks import count_hashtags
 from fanchant.models.content import ContentStatus
 from tests.factories import create_content_item
 from tests.fixtures.application import NOW
-from tests.search.requests import search
+from tests.search.requests import request_search
 
 
 async def test_prefix_lists_the_most_used_hashtag_first(session, runtime, guest_client):
@@ -10,7 +10,7 @@ async def test_prefix_lists_the_most_used_hashtag_first(session, runtime, guest_
     await create_content_item(session, hashtags=["concert"])
     await count_hashtags(runtime, NOW)
 
-    results = await search(guest_client, "#Co")
+    results = await request_search(guest_client, "#Co")
 
     assert results["hashtags"] == [
         {"hashtag": "concert", "itemCount": 2},
@@ -22,7 +22,7 @@ async def test_underscore_is_not_a_wildcard(session, runtime, guest_client):
     await create_content_item(session, hashtags=["concert"])
     await count_hashtags(runtime, NOW)
 
-    assert (await search(guest_client, "_"))["hashtags"] == []
+    assert (await request_search(guest_client, "_"))["hashtags"] == []
 
 
 async def test_hashtag_of_a_hidden_item_is_not_popular(session, runtime, guest_client):

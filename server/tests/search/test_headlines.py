@@ -7,11 +7,11 @@ from fanchant.features.search.headlines import SCANNED_ITEM_COUNT
 from fanchant.models.content import ContentItem, ContentStatus
 from tests.factories import create_content_item
 from tests.fixtures.application import NOW
-from tests.search.requests import search
+from tests.search.requests import request_search
 
 
 async def search_titles(client, query):
-    return [item["title"] for item in (await search(client, query))["items"]]
+    return [item["title"] for item in (await request_search(client, query))["items"]]
 
 
 @pytest.mark.parametrize(

@@ -2,7 +2,7 @@ import pytest
 
 from fanchant.features.stories.headlines import have_conflicting_details
 
-MEMBER_NAMES = ["Mina", "Momo", "미나", "모모"]
+MEMBER_NAMES = frozenset(["Mina", "Momo", "미나", "모모"])
 
 
 @pytest.mark.parametrize(

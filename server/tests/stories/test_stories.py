@@ -6,9 +6,10 @@ from sqlmodel import select
 
 from fanchant.features.stories.grouping import group_into_stories
 from fanchant.features.stories.queries import IS_FIRST_ITEM_OF_STORY
+from fanchant.models.artists import ArtistMember
 from fanchant.models.content import ContentItem, MediaKind
 from fanchant.models.sources import SourceType
-from tests.factories import create_artist, create_content_item
+from tests.factories import create_artist, create_content_item, insert_row
 from tests.fixtures.application import NOW
 
 HEADLINE = "TWICE add a second night to the Seoul stadium run"
@@ -59,7 +60,7 @@ async def test_near_identical_headlines_form_a_story(create_report, list_source_
         {"source_type": SourceType.EDITORIAL},
     ],
 )
-async def test_item_that_breaks_one_condition_stays_apart(
+async def test_item_that_breaks_one_condition_is_not_grouped(
     create_report, list_source_counts, fields
 ):
     await create_report(source_name="Sample Wire")
@@ -78,6 +79,29 @@ async def test_unnumbered_headline_does_not_connect_two_teasers(create_report, l
     assert await list_source_counts(item) == [0]
 
 
+async def test_news_about_different_members_is_not_grouped(
+    session, create_report, list_source_counts
+):
+    await create_report("TWICE reveal the concept photo of Mina")
+    await insert_row(session, ArtistMember(artist_id="twice", position=0, name="Mina"))
+    await insert_row(session, ArtistMember(artist_id="twice", position=1, name="Momo"))
+
+    item = await create_report("TWICE reveal the concept photo of Momo")
+
+    assert await list_source_counts(item) == [0]
+
+
+async def test_one_of_two_new_items_of_a_source_joins_a_story(
+    session, create_report, list_source_counts
+):
+    await create_report()
+    items = [await create_content_item(session, title=HEADLINE) for _ in range(2)]
+
+    await group_into_stories(session, [item.id for item in items])
+
+    assert sorted(await list_source_counts(*items)) == [0, 1]
+
+
 async def test_story_does_not_grow_beyond_48_hours(create_report, list_source_counts):
     await create_report()
     await create_report(hours_later=40)
@@ -87,7 +111,7 @@ async def test_story_does_not_grow_beyond_48_hours(create_report, list_source_co
     assert await list_source_counts(item) == [0]
 
 
-async def test_entertainment_news_about_different_people_stays_apart(
+async def test_entertainment_news_about_different_people_is_not_grouped(
     create_report, list_source_counts
 ):
     tags = {"artist_ids": ["entertainment"]}

@@ -1,18 +1,22 @@
+from uuid import uuid4
+
 import pytest
 
 from fanchant.catalog.artists import read_catalog_artists
+from fanchant.features.tagging.records import ArtistRecord, MemberRecord
 from fanchant.features.tagging.tagger import ArtistTagger
-from fanchant.models.artists import Artist, ArtistMember, ArtistType
+from fanchant.models.artists import ArtistType
 
 
 @pytest.fixture(scope="session")
 def tagger():
     """A tagger for the packaged catalog, built without a database."""
-    entries = [entry for entry in read_catalog_artists() if entry.type != ArtistType.ENTERTAINMENT]
-    artists = [Artist.model_validate(entry.model_dump()) for entry in entries]
-    members = [
-        ArtistMember(artist_id=entry.id, position=position, **member.model_dump())
-        for entry in entries
-        for position, member in enumerate(entry.members)
+    artists = [
+        artist for artist in read_catalog_artists() if artist.type != ArtistType.ENTERTAINMENT
     ]
-    return ArtistTagger(artists, members)
+    members = [
+        MemberRecord(id=uuid4().hex, artist_id=artist.id, **member.model_dump())
+        for artist in artists
+        for member in artist.members
+    ]
+    return ArtistTagger([ArtistRecord(**artist.model_dump()) for artist in artists], members)

@@ -1,5 +1,7 @@
+from sqlmodel import update
+
 from fanchant.features.tagging.service import load_artist_tagger
-from fanchant.models.artists import ArtistMember, ArtistType
+from fanchant.models.artists import Artist, ArtistMember, ArtistType
 from tests.factories import create_artist, insert_row
 from tests.fixtures.application import NOW
 
@@ -44,3 +46,22 @@ async def test_entertainment_is_not_tagged_by_name(session):
     tagger = await load_artist_tagger(session)
 
     assert tagger.detect_artist_ids("ENTERTAINMENT") == []
+
+
+async def test_tagger_is_reused_while_no_name_changes(session):
+    await create_artist(session, "loossemble")
+    tagger = await load_artist_tagger(session)
+
+    await session.exec(update(Artist).values(follower_count=1))
+
+    assert await load_artist_tagger(session) is tagger
+
+
+async def test_changed_name_reaches_the_next_tagger(session):
+    await create_artist(session, "loossemble")
+    await load_artist_tagger(session)
+    await session.exec(update(Artist).values(name="Lunaria"))
+
+    tagger = await load_artist_tagger(session)
+
+    assert tagger.detect_artist_ids("Lunaria visit Macau") == ["loossemble"]

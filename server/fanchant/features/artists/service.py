@@ -1,33 +1,39 @@
 from collections.abc import Collection
 
+from sqlalchemy import any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.database import select_columns
+from fanchant.database import fetch_dicts, select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.artists.schemas import ArtistDetail, ArtistMemberSummary, ArtistSummary
 from fanchant.models.artists import Artist, ArtistMember
+from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.content import ContentArtistLink, ContentItem, MediaKind
 from fanchant.models.sources import SourceType
 
 BANNER_CANDIDATE_COUNT = 50
 
 IS_ARTIST_LISTED = col(Artist.archived_at).is_(None)
+IS_IN_ARTIST_IDS = col(Artist.id) == any_(bindparam("artist_ids", type_=STRING_ARRAY))
+ARTIST_SUMMARY_COLUMNS = [getattr(Artist, name) for name in ArtistSummary.model_fields]
 
+LISTED_IDS_STATEMENT = select(Artist.id).where(IS_IN_ARTIST_IDS, IS_ARTIST_LISTED)
 ARTIST_LIST_STATEMENT = (
-    select_columns(*(getattr(Artist, field_name) for field_name in ArtistSummary.model_fields))
+    select_columns(*ARTIST_SUMMARY_COLUMNS)
     .where(IS_ARTIST_LISTED)
     .order_by(col(Artist.follower_count).desc(), col(Artist.catalog_index), col(Artist.id))
 )
 
 
 async def list_artists(session: AsyncSession) -> list[ArtistSummary]:
-    return [ArtistSummary.model_validate(row) for row in await session.exec(ARTIST_LIST_STATEMENT)]
+    rows = await fetch_dicts(session, ARTIST_LIST_STATEMENT, {})
+    return [ArtistSummary.model_validate(row) for row in rows]
 
 
 async def require_artists(session: AsyncSession, artist_ids: Collection[str]) -> None:
-    statement = select(Artist.id).where(col(Artist.id).in_(artist_ids), IS_ARTIST_LISTED)
-    if unknown_ids := set(artist_ids) - set(await session.exec(statement)):
+    listed_ids = await session.exec(LISTED_IDS_STATEMENT, params={"artist_ids": list(artist_ids)})
+    if unknown_ids := set(artist_ids) - set(listed_ids):
         raise NotFoundError(f"artist_ids={sorted(unknown_ids)} are not in the catalog")
 
 

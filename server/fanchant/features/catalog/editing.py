@@ -1,6 +1,7 @@
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import func
 from sqlmodel import col, select
@@ -10,20 +11,28 @@ from fanchant.api.pagination import Page, SortOrder, fetch_page
 from fanchant.database import select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.artists.service import IS_ARTIST_LISTED
-from fanchant.features.catalog.errors import ArtistAlreadyExistsError, EntertainmentProfileError
+from fanchant.features.catalog.errors import EntertainmentProfileError
 from fanchant.features.catalog.members import list_members, replace_members
+from fanchant.features.catalog.naming import (
+    generate_artist_id,
+    lock_artist_names,
+    require_unused_name,
+)
 from fanchant.features.catalog.schemas import ArtistInput, EditorArtistOutput, EditorArtistSummary
 from fanchant.features.media.service import replace_image
 from fanchant.features.open_chats.service import create_missing_open_chats
-from fanchant.features.search.artists import HAS_KEY_PREFIX, rebuild_artist_search_keys
+from fanchant.features.search.artist_index import (
+    build_key_rows,
+    delete_search_keys,
+    insert_search_keys,
+)
+from fanchant.features.search.artists import HAS_KEY_PREFIX
 from fanchant.features.search.keys import build_search_key, split_search_words
 from fanchant.features.tagging.tasks import retag_content
 from fanchant.jobs import queue_job
-from fanchant.models.artists import ENTERTAINMENT_ARTIST_ID, Artist, ArtistType
+from fanchant.models.artists import ENTERTAINMENT_ARTIST_ID, Artist, ArtistMember, ArtistType
 from fanchant.models.media import MediaPurpose
 from fanchant.models.search import ArtistSearchKey
-
-MAXIMUM_SLUG_LENGTH = 50
 
 ALPHABETICAL_ORDER = SortOrder(
     [func.lower(Artist.name), col(Artist.id)], tuple[str, str], is_ascending=True
@@ -58,25 +67,13 @@ async def get_artist_row(
     return artist
 
 
-async def build_artist_output(session: AsyncSession, artist: Artist) -> EditorArtistOutput:
-    members = await list_members(session, artist.id)
+def build_artist_output(artist: Artist, members: Sequence[ArtistMember]) -> EditorArtistOutput:
     return EditorArtistOutput.model_validate(artist.model_dump() | {"members": members})
 
 
-async def require_unused_name(session: AsyncSession, name: str) -> None:
-    # The lock makes a concurrent request with the same name wait, and then fail here.
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext("artist_names"))))
-    if artist_id := await session.scalar(
-        select(Artist.id).where(func.lower(Artist.name) == func.lower(name))
-    ):
-        raise ArtistAlreadyExistsError(f"artist_id={artist_id} already has name={name!r}")
-
-
-async def generate_artist_id(session: AsyncSession, name: str) -> str:
-    """Return the slug of name. It gets a random suffix when it is taken."""
-    latin_words = [word for word in split_search_words(name) if word.isascii()]
-    slug = "-".join(latin_words)[:MAXIMUM_SLUG_LENGTH] or "artist"
-    return f"{slug}-{uuid4().hex[:6]}" if await session.get(Artist, slug) else slug
+async def get_editor_artist(session: AsyncSession, artist_id: str) -> EditorArtistOutput:
+    artist = await get_artist_row(session, artist_id)
+    return build_artist_output(artist, await list_members(session, artist_id))
 
 
 def build_artist_fields(body: ArtistInput) -> dict[str, Any]:
@@ -92,8 +89,13 @@ def request_retagging(session: AsyncSession, artist: Artist) -> None:
 
 
 async def save_artist(
-    session: AsyncSession, artist: Artist, body: ArtistInput, *, editor_id: UUID
-) -> None:
+    session: AsyncSession,
+    artist: Artist,
+    body: ArtistInput,
+    *,
+    previous_members: Sequence[ArtistMember],
+    editor_id: UUID,
+) -> EditorArtistOutput:
     if (body.type is ArtistType.ENTERTAINMENT) != (artist.id == ENTERTAINMENT_ARTIST_ID):
         raise EntertainmentProfileError(f"artist_id={artist.id} cannot have type={body.type}")
     if "image_key" in body.model_fields_set:
@@ -104,34 +106,49 @@ async def save_artist(
             owner_id=editor_id,
             purpose=MediaPurpose.EDITORIAL,
         )
+    request_retagging(session, artist)
     session.add(artist)
     await session.flush()
-    await replace_members(session, artist.id, body.members)
-    await rebuild_artist_search_keys(session, [artist.id])
-    request_retagging(session, artist)
+    members = await replace_members(session, artist.id, previous_members, body.members)
+    await insert_search_keys(session, build_key_rows(artist, members))
+    return build_artist_output(artist, members)
 
 
-async def create_artist(session: AsyncSession, body: ArtistInput, *, editor_id: UUID) -> Artist:
-    await require_unused_name(session, body.name)
+async def create_artist(
+    session: AsyncSession, body: ArtistInput, *, editor_id: UUID
+) -> EditorArtistOutput:
+    name_by_artist_id = await lock_artist_names(session)
+    require_unused_name(body.name, name_by_artist_id)
     artist = Artist(
-        id=await generate_artist_id(session, body.name),
-        catalog_index=(await session.exec(select(func.count()).select_from(Artist))).one(),
+        id=generate_artist_id(body.name, name_by_artist_id),
+        catalog_index=len(name_by_artist_id),
         **build_artist_fields(body),
     )
-    await save_artist(session, artist, body, editor_id=editor_id)
+    output = await save_artist(session, artist, body, previous_members=[], editor_id=editor_id)
     await create_missing_open_chats(session)
-    return artist
+    return output
+
+
+def list_removed_aliases(
+    artist: Artist, members: Sequence[ArtistMember], body: ArtistInput
+) -> list[str]:
+    """Return the aliases that body removes, with earlier ones that await retag_content."""
+    previous_aliases = set(artist.aliases).union(*(member.aliases for member in members))
+    aliases = set(body.aliases).union(*(member.aliases for member in body.members))
+    return sorted(previous_aliases.union(artist.removed_aliases) - aliases)
 
 
 async def update_artist(
     session: AsyncSession, artist_id: str, body: ArtistInput, *, editor_id: UUID
-) -> Artist:
+) -> EditorArtistOutput:
     artist = await get_artist_row(session, artist_id, should_lock=True)
     if body.name.lower() != artist.name.lower():
-        await require_unused_name(session, body.name)
+        require_unused_name(body.name, await lock_artist_names(session))
+    members = await list_members(session, artist_id)
+    await delete_search_keys(session, artist_id)
+    artist.removed_aliases = list_removed_aliases(artist, members, body)
     artist.sqlmodel_update(build_artist_fields(body))
-    await save_artist(session, artist, body, editor_id=editor_id)
-    return artist
+    return await save_artist(session, artist, body, previous_members=members, editor_id=editor_id)
 
 
 async def set_archived_at(

@@ -27,7 +27,7 @@ async def list_editor_artists(
 
 @router.get("/artists/{id}")
 async def get_editor_artist(id: ArtistId, session: DatabaseSession) -> EditorArtistOutput:
-    return await editing.build_artist_output(session, await editing.get_artist_row(session, id))
+    return await editing.get_editor_artist(session, id)
 
 
 @router.post("/artists", status_code=201)
@@ -36,7 +36,7 @@ async def create_artist(
 ) -> EditorArtistOutput:
     artist = await editing.create_artist(session, body, editor_id=viewer.user_id)
     record_audit(artist.id, artist.name)
-    return await editing.build_artist_output(session, artist)
+    return artist
 
 
 @router.put("/artists/{id}")
@@ -49,7 +49,7 @@ async def update_artist(
 ) -> EditorArtistOutput:
     artist = await editing.update_artist(session, id, body, editor_id=viewer.user_id)
     record_audit(id, artist.name)
-    return await editing.build_artist_output(session, artist)
+    return artist
 
 
 @router.post("/artists/{id}/archive", status_code=204)

@@ -22,18 +22,24 @@ async def require_soloists(session: AsyncSession, artist_ids: set[str]) -> None:
 
 
 async def replace_members(
-    session: AsyncSession, artist_id: str, inputs: Sequence[ArtistMemberInput]
-) -> None:
+    session: AsyncSession,
+    artist_id: str,
+    previous_members: Sequence[ArtistMember],
+    inputs: Sequence[ArtistMemberInput],
+) -> list[ArtistMember]:
     """Kept members keep their ids, which identify their birthdays in fans' reminders."""
-    await require_soloists(
-        session, {member.solo_artist_id for member in inputs if member.solo_artist_id}
-    )
-    remaining_members = {member.id: member for member in await list_members(session, artist_id)}
+    if solo_artist_ids := {member.solo_artist_id for member in inputs if member.solo_artist_id}:
+        await require_soloists(session, solo_artist_ids)
+    unmatched_members = {member.id: member for member in previous_members}
+    members = []
     for position, member_input in enumerate(inputs):
         fields = member_input.model_dump(exclude={"id"})
-        if member_input.id in remaining_members:
-            remaining_members.pop(member_input.id).sqlmodel_update(fields | {"position": position})
+        fields["position"] = position
+        if member_input.id in unmatched_members:
+            members.append(unmatched_members.pop(member_input.id).sqlmodel_update(fields))
         else:
-            session.add(ArtistMember(artist_id=artist_id, position=position, **fields))
-    for member in remaining_members.values():
+            members.append(ArtistMember(artist_id=artist_id, **fields))
+    session.add_all(members)
+    for member in unmatched_members.values():
         await session.delete(member)
+    return members

@@ -8,7 +8,7 @@ from fanchant.catalog.artists import CatalogArtist, read_catalog_artists
 from fanchant.catalog.sources import read_catalog_sources
 from fanchant.features.music.catalog_loading import load_catalog_music
 from fanchant.features.open_chats.service import create_missing_open_chats
-from fanchant.features.search.artists import rebuild_artist_search_keys
+from fanchant.features.search.artist_index import build_key_rows, insert_search_keys
 from fanchant.models.artists import Artist, ArtistMember
 from fanchant.models.catalog import LoadedCatalogSource
 from fanchant.models.sources import Source
@@ -55,7 +55,8 @@ async def load_catalog(session: AsyncSession) -> None:
     """Insert what was never loaded. Editors' changes and removals are kept."""
     new_artists = await insert_missing_artists(session)
     await insert_members(session, new_artists)
-    await rebuild_artist_search_keys(session, [artist.id for artist in new_artists])
+    key_rows = [row for artist in new_artists for row in build_key_rows(artist, artist.members)]
+    await insert_search_keys(session, key_rows)
     await insert_new_sources(session)
     await load_catalog_music(session)
     await create_missing_open_chats(session)

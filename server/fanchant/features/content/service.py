@@ -1,19 +1,52 @@
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func
+from sqlalchemy import ARRAY, FromClause, Insert, Uuid, any_, bindparam, func
 from sqlmodel import col, delete, insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
-from fanchant.database import select_columns
+from fanchant.database import fetch_dicts, select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.content.queries import select_content_items
 from fanchant.features.content.schemas import ContentItemOutput
 from fanchant.models.content import ContentArtistLink, ContentItem
 
-ITEMS_STATEMENT = select_content_items(bindparam("viewer_id")).where(
-    col(ContentItem.id) == any_(bindparam("item_ids", type_=ARRAY(Uuid)))
+BATCH_SIZE = 500
+
+ITEM_IDS = bindparam("item_ids", type_=ARRAY(Uuid))
+IS_IN_ITEM_IDS = col(ContentItem.id) == any_(ITEM_IDS)
+
+ITEMS_STATEMENT = select_content_items(bindparam("viewer_id")).where(IS_IN_ITEM_IDS)
+
+LINK_DELETE_STATEMENT = (
+    delete(ContentArtistLink)
+    .where(col(ContentArtistLink.item_id) == any_(ITEM_IDS))
+    .execution_options(synchronize_session=False)
+)
+LINKED_COLUMNS = (
+    col(ContentItem.artist_ids),
+    col(ContentItem.published_at),
+    col(ContentItem.id),
+    col(ContentItem.media_kind),
+)
+
+
+def build_link_insert(items: FromClause) -> Insert:
+    """Link each row of items, which has LINKED_COLUMNS, to its artists."""
+    links = select_columns(
+        func.unnest(items.c.artist_ids), items.c.published_at, items.c.id, items.c.media_kind
+    )
+    return (
+        insert(ContentArtistLink)
+        .from_select(["artist_id", "published_at", "item_id", "media_kind"], links.distinct())
+        # By default, the ORM takes the parameters of an insert for a row.
+        .execution_options(dml_strategy="raw")
+    )
+
+
+LINK_INSERT_STATEMENT = build_link_insert(
+    select_columns(*LINKED_COLUMNS).where(IS_IN_ITEM_IDS, IS_CONTENT_ITEM_VISIBLE).subquery()
 )
 
 
@@ -22,7 +55,7 @@ async def get_content_items(
 ) -> dict[UUID, ContentItemOutput]:
     """Map each visible item of item_ids to its output."""
     params = {"viewer_id": viewer_id, "item_ids": list(item_ids)}
-    rows = await session.exec(ITEMS_STATEMENT, params=params)
+    rows = await fetch_dicts(session, ITEMS_STATEMENT, params)
     return {item.id: item for item in map(ContentItemOutput.model_validate, rows)}
 
 
@@ -35,20 +68,18 @@ async def get_content_item(
     return items[item_id]
 
 
+async def insert_artist_links(session: AsyncSession, item_ids: Collection[UUID]) -> None:
+    """Add items that are flushed, and have no links yet, to the feed's index."""
+    await session.exec(LINK_INSERT_STATEMENT, params={"item_ids": list(item_ids)})
+
+
 async def rebuild_artist_links(session: AsyncSession, item_ids: Collection[UUID]) -> None:
     """Update the feed's index after a change to artist_ids, media_kind, published_at or status."""
     await session.flush()
-    await session.exec(
-        delete(ContentArtistLink).where(col(ContentArtistLink.item_id).in_(item_ids))
-    )
-    links = select_columns(
-        func.unnest(ContentItem.artist_ids),
-        ContentItem.published_at,
-        ContentItem.id,
-        ContentItem.media_kind,
-    ).where(col(ContentItem.id).in_(item_ids), IS_CONTENT_ITEM_VISIBLE)
-    await session.exec(
-        insert(ContentArtistLink).from_select(
-            ["artist_id", "published_at", "item_id", "media_kind"], links.distinct()
-        )
-    )
+    await session.exec(LINK_DELETE_STATEMENT, params={"item_ids": list(item_ids)})
+    await insert_artist_links(session, item_ids)
+
+
+def split_into_batches(item_ids: Sequence[UUID]) -> list[Sequence[UUID]]:
+    """A job updates one batch per transaction, so that a like never waits long for a lock."""
+    return [item_ids[start : start + BATCH_SIZE] for start in range(0, len(item_ids), BATCH_SIZE)]

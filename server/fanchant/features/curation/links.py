@@ -12,22 +12,19 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fanchant.adapters.source_fetcher import SourceFetcher
 from fanchant.api.input_limits import LIMITS
 from fanchant.features.artists.service import require_artists
-from fanchant.features.content.service import rebuild_artist_links
+from fanchant.features.content.service import insert_artist_links
+from fanchant.features.curation.artist_names import list_artist_names
 from fanchant.features.curation.errors import LinkExistsError
 from fanchant.features.curation.page_metadata import PageMetadata, parse_page_metadata
 from fanchant.features.curation.schemas import LinkInput, LinkPreviewOutput
 from fanchant.features.ingestion.classification import classify_entry
-from fanchant.features.ingestion.labels import (
-    load_artist_hashtags,
-    merge_artist_ids,
-    merge_hashtags,
-)
 from fanchant.features.ingestion.media import EntryMedia, find_link_media
 from fanchant.features.ingestion.parsing import SUMMARY_LENGTH
 from fanchant.features.ingestion.previews import fetch_for_preview
 from fanchant.features.ingestion.urls import canonicalize_url, resolve_media_url
 from fanchant.features.media.service import attach_media
 from fanchant.features.stories.grouping import group_into_stories
+from fanchant.features.tagging.merging import merge_artist_ids, merge_hashtags
 from fanchant.features.tagging.service import load_artist_tagger
 from fanchant.models.content import ContentItem
 from fanchant.models.media import MediaPurpose
@@ -88,7 +85,6 @@ async def create_link(
             session, fields.image_key, owner_id=editor_id, purpose=MediaPurpose.EDITORIAL
         )
         thumb_url = upload.file_url
-    artist_hashtags = await load_artist_hashtags(session)
     item = ContentItem(
         url=fields.url,
         canonical_url=canonicalize_url(fields.url),
@@ -102,7 +98,7 @@ async def create_link(
         embed_url=media.embed_url,
         artist_ids=merge_artist_ids(fields.artist_ids),
         hashtags=merge_hashtags(
-            artist_hashtags.list_hashtags(fields.artist_ids),
+            await list_artist_names(session, fields.artist_ids),
             extract_hashtags(f"{fields.title} {fields.summary}"),
         ),
         published_at=now,
@@ -113,6 +109,6 @@ async def create_link(
         await session.flush()
     except IntegrityError as error:
         raise LinkExistsError(f"an item has the canonical form of url={fields.url}") from error
-    await rebuild_artist_links(session, [item.id])
+    await insert_artist_links(session, [item.id])
     await group_into_stories(session, [item.id])
     return item

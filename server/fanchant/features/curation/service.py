@@ -11,13 +11,14 @@ from fanchant.database import select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.artists.service import require_artists
 from fanchant.features.content.service import rebuild_artist_links
+from fanchant.features.curation.artist_names import list_artist_names
 from fanchant.features.curation.schemas import HiddenItemOutput
-from fanchant.features.ingestion.labels import (
-    load_artist_hashtags,
-    merge_artist_ids,
-    merge_hashtags,
+from fanchant.features.stories.membership import (
+    recount_story,
+    remove_from_story,
+    split_stories_by_artists,
 )
-from fanchant.features.stories.grouping import recount_story, remove_from_story
+from fanchant.features.tagging.merging import merge_artist_ids, merge_hashtags, remove_hashtags
 from fanchant.models.content import ContentItem, ContentStatus
 from fanchant.models.sources import SourceType
 
@@ -69,18 +70,14 @@ async def set_item_status(
 async def retag_item(session: AsyncSession, item_id: UUID, artist_ids: list[str]) -> ContentItem:
     item = await lock_external_item(session, item_id)
     await require_artists(session, artist_ids)
-    new_artist_ids = merge_artist_ids(artist_ids)
-    if set(new_artist_ids) != set(item.artist_ids):
-        await remove_from_story(session, item)
-    artist_hashtags = await load_artist_hashtags(session)
-    previous_hashtags = artist_hashtags.list_hashtags(item.artist_ids)
+    previous_names = await list_artist_names(session, item.artist_ids)
     item.hashtags = merge_hashtags(
-        artist_hashtags.list_hashtags(new_artist_ids),
-        [hashtag for hashtag in item.hashtags if hashtag not in previous_hashtags],
+        await list_artist_names(session, artist_ids), remove_hashtags(item.hashtags, previous_names)
     )
-    item.artist_ids = new_artist_ids
+    item.artist_ids = merge_artist_ids(artist_ids)
     item.has_editor_tags = True
     await rebuild_artist_links(session, [item_id])
+    await split_stories_by_artists(session, [item_id])
     return item
 
 

@@ -10,10 +10,11 @@ from fanchant.adapters import get_system_time
 from fanchant.adapters.source_fetcher import HttpSourceFetcher, SourceDocument, SourceError
 from fanchant.commands import load_command_settings, run_in_transaction
 from fanchant.database import create_unpooled_engine
-from fanchant.features.ingestion.labels import LabeledEntry, load_entry_labeler
+from fanchant.features.ingestion.labels import LabeledEntry, label_entries
 from fanchant.features.ingestion.parsing import parse_feed
 from fanchant.features.ingestion.service import ingest_sources
 from fanchant.features.scores.service import create_score_snapshot
+from fanchant.features.tagging.service import load_artist_tagger
 from fanchant.models.sources import Source, SourceType
 
 app = typer.Typer()
@@ -71,5 +72,5 @@ def print_source_preview(
         feed = parse_feed(load_document(location), source, get_system_time())
     except (OSError, SourceError) as error:
         raise SystemExit(f"Cannot read {location}: {error}") from None
-    for entry in run_in_transaction(load_entry_labeler).label_entries(feed.entries, source):
+    for entry in label_entries(feed.entries, source, run_in_transaction(load_artist_tagger)):
         typer.echo(format_entry(entry, source_type))

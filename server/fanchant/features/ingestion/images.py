@@ -2,13 +2,12 @@
 
 import re
 from collections.abc import Iterable, Iterator, Mapping
-from dataclasses import dataclass
-from pathlib import PurePosixPath
+from typing import NamedTuple
 from urllib.parse import urlsplit
 
 from selectolax.lexbor import LexborNode
 
-from fanchant.features.ingestion.urls import resolve_media_url
+from fanchant.features.ingestion.urls import parse_authority, resolve_media_url
 
 MINIMUM_SIDE_PIXELS = 100
 PREFERRED_WIDTH_PIXELS = 300
@@ -33,7 +32,7 @@ DECORATIVE_DIRECTORY_PATTERN = re.compile(
 DECORATIVE_FILE_NAME_PATTERN = re.compile(
     r"(?:(?:facebook|fb|twitter|pinterest|linkedin|reddit|whatsapp|email|rss|social|share|icon"
     r"|button|btn|logo|avatar|pixel|tracking|spacer|blank|transparent|placeholder|loading|1x1)"
-    r"(?:[-_@x\d]|large|small)*+)+",
+    r"(?:[-_@x\d]|large|small)*+)+(?:\.[^.]+)?",
     re.IGNORECASE,
 )
 
@@ -46,15 +45,14 @@ FULL_SIZE_REWRITES = (
 )
 
 
-@dataclass(frozen=True)
-class ImageCandidate:
+class ImageCandidate(NamedTuple):
     reference: str | None
     width: int | None = None
     height: int | None = None
 
 
 def parse_pixel_count(text: str | None) -> int | None:
-    match = PIXEL_COUNT_PATTERN.fullmatch(text or "")
+    match = text and PIXEL_COUNT_PATTERN.fullmatch(text)
     return int(match[1]) if match else None
 
 
@@ -76,10 +74,11 @@ def is_decorative_element(element: LexborNode) -> bool:
 
 def is_decorative_url(url: str) -> bool:
     parts = urlsplit(url)
+    file_name = parts.path.rstrip("/").rpartition("/")[2]
     return bool(
-        DECORATIVE_HOST_PATTERN.search(parts.hostname or "")
+        DECORATIVE_HOST_PATTERN.search(parse_authority(parts.netloc).host)
         or DECORATIVE_DIRECTORY_PATTERN.search(parts.path)
-        or DECORATIVE_FILE_NAME_PATTERN.fullmatch(PurePosixPath(parts.path).stem)
+        or DECORATIVE_FILE_NAME_PATTERN.fullmatch(file_name)
     )
 
 
@@ -90,7 +89,8 @@ def is_too_small(candidate: ImageCandidate) -> bool:
 
 def rewrite_to_full_size(url: str) -> str:
     for pattern, replacement in FULL_SIZE_REWRITES:
-        url = pattern.sub(replacement, url)
+        if pattern.search(url):
+            return pattern.sub(replacement, url)
     return url
 
 

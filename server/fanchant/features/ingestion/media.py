@@ -1,11 +1,10 @@
 """Finds an entry's thumbnail and what the app can play."""
 
 import mimetypes
-from dataclasses import dataclass
 from itertools import chain
+from typing import Any, NamedTuple
 from urllib.parse import urlsplit
 
-from feedparser import FeedParserDict
 from selectolax.lexbor import LexborHTMLParser, LexborNode
 
 from fanchant.features.ingestion.images import (
@@ -17,6 +16,9 @@ from fanchant.features.ingestion.images import (
 )
 from fanchant.features.ingestion.urls import resolve_media_url
 from fanchant.features.ingestion.video_sites import find_hosted_video
+
+# An entry as feedparser reads it.
+EntryFields = dict[str, Any]
 
 PREFERRED_VIDEO_HEIGHT_PIXELS = 1080
 MEDIA_SELECTOR = "img, iframe, video, audio, source"
@@ -32,8 +34,7 @@ PLAYABLE_VIDEO_TYPES = {
 }
 
 
-@dataclass(frozen=True)
-class Attachment:
+class Attachment(NamedTuple):
     url: str
     mime_type: str
     # The medium attribute of Media RSS, else the first part of mime_type.
@@ -42,8 +43,7 @@ class Attachment:
     height: int | None
 
 
-@dataclass(frozen=True)
-class EntryMedia:
+class EntryMedia(NamedTuple):
     thumb_url: str | None = None
     video_url: str | None = None
     audio_url: str | None = None
@@ -55,12 +55,16 @@ def guess_mime_type(url: str) -> str:
     return mimetypes.guess_type(urlsplit(url).path)[0] or ""
 
 
+def list_links(entry: EntryFields, relation: str) -> list[dict[str, str]]:
+    return [link for link in entry.get("links", []) if link.get("rel") == relation]
+
+
 def list_attachments(
-    entry: FeedParserDict, elements: list[LexborNode], page_url: str
+    entry: EntryFields, elements: list[LexborNode], page_url: str
 ) -> list[Attachment]:
     players = [element.attributes for element in elements if element.tag in PLAYER_TAGS]
     attachments = []
-    for fields in chain(entry.get("enclosures", []), entry.get("media_content", []), players):
+    for fields in chain(list_links(entry, "enclosure"), entry.get("media_content", []), players):
         reference = fields.get("href") or fields.get("url") or fields.get("src")
         if url := resolve_media_url(reference, page_url):
             mime_type = (fields.get("type") or guess_mime_type(url)).lower().partition(";")[0]
@@ -76,9 +80,7 @@ def list_attachments(
     return attachments
 
 
-def list_declared_images(
-    entry: FeedParserDict, attachments: list[Attachment]
-) -> list[ImageCandidate]:
+def list_declared_images(entry: EntryFields, attachments: list[Attachment]) -> list[ImageCandidate]:
     # An attachment of unknown type is nearly always an image from an address without a suffix.
     images = [
         ImageCandidate(attachment.url, attachment.width, attachment.height)
@@ -100,7 +102,7 @@ def choose_video(attachments: list[Attachment]) -> Attachment | None:
     )
 
 
-def find_embed_url(entry: FeedParserDict, elements: list[LexborNode], page_url: str) -> str | None:
+def find_embed_url(entry: EntryFields, elements: list[LexborNode], page_url: str) -> str | None:
     frame_urls = [
         resolve_media_url(element.attributes.get("src"), page_url)
         for element in elements
@@ -114,7 +116,7 @@ def find_embed_url(entry: FeedParserDict, elements: list[LexborNode], page_url: 
     return resolve_media_url(embed.get("url"), page_url) if isinstance(embed, dict) else None
 
 
-def find_media(entry: FeedParserDict, markup: str, page_url: str) -> EntryMedia:
+def find_media(entry: EntryFields, markup: str, page_url: str) -> EntryMedia:
     elements = LexborHTMLParser(markup).css(MEDIA_SELECTOR) if "<" in markup else []
     attachments = list_attachments(entry, elements, page_url)
     images = chain(list_declared_images(entry, attachments), iterate_body_images(elements))

@@ -2,23 +2,22 @@
 
 import html
 import re
-from dataclasses import dataclass
 from datetime import datetime, tzinfo
 from io import BytesIO
+from typing import NamedTuple
 from urllib.parse import urlsplit
 from zoneinfo import ZoneInfo
 
 import feedparser
-from feedparser import FeedParserDict
 
 from fanchant.adapters.source_fetcher import SourceDocument
 from fanchant.api.input_limits import LIMITS
 from fanchant.features.ingestion.classification import classify_entry
 from fanchant.features.ingestion.dates import parse_date
 from fanchant.features.ingestion.errors import NotAFeedError
-from fanchant.features.ingestion.media import find_media
+from fanchant.features.ingestion.media import EntryFields, find_media, list_links
 from fanchant.features.ingestion.plain_text import clean_text, extract_prose
-from fanchant.features.ingestion.urls import resolve_web_url
+from fanchant.features.ingestion.urls import canonicalize_url, resolve_web_url
 from fanchant.models.content import MediaKind
 from fanchant.models.sources import Source
 from fanchant.text.graphemes import truncate_graphemes
@@ -34,9 +33,9 @@ MAXIMUM_COUNT_DIGITS = 18
 LEADING_SENTENCES_PATTERN = re.compile(rf"(.{{20,{DERIVED_TITLE_LENGTH}}}[.!?]) (.+)")
 
 
-@dataclass(frozen=True)
-class FeedEntry:
+class FeedEntry(NamedTuple):
     url: str
+    canonical_url: str
     title: str
     summary: str
     categories: list[str]
@@ -49,47 +48,45 @@ class FeedEntry:
     engagement_count: int
 
 
-@dataclass(frozen=True)
-class Feed:
+class Feed(NamedTuple):
     title: str
     entries: list[FeedEntry]
 
 
-def is_rated_adult(element: FeedParserDict) -> bool:
+def is_rated_adult(element: EntryFields) -> bool:
     rating = element.get("media_rating", {}).get("content", "")
     return bool(rating.lower() == "adult" or element.get("media_adult") == "true")
 
 
-def find_page_url(entry: FeedParserDict, base_url: str) -> str | None:
-    links = entry.get("links", [])
-    pages = [link.get("href") for link in links if link.get("rel") == "alternate"]
-    enclosures = [link.get("href") for link in links if link.get("rel") == "enclosure"]
+def find_page_url(entry: EntryFields, base_url: str) -> str | None:
+    pages = [link.get("href") for link in list_links(entry, "alternate")]
+    enclosures = [link.get("href") for link in list_links(entry, "enclosure")]
     # A feed proxy replaces the link with a redirect, which de-duplication would not recognize.
     original_link = entry.get("feedburner_origlink")
-    # entry.link falls back to a permalink guid. A podcast episode may have only its file.
+    # The link field falls back to a permalink guid. A podcast episode may have only its file.
     references = (original_link, *pages, entry.get("link"), *enclosures)
     return resolve_web_url(next(filter(None, references), None), base_url)
 
 
-def get_markup(detail: FeedParserDict) -> str:
-    value: str = detail.get("value", "")
+def get_markup(detail: dict[str, str]) -> str:
+    value = detail.get("value", "")
     return html.escape(value) if detail.get("type") == "text/plain" else value
 
 
-def list_bodies(entry: FeedParserDict) -> list[str]:
+def list_bodies(entry: EntryFields) -> list[str]:
     """Return the markup of the entry's excerpt and of its full text, where it has them."""
     details = [entry.get("summary_detail", {}), *entry.get("content", [])]
     return [markup for detail in details if (markup := get_markup(detail))]
 
 
-def find_published_at(entry: FeedParserDict, default_zone: tzinfo, now: datetime) -> datetime:
+def find_published_at(entry: EntryFields, default_zone: tzinfo, now: datetime) -> datetime:
     for key in ("published", "created", "updated"):
         if key in entry and (date := parse_date(entry[key], default_zone)):
             return min(date, now)
     return now
 
 
-def find_engagement_count(entry: FeedParserDict) -> int:
+def find_engagement_count(entry: EntryFields) -> int:
     statistics = entry.get("media_statistics")
     view_count = statistics.get("views") if isinstance(statistics, dict) else None
     for count in (view_count, entry.get("slash_comments"), entry.get("thr_total")):
@@ -113,7 +110,7 @@ def split_caption(caption: str) -> tuple[str, str]:
 
 
 def parse_entry(
-    entry: FeedParserDict, url: str, *, source: Source, fallback_title: str, now: datetime
+    entry: EntryFields, url: str, *, source: Source, fallback_title: str, now: datetime
 ) -> FeedEntry:
     bodies = list_bodies(entry)
     texts = [extract_prose(body, SCANNED_TEXT_LENGTH) for body in bodies]
@@ -126,6 +123,7 @@ def parse_entry(
     media = find_media(entry, "".join(bodies), url)
     return FeedEntry(
         url=url,
+        canonical_url=canonicalize_url(url),
         title=truncate_graphemes(title, LIMITS.title_length),
         summary="" if title in (text, caption) else truncate_graphemes(summary, SUMMARY_LENGTH),
         categories=[
@@ -159,11 +157,13 @@ def parse_feed(document: SourceDocument, source: Source, now: datetime) -> Feed:
     if not result.get("version"):
         raise NotAFeedError(f"the document at url={document.url} is neither RSS nor Atom")
     title = clean_text(result.feed.get("title", "")) or urlsplit(document.url).netloc
+    if is_rated_adult(result.feed):
+        return Feed(title, [])
     base_url = resolve_web_url(document.url) or result.feed.get("link", "")
     entries = [
         parse_entry(entry, url, source=source, fallback_title=source.name or title or url, now=now)
-        for entry in result.entries
-        if (url := find_page_url(entry, base_url))
-        and not (is_rated_adult(entry) or is_rated_adult(result.feed))
+        # A look-up in feedparser's own dict class is many times slower.
+        for entry in map(dict, result.entries)
+        if (url := find_page_url(entry, base_url)) and not is_rated_adult(entry)
     ]
     return Feed(title, entries)

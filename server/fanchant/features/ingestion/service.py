@@ -2,21 +2,23 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from typing import Any
 
 import structlog
-from sqlalchemy import func
+from sqlalchemy import bindparam, func
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.adapters.source_fetcher import SourceDocument, SourceError, SourceFetcher
-from fanchant.features.ingestion.labels import EntryLabeler, load_entry_labeler
+from fanchant.features.ingestion.labels import LabeledEntry, label_entries
 from fanchant.features.ingestion.parsing import parse_feed
-from fanchant.features.ingestion.storage import store_entries
+from fanchant.features.ingestion.storage import insert_items, update_known_items
+from fanchant.features.tagging.service import load_artist_tagger
+from fanchant.features.tagging.tagger import ArtistTagger
 from fanchant.models.sources import Source
 
 POLL_INTERVAL = timedelta(minutes=15)
@@ -24,6 +26,27 @@ MAXIMUM_RETRY_DELAY = timedelta(hours=6)
 # A run that starts slightly early must not leave its sources for the next run.
 SCHEDULE_TOLERANCE = timedelta(minutes=3)
 CONCURRENT_FETCH_COUNT = 8
+
+SETTING_NAMES = (
+    "url",
+    "name",
+    "source_type",
+    "artist_id",
+    "time_zone",
+    "drops_untagged_entries",
+    "ignores_engagement",
+)
+POLLING_STATE_STATEMENT = (
+    update(Source)
+    .where(
+        col(Source.id) == bindparam("source_id"),
+        *(
+            getattr(Source, name).is_not_distinct_from(bindparam(f"polled_{name}"))
+            for name in SETTING_NAMES
+        ),
+    )
+    .execution_options(dml_strategy="core_only")
+)
 
 logger = structlog.get_logger()
 
@@ -40,13 +63,11 @@ def get_retry_delay(failure_count: int) -> timedelta:
     return POLL_INTERVAL * interval_count
 
 
-async def update_polling_state(session: AsyncSession, source: Source, **values: Any) -> None:
-    # The state is obsolete if an editor has changed the address during the fetch.
-    await session.exec(
-        update(Source)
-        .where(col(Source.id) == source.id, col(Source.url) == source.url)
-        .values(values)
-    )
+async def update_polling_state(session: AsyncSession, source: Source, **values: Any) -> bool:
+    """Store values and return True, unless an editor changed source during the fetch."""
+    settings = {f"polled_{name}": getattr(source, name) for name in SETTING_NAMES}
+    params = {"source_id": source.id, **settings, **values}
+    return (await session.exec(POLLING_STATE_STATEMENT, params=params)).rowcount == 1
 
 
 class IngestionRun:
@@ -54,15 +75,16 @@ class IngestionRun:
         self,
         connection: AsyncConnection,
         fetcher: SourceFetcher,
-        labeler: EntryLabeler,
+        tagger: ArtistTagger,
         now: datetime,
     ) -> None:
         self.connection = connection
         self.fetcher = fetcher
-        self.labeler = labeler
+        self.tagger = tagger
         self.now = now
         self.result = IngestionResult()
         self.fetch_semaphore = asyncio.Semaphore(CONCURRENT_FETCH_COUNT)
+        self.parsing_lock = asyncio.Lock()
         self.transaction_lock = asyncio.Lock()
 
     @asynccontextmanager
@@ -86,26 +108,39 @@ class IngestionRun:
                 logger.exception("source_ingestion_failed", source_id=str(source.id))
                 await self.record_failure(source, "source_internal_error", type(error).__name__)
 
+    def read_entries(self, source: Source, document: SourceDocument) -> list[LabeledEntry]:
+        if not document.is_modified:
+            return []
+        return label_entries(parse_feed(document, source, self.now).entries, source, self.tagger)
+
     async def store_document(self, source: Source, document: SourceDocument) -> int:
-        entries = []
-        etag, last_modified = source.etag, source.last_modified
-        if document.is_modified:
-            feed = parse_feed(document, source, self.now)
-            entries = self.labeler.label_entries(feed.entries, source)
-            etag, last_modified = document.etag, document.last_modified
-        async with self.begin_transaction() as session:
-            await update_polling_state(
-                session,
-                source,
-                etag=etag,
-                last_modified=last_modified,
-                next_fetch_at=self.now + POLL_INTERVAL,
-                last_success_at=self.now,
-                last_error=None,
-                last_error_code=None,
-                failure_count=0,
-            )
-            return await store_entries(session, entries, source) if entries else 0
+        """Return the number of new items."""
+        async with AsyncExitStack() as stack:
+            async with self.parsing_lock:
+                entries = self.read_entries(source, document)
+                session = await stack.enter_async_context(self.begin_transaction())
+                is_current = await self.record_success(session, source, document)
+                if not (is_current and entries):
+                    return 0
+                new_entries = await update_known_items(session, entries, source)
+            # With parsing_lock released, the next document is parsed while PostgreSQL inserts.
+            return await insert_items(session, new_entries, source)
+
+    async def record_success(
+        self, session: AsyncSession, source: Source, document: SourceDocument
+    ) -> bool:
+        validators = document if document.is_modified else source
+        return await update_polling_state(
+            session,
+            source,
+            etag=validators.etag,
+            last_modified=validators.last_modified,
+            next_fetch_at=self.now + POLL_INTERVAL,
+            last_success_at=self.now,
+            last_error=None,
+            last_error_code=None,
+            failure_count=0,
+        )
 
     async def record_failure(self, source: Source, code: str, message: str) -> None:
         self.result.error_by_source_url[source.url] = message
@@ -132,6 +167,6 @@ async def ingest_sources(
     async with engine.connect() as connection:
         async with AsyncSession(connection) as session:
             sources = (await session.exec(statement)).all()
-            run = IngestionRun(connection, fetcher, await load_entry_labeler(session), now)
+            run = IngestionRun(connection, fetcher, await load_artist_tagger(session), now)
         await asyncio.gather(*map(run.ingest_source, sources))
     return run.result

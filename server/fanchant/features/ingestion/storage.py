@@ -1,27 +1,81 @@
+"""Writes a source's entries as content items."""
+
 from collections.abc import Sequence
-from typing import Any
+from datetime import datetime
+from typing import TypedDict
 from uuid import UUID, uuid4
 
-from pydantic_core import to_jsonable_python
-from sqlalchemy import JSON, any_, column, func, literal
+from pydantic_core import to_json
+from sqlalchemy import JSON, Text, any_, bindparam, column, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.features.content.service import rebuild_artist_links
-from fanchant.features.ingestion.labels import LabeledEntry, merge_artist_ids, merge_hashtags
+from fanchant.features.content.service import (
+    LINKED_COLUMNS,
+    build_link_insert,
+    rebuild_artist_links,
+)
+from fanchant.features.ingestion.labels import LabeledEntry
 from fanchant.features.stories.grouping import group_into_stories
+from fanchant.features.stories.membership import split_stories_by_artists
+from fanchant.features.tagging.merging import merge_artist_ids, merge_hashtags
 from fanchant.models.columns import STRING_ARRAY
-from fanchant.models.content import ContentItem
-from fanchant.models.sources import Source
+from fanchant.models.content import ContentArtistLink, ContentItem, MediaKind
+from fanchant.models.sources import Source, SourceType
 
 
-def build_item_values(labeled_entry: LabeledEntry, source: Source) -> dict[str, Any]:
+class ItemRow(TypedDict):
+    id: UUID
+    url: str
+    canonical_url: str
+    source_id: UUID
+    source_name: str
+    source_type: SourceType
+    media_kind: MediaKind
+    title: str
+    summary: str
+    thumb_url: str | None
+    media_url: str | None
+    embed_url: str | None
+    artist_ids: list[str]
+    hashtags: list[str]
+    published_at: datetime
+    source_engagement_count: int
+
+
+KNOWN_ITEMS_STATEMENT = (
+    select(ContentItem)
+    .where(col(ContentItem.canonical_url) == any_(bindparam("urls", type_=STRING_ARRAY)))
+    .order_by(col(ContentItem.id))
+    .with_for_update(key_share=True)
+)
+
+# One JSON parameter is far faster than one parameter per value.
+ITEM_ROWS = (
+    func.json_to_recordset(bindparam("rows_json", type_=Text).cast(JSON))
+    .table_valued(
+        *(column(name, getattr(ContentItem, name).type) for name in ItemRow.__annotations__)
+    )
+    .render_derived(with_types=True)
+)
+INSERTED_ITEMS = (
+    insert(ContentItem)
+    .from_select(ITEM_ROWS.c.keys(), ITEM_ROWS)
+    # An editor may have added the same link since the look-up.
+    .on_conflict_do_nothing(index_elements=["canonical_url"])
+    .returning(*LINKED_COLUMNS)
+    .cte()
+)
+INSERT_STATEMENT = build_link_insert(INSERTED_ITEMS).returning(col(ContentArtistLink.item_id))
+
+
+def build_item_row(labeled_entry: LabeledEntry, source: Source) -> ItemRow:
     entry = labeled_entry.entry
     return {
         "id": uuid4(),
         "url": entry.url,
-        "canonical_url": labeled_entry.canonical_url,
+        "canonical_url": entry.canonical_url,
         "source_id": source.id,
         "source_name": source.name,
         "source_type": source.source_type,
@@ -38,19 +92,17 @@ def build_item_values(labeled_entry: LabeledEntry, source: Source) -> dict[str, 
     }
 
 
-async def insert_items(session: AsyncSession, rows: list[dict[str, Any]]) -> Sequence[UUID]:
-    """Insert rows through one JSON parameter, which is far faster than one parameter per value."""
-    if not rows:
-        return []
-    columns = [column(name, getattr(ContentItem, name).type) for name in rows[0]]
-    records = (
-        func.json_to_recordset(literal(to_jsonable_python(rows), JSON))
-        .table_valued(*columns)
-        .render_derived(with_types=True)
-    )
-    # An editor may have added the same link since the look-up.
-    statement = insert(ContentItem).from_select(list(rows[0]), records).on_conflict_do_nothing()
-    return (await session.exec(statement.returning(col(ContentItem.id)))).scalars().all()
+async def insert_items(
+    session: AsyncSession, entries: Sequence[LabeledEntry], source: Source
+) -> int:
+    """Insert entries with their artist links and stories, and return how many were new."""
+    if not entries:
+        return 0
+    rows_json = to_json([build_item_row(entry, source) for entry in entries]).decode()
+    result = await session.exec(INSERT_STATEMENT, params={"rows_json": rows_json})
+    item_ids = set(result.scalars().all())
+    await group_into_stories(session, item_ids)
+    return len(item_ids)
 
 
 def update_item(item: ContentItem, labeled_entry: LabeledEntry, source: Source) -> None:
@@ -66,26 +118,18 @@ def update_item(item: ContentItem, labeled_entry: LabeledEntry, source: Source) 
         item.hashtags = merge_hashtags(item.hashtags, labeled_entry.hashtags)
 
 
-async def store_entries(
+async def update_known_items(
     session: AsyncSession, entries: Sequence[LabeledEntry], source: Source
-) -> int:
-    """Insert the new entries, update the known ones, and return the number of new items."""
-    entry_by_url = {entry.canonical_url: entry for entry in entries}
-    known_items = await session.exec(
-        select(ContentItem)
-        .where(col(ContentItem.canonical_url) == any_(literal(list(entry_by_url), STRING_ARRAY)))
-        .with_for_update(key_share=True)
-    )
+) -> list[LabeledEntry]:
+    """Apply the entries that have an item, and return the others."""
+    entry_by_url = {labeled.entry.canonical_url: labeled for labeled in entries}
     retagged_item_ids = []
-    for item in known_items:
+    for item in await session.exec(KNOWN_ITEMS_STATEMENT, params={"urls": list(entry_by_url)}):
         previous_artist_ids = item.artist_ids
         update_item(item, entry_by_url.pop(item.canonical_url), source)
         if item.artist_ids != previous_artist_ids:
             retagged_item_ids.append(item.id)
-
-    rows = [build_item_values(entry, source) for entry in entry_by_url.values()]
-    new_item_ids = await insert_items(session, rows)
-    if new_item_ids or retagged_item_ids:
-        await rebuild_artist_links(session, [*new_item_ids, *retagged_item_ids])
-        await group_into_stories(session, new_item_ids)
-    return len(new_item_ids)
+    if retagged_item_ids:
+        await rebuild_artist_links(session, retagged_item_ids)
+        await split_stories_by_artists(session, retagged_item_ids)
+    return list(entry_by_url.values())

@@ -1,4 +1,6 @@
 import re
+from functools import lru_cache
+from typing import NamedTuple
 from urllib.parse import quote, urljoin, urlsplit, urlunsplit
 
 from fanchant.features.ingestion.video_sites import find_hosted_video
@@ -6,8 +8,8 @@ from fanchant.features.ingestion.video_sites import find_hosted_video
 # A canonical URL must fit a B-tree index entry of about 2,700 bytes.
 MAXIMUM_URL_LENGTH = 2_000
 
-URL_PUNCTUATION = "%/:?#[]@!$&'()*+,;="
-PERCENT_ESCAPE_PATTERN = re.compile(r"%[0-9a-fA-F]{2}")
+# A percent escape, or characters that need one.
+ESCAPE_PATTERN = re.compile(r"(%[0-9a-fA-F]{2})|[^\w.~%/:?#[\]@!$&'()*+,;=-]+", re.ASCII)
 HOST_PATTERN = re.compile(r"[\w:-]+(?:\.[\w-]+)*\.?")
 HOST_PREFIX_PATTERN = re.compile(r"^(?:(?:www|m|mobile)\.(?=.+\.))+")
 TRACKING_PARAMETER_PATTERN = re.compile(
@@ -17,25 +19,40 @@ TRACKING_PARAMETER_PATTERN = re.compile(
 )
 
 
+class Authority(NamedTuple):
+    host: str
+    port: int | None
+
+
+# The addresses of a feed share a few hosts.
+@lru_cache(maxsize=128)
+def parse_authority(netloc: str) -> Authority:
+    parts = urlsplit(f"//{netloc}")
+    host = parts.hostname or ""
+    if not HOST_PATTERN.fullmatch(host) or parts.port == 0 or parts.username is not None:
+        raise ValueError(f"netloc={netloc!r} is not a host with an optional port")
+    return Authority(host, parts.port)
+
+
 def normalize_escapes(text: str) -> str:
-    escaped_text = quote(text, safe=URL_PUNCTUATION)
-    return PERCENT_ESCAPE_PATTERN.sub(lambda match: match[0].upper(), escaped_text)
+    return ESCAPE_PATTERN.sub(lambda match: match[1].upper() if match[1] else quote(match[0]), text)
 
 
 def resolve_web_url(reference: str | None, base_url: str = "") -> str | None:
     """Return reference as an absolute HTTP URL, or None if it is anything else."""
-    reference = (reference or "").strip().replace(" ", "%20")
-    if not reference or not reference.isprintable():
+    url = (reference or "").strip().replace(" ", "%20")
+    if not url or not url.isprintable():
         return None
     try:
-        url = reference if reference.startswith("https://") else urljoin(base_url, reference)
+        if not url.startswith(("https://", "http://")):
+            url = urljoin(base_url, url)
         parts = urlsplit(url)
-        has_valid_host = HOST_PATTERN.fullmatch(parts.hostname or "") and parts.port != 0
+        parse_authority(parts.netloc)
     except ValueError:
         return None
-    if parts.scheme not in ("http", "https") or not has_valid_host or parts.username is not None:
+    if parts.scheme not in ("http", "https") or len(normalize_escapes(url)) > MAXIMUM_URL_LENGTH:
         return None
-    return url if len(normalize_escapes(url)) <= MAXIMUM_URL_LENGTH else None
+    return url
 
 
 def resolve_media_url(reference: str | None, base_url: str = "") -> str | None:
@@ -45,7 +62,7 @@ def resolve_media_url(reference: str | None, base_url: str = "") -> str | None:
         return None
     parts = urlsplit(url)
     # A port other than the default serves one protocol, so changing the scheme would break it.
-    if parts.scheme == "http" and parts.port in (None, 80):
+    if parts.scheme == "http" and parse_authority(parts.netloc).port in (None, 80):
         return urlunsplit(parts._replace(scheme="https", netloc=parts.netloc.removesuffix(":80")))
     return url
 
@@ -53,11 +70,12 @@ def resolve_media_url(reference: str | None, base_url: str = "") -> str | None:
 def canonicalize_url(url: str) -> str:
     """Map the spellings of one page's address, from resolve_web_url, to one de-duplication key."""
     parts = urlsplit(url)
-    host = HOST_PREFIX_PATTERN.sub("", (parts.hostname or "").rstrip("."))
+    host, port = parse_authority(parts.netloc)
+    host = HOST_PREFIX_PATTERN.sub("", host.rstrip("."))
     if ":" in host:
         host = f"[{host}]"
-    if parts.port not in (None, 80, 443):
-        host = f"{host}:{parts.port}"
+    if port not in (None, 80, 443):
+        host = f"{host}:{port}"
     path = normalize_escapes(parts.path).rstrip("/")
     parameters = sorted(
         parameter

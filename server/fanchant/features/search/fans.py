@@ -5,7 +5,7 @@ from sqlalchemy import String, bindparam, func, union
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.database import ColumnSelect, select_columns
+from fanchant.database import ColumnSelect, fetch_dicts, select_columns
 from fanchant.features.profiles.queries import FAN_SUMMARY_COLUMNS, IS_FAN_LISTED
 from fanchant.features.profiles.schemas import FanSummary
 from fanchant.models.users import User
@@ -45,5 +45,5 @@ async def search_fans(session: AsyncSession, query: str, *, viewer_id: UUID) -> 
     if not HANDLE_FRAGMENT_PATTERN.fullmatch(fragment):
         return []
     statement = SUBSTRING_STATEMENT if TRIGRAM_PATTERN.search(fragment) else PREFIX_STATEMENT
-    rows = await session.exec(statement, params={"fragment": fragment, "viewer_id": viewer_id})
+    rows = await fetch_dicts(session, statement, {"fragment": fragment, "viewer_id": viewer_id})
     return [FanSummary.model_validate(row) for row in rows]

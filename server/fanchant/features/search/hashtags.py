@@ -5,6 +5,7 @@ from sqlmodel import col, delete, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
+from fanchant.database import fetch_dicts, select_columns
 from fanchant.features.search.keys import has_prefix
 from fanchant.features.search.schemas import HashtagMatch
 from fanchant.models.content import ContentItem
@@ -15,7 +16,7 @@ COUNT_WINDOW = timedelta(days=30)
 MAXIMUM_MATCH_COUNT = 8
 POPULAR_HASHTAG_COUNT = 12
 
-MOST_USED_FIRST = select(HashtagCount.hashtag, HashtagCount.item_count).order_by(
+MOST_USED_FIRST = select_columns(HashtagCount.hashtag, HashtagCount.item_count).order_by(
     col(HashtagCount.item_count).desc(), HashtagCount.hashtag
 )
 MATCH_STATEMENT = MOST_USED_FIRST.where(has_prefix(col(HashtagCount.hashtag), "prefix")).limit(
@@ -39,7 +40,7 @@ async def search_hashtags(session: AsyncSession, query: str) -> list[HashtagMatc
     prefix = normalize_hashtag(query)
     if not prefix:
         return []
-    rows = await session.exec(MATCH_STATEMENT, params={"prefix": prefix})
+    rows = await fetch_dicts(session, MATCH_STATEMENT, {"prefix": prefix})
     return [HashtagMatch.model_validate(row) for row in rows]
 
 

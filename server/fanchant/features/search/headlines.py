@@ -21,7 +21,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
 from fanchant.api.pagination import PAGE_SIZE, CursorCodec, Page, build_page
-from fanchant.database import ColumnSelect, select_columns
+from fanchant.database import ColumnSelect, fetch_dicts, select_columns
 from fanchant.features.content.queries import select_content_items
 from fanchant.features.content.schemas import ContentItemOutput
 from fanchant.features.search.keys import split_search_words
@@ -111,12 +111,12 @@ async def search_headlines(
         "viewer_id": viewer_id,
     }
     scan_statement = WORD_SCAN_STATEMENT if words else SYMBOL_SCAN_STATEMENT
-    rows = (await session.exec(scan_statement, params=params)).all()
+    rows = await fetch_dicts(session, scan_statement, params)
     if words and len(rows) <= page_size:
-        rows = (await session.exec(INDEX_STATEMENT, params=params)).all()
+        rows = await fetch_dicts(session, INDEX_STATEMENT, params)
     return build_page(
         rows,
         build_item=ContentItemOutput.model_validate,
-        build_cursor=lambda row: CURSOR_CODEC.encode((row.published_at, row.id)),
+        build_cursor=lambda row: CURSOR_CODEC.encode((row["published_at"], row["id"])),
         page_size=page_size,
     )

@@ -8,7 +8,7 @@ from fanchant.api.input_limits import LIMITS
 from fanchant.api.pagination import Cursor, Page
 from fanchant.api.schemas import limit_text
 from fanchant.features.audit.recorder import AuditRecorder
-from fanchant.features.sources import service
+from fanchant.features.sources import previews, service
 from fanchant.features.sources.schemas import (
     SourceInput,
     SourceOutput,
@@ -38,7 +38,7 @@ async def preview_source(
     now: Now,
 ) -> SourcePreviewOutput:
     """Fetch, parse and tag a feed without storing it."""
-    return await service.preview_source(session, runtime.adapters.source_fetcher, fields, now=now)
+    return await previews.preview_source(session, runtime.adapters.source_fetcher, fields, now=now)
 
 
 @router.post("/sources", status_code=201)

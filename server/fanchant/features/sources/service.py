@@ -1,37 +1,25 @@
-import asyncio
-from dataclasses import asdict
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import case, func
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, update
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.adapters.source_fetcher import SourceFetcher
-from fanchant.api.input_limits import LIMITS
 from fanchant.api.pagination import Page, SortOrder, fetch_page
 from fanchant.database import select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.artists.service import require_artists
-from fanchant.features.ingestion.labels import load_entry_labeler
-from fanchant.features.ingestion.parsing import parse_feed
-from fanchant.features.ingestion.previews import fetch_for_preview
-from fanchant.features.ingestion.schemas import EntryPreviewOutput
 from fanchant.features.ingestion.tasks import ingest_due_sources
 from fanchant.features.ingestion.video_sites import forbids_derived_scores
 from fanchant.features.sources.errors import SourceExistsError
 from fanchant.features.sources.schemas import (
     SourceInput,
     SourceOutput,
-    SourcePreviewInput,
-    SourcePreviewOutput,
     SourceStatus,
 )
+from fanchant.features.sources.tasks import get_item_values, update_source_items
 from fanchant.jobs import queue_job
-from fanchant.models.content import ContentItem
 from fanchant.models.sources import Source
-from fanchant.text.graphemes import truncate_graphemes
 
 PREVIEW_ENTRY_COUNT = 5
 
@@ -60,7 +48,7 @@ SOURCE_STATEMENT = select_columns(
     Source.last_error,
     Source.last_error_code,
     Source.failure_count,
-)
+).where(~col(Source.is_deleted))
 
 
 async def list_sources(
@@ -90,31 +78,42 @@ async def get_source(session: AsyncSession, source_id: UUID) -> SourceOutput:
 
 async def lock_source(session: AsyncSession, source_id: UUID) -> Source:
     source = await session.get(Source, source_id, with_for_update=True)
-    if source is None:
+    if source is None or source.is_deleted:
         raise NotFoundError(f"source_id={source_id} does not exist")
     return source
 
 
-async def save_source(session: AsyncSession, source: Source, fields: SourceInput) -> None:
-    """Apply fields, and have the whole feed fetched again under them."""
+async def apply_fields(session: AsyncSession, source: Source, fields: SourceInput) -> None:
     if fields.artist_id and fields.artist_id != source.artist_id:
         await require_artists(session, [fields.artist_id])
     source.sqlmodel_update(fields.model_dump())
     if fields.ignores_engagement is None:
         source.ignores_engagement = forbids_derived_scores(fields.url)
+
+
+async def save_source(session: AsyncSession, source: Source) -> SourceOutput:
+    """Store source, and have its whole feed fetched again under the new settings."""
     source.etag = source.last_modified = source.next_fetch_at = None
+    # A failed flush expires the attributes of source.
+    url = source.url
     session.add(source)
     try:
         await session.flush()
     except IntegrityError as error:
-        raise SourceExistsError(f"another source has url={fields.url}") from error
+        raise SourceExistsError(f"another source has url={url}") from error
     queue_job(session, ingest_due_sources)
+    return await get_source(session, source.id)
+
+
+def request_item_update(session: AsyncSession, source: Source) -> None:
+    source.item_update_request_count += 1
+    queue_job(session, update_source_items)
 
 
 async def create_source(session: AsyncSession, fields: SourceInput) -> SourceOutput:
     source = Source(url=fields.url, name=fields.name, source_type=fields.source_type)
-    await save_source(session, source, fields)
-    return await get_source(session, source.id)
+    await apply_fields(session, source, fields)
+    return await save_source(session, source)
 
 
 async def update_source(
@@ -122,43 +121,17 @@ async def update_source(
 ) -> SourceOutput:
     source = await lock_source(session, source_id)
     previous_item_values = get_item_values(source)
-    await save_source(session, source, fields)
-    if (item_values := get_item_values(source)) != previous_item_values:
-        await session.exec(
-            update(ContentItem).where(col(ContentItem.source_id) == source_id).values(item_values)
-        )
-    return await get_source(session, source_id)
-
-
-def get_item_values(source: Source) -> dict[str, object]:
-    """Return the columns that are equal on all the items of source."""
-    values: dict[str, object] = {"source_name": source.name, "source_type": source.source_type}
-    if source.ignores_engagement:
-        values["source_engagement_count"] = 0
-    return values
+    await apply_fields(session, source, fields)
+    if get_item_values(source) != previous_item_values:
+        request_item_update(session, source)
+    return await save_source(session, source)
 
 
 async def delete_source(session: AsyncSession, source_id: UUID) -> Source:
     """Its items stay, with their likes and comments."""
     source = await lock_source(session, source_id)
-    await session.delete(source)
+    source.is_deleted = source.is_paused = True
+    # Another source may take the address before update_source_items removes the row.
+    source.url = f"deleted:{source_id}"
+    request_item_update(session, source)
     return source
-
-
-async def preview_source(
-    session: AsyncSession, fetcher: SourceFetcher, fields: SourcePreviewInput, *, now: datetime
-) -> SourcePreviewOutput:
-    source = Source(name="", **fields.model_dump())
-    document = await fetch_for_preview(fetcher, source.url)
-    feed = await asyncio.to_thread(parse_feed, document, source, now)
-    labeler = await load_entry_labeler(session)
-    entries = await asyncio.to_thread(labeler.label_entries, feed.entries, source)
-    return SourcePreviewOutput(
-        suggested_name=truncate_graphemes(feed.title, LIMITS.name_length),
-        should_ignore_engagement=forbids_derived_scores(source.url),
-        entry_count=len(entries),
-        entries=[
-            EntryPreviewOutput(**asdict(labeled.entry), artist_ids=labeled.artist_ids)
-            for labeled in entries[:PREVIEW_ENTRY_COUNT]
-        ],
-    )

@@ -3,6 +3,9 @@
 import re
 from collections import Counter
 from collections.abc import Collection
+from functools import lru_cache
+
+from fanchant.text.quotations import find_quoted_phrases
 
 NUMBER_WORDS = (
     ("one", "first", "첫"),
@@ -21,7 +24,6 @@ DIGITS_BY_WORD = {
 }
 
 TOKEN_PATTERN = re.compile(r"\d+(?:[.,]\d+)*|[^\W\d]+")
-QUOTATION_PATTERN = re.compile(r"(?<!\w)[\"'‘“](.+?)[\"'’”](?![a-z])")
 NON_WORD_PATTERN = re.compile(r"\W+")
 
 
@@ -31,7 +33,7 @@ def find_numbers(headline: str) -> list[str]:
 
 
 def find_quotations(headline: str) -> list[str]:
-    return [NON_WORD_PATTERN.sub("", text) for text in QUOTATION_PATTERN.findall(headline)]
+    return [NON_WORD_PATTERN.sub("", text) for text in find_quoted_phrases(headline)]
 
 
 def find_names(headline: str, names: Collection[str]) -> list[str]:
@@ -43,19 +45,23 @@ def find_names(headline: str, names: Collection[str]) -> list[str]:
     ]
 
 
-def have_conflicting_details(first: str, second: str, member_names: Collection[str] = ()) -> bool:
+# Each headline of a story is compared again with every item that joins it.
+@lru_cache(maxsize=1_024)
+def count_details(headline: str, member_names: frozenset[str]) -> tuple[Counter[str], ...]:
+    text = headline.casefold()
+    details = (find_numbers(text), find_quotations(text), find_names(text, member_names))
+    return tuple(map(Counter, details))
+
+
+def have_conflicting_details(first: str, second: str, member_names: frozenset[str]) -> bool:
     """Whether each headline has a number, a quoted title or a member that the other lacks.
 
     A detail in only one of them is no conflict: "2027 tour" and "tour" can be one story.
     """
-    first, second = first.casefold(), second.casefold()
-    detail_pairs = (
-        (find_numbers(first), find_numbers(second)),
-        (find_quotations(first), find_quotations(second)),
-        (find_names(first, member_names), find_names(second, member_names)),
+    detail_pairs = zip(
+        count_details(first, member_names), count_details(second, member_names), strict=True
     )
     return any(
-        Counter(first_details) - Counter(second_details)
-        and Counter(second_details) - Counter(first_details)
+        first_details - second_details and second_details - first_details
         for first_details, second_details in detail_pairs
     )

@@ -5,11 +5,11 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
 from enum import IntEnum
-from uuid import UUID
 
 from fanchant.catalog.vocabulary import VOCABULARY
 from fanchant.features.tagging.phrases import build_phrase_key, split_words
-from fanchant.models.artists import Artist, ArtistMember, ArtistType
+from fanchant.features.tagging.records import ArtistRecord, MemberRecord, PerformerRecord
+from fanchant.models.artists import ArtistType
 
 MAXIMUM_SHORT_WORD_LENGTH = 2
 MINIMUM_LATIN_STAGE_NAME_LENGTH = 4
@@ -82,22 +82,18 @@ def build_stage_name(spelling: str, performer: Performer, *, has_namesake: bool)
     return Name(spelling, words, ambiguity, performer)
 
 
-def list_spellings(row: Artist | ArtistMember) -> list[str]:
-    return [spelling for spelling in (row.name, row.korean_name, *row.aliases) if spelling]
-
-
-def find_namesake_keys(rows: Sequence[Artist | ArtistMember]) -> set[str]:
+def find_namesake_keys(records: Sequence[PerformerRecord]) -> set[str]:
     """Return the keys of names that several performers have."""
-    identities: defaultdict[str, set[date | UUID | str]] = defaultdict(set)
-    for row in rows:
-        for spelling in list_spellings(row):
-            # A member of two groups has two rows with one birth_date.
-            identities[build_phrase_key(spelling)].add(row.birth_date or row.id)
+    identities: defaultdict[str, set[date | str]] = defaultdict(set)
+    for record in records:
+        for spelling in record.list_spellings():
+            # A member of two groups has two records with one birth_date.
+            identities[build_phrase_key(spelling)].add(record.birth_date or record.id)
     return {key for key, key_identities in identities.items() if len(key_identities) > 1}
 
 
 def build_performers(
-    artists: Sequence[Artist], members: Sequence[ArtistMember]
+    artists: Sequence[ArtistRecord], members: Sequence[MemberRecord]
 ) -> dict[str, Performer]:
     """Map each artist's id to its performer."""
     group_ids: defaultdict[str | None, list[str]] = defaultdict(list)
@@ -114,10 +110,12 @@ def build_performers(
 
 
 def build_names(
-    artists: Sequence[Artist], members: Sequence[ArtistMember], performers: dict[str, Performer]
+    artists: Sequence[ArtistRecord],
+    members: Sequence[MemberRecord],
+    performers: dict[str, Performer],
 ) -> Iterator[Name]:
     for artist in artists:
-        for spelling in list_spellings(artist):
+        for spelling in artist.list_spellings():
             yield build_name(spelling, performers[artist.id])
 
     namesake_keys = find_namesake_keys([*artists, *members])

@@ -93,10 +93,16 @@ class PhraseIndex(Generic[ValueT]):
         """Yield the leftmost longest matches, once for each of their values."""
         next_start = 0
         for start, word in enumerate(text.words):
-            # A Hangul word may end in a particle, so only its first syllable must begin a phrase.
-            if (word if word.isascii() else word[0]) not in self.prefixes or start < next_start:
+            # A Hangul word may end in a particle, so only its first syllables must begin a phrase.
+            may_begin_phrase = word in self.prefixes or (
+                not word.isascii() and (word[:2] in self.prefixes or word[0] in self.values)
+            )
+            if not may_begin_phrase or start < next_start:
                 continue
             if match := self.match_longest(text, start):
                 next_start = match.end
                 for value in self.values["".join(match.words)]:
                     yield match, value
+
+    def find_values(self, texts: Iterable[TokenizedText]) -> set[ValueT]:
+        return {value for text in texts for _, value in self.find_matches(text)}

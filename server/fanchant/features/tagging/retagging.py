@@ -1,68 +1,75 @@
-"""Brings stored items in line with a changed catalog."""
+"""Applies a changed catalog to stored items."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.features.content.service import rebuild_artist_links
-from fanchant.features.tagging.tagger import ArtistTagger
-from fanchant.models.artists import ENTERTAINMENT_ARTIST_ID, Artist
+from fanchant.database import ColumnSelect, fetch_dicts, select_columns
+from fanchant.features.content.service import IS_IN_ITEM_IDS, rebuild_artist_links
+from fanchant.features.tagging.retagger import Retagger, StoredItem, TagUpdate
+from fanchant.models.artists import Artist
 from fanchant.models.content import ContentItem
 from fanchant.models.sources import Source
-from fanchant.text.hashtags import normalize_hashtags
 
 RETAG_WINDOW = timedelta(days=30)
 
+ITEMS_STATEMENT = (
+    select_columns(
+        ContentItem.id,
+        ContentItem.title,
+        ContentItem.summary,
+        ContentItem.artist_ids,
+        ContentItem.hashtags,
+        ContentItem.has_editor_tags,
+        col(Source.artist_id).label("fixed_artist_id"),
+    )
+    .outerjoin(Source, col(Source.id) == ContentItem.source_id)
+    .where(IS_IN_ITEM_IDS)
+)
+LOCKED_ITEMS_STATEMENT = ITEMS_STATEMENT.order_by(col(ContentItem.id)).with_for_update(
+    of=ContentItem, key_share=True
+)
+
 
 async def list_affected_item_ids(
-    session: AsyncSession, changed_artists: Sequence[Artist], *, now: datetime
+    session: AsyncSession, retagger: Retagger, *, now: datetime
 ) -> Sequence[UUID]:
     """Return the items of RETAG_WINDOW, and an archived artist's items of any age."""
     condition = col(ContentItem.published_at) > now - RETAG_WINDOW
-    if archived_ids := [artist.id for artist in changed_artists if artist.archived_at]:
-        condition |= col(ContentItem.artist_ids).bool_op("&&")(archived_ids)
+    if retagger.archived_ids:
+        condition |= col(ContentItem.artist_ids).bool_op("&&")(list(retagger.archived_ids))
     return (await session.exec(select(ContentItem.id).where(condition))).all()
 
 
-async def retag_items(
-    session: AsyncSession,
-    item_ids: Collection[UUID],
-    *,
-    changed_artists: Sequence[Artist],
-    tagger: ArtistTagger,
-) -> None:
-    """Add changed_artists to the items that name them, and remove the archived ones.
+async def compute_updates(
+    session: AsyncSession, statement: ColumnSelect, retagger: Retagger, item_ids: Sequence[UUID]
+) -> dict[UUID, TagUpdate]:
+    rows = await fetch_dicts(session, statement, {"item_ids": item_ids})
+    updates = filter(None, (retagger.compute_update(StoredItem(**row)) for row in rows))
+    return {tag_update.id: tag_update for tag_update in updates}
 
-    Other tags stay: they may come from categories or from a second source, which are not stored.
-    """
-    changed_names = {artist.id: artist.name for artist in changed_artists}
-    archived_ids = {artist.id for artist in changed_artists if artist.archived_at}
-    rows = await session.exec(
-        select(ContentItem, Source.artist_id)
-        .outerjoin(Source, col(Source.id) == ContentItem.source_id)
-        .where(col(ContentItem.id).in_(item_ids))
-        .order_by(col(ContentItem.id))
-        .with_for_update(of=ContentItem, key_share=True)
+
+async def retag_items(
+    session: AsyncSession, retagger: Retagger, item_ids: Sequence[UUID]
+) -> list[UUID]:
+    """Return the ids of the items that changed."""
+    # Locking a row writes it, so a first pass without locks finds the few items that change.
+    updates = await compute_updates(session, ITEMS_STATEMENT, retagger, item_ids)
+    updates = await compute_updates(session, LOCKED_ITEMS_STATEMENT, retagger, list(updates))
+    if updates:
+        rows = [tag_update._asdict() for tag_update in updates.values()]
+        await session.exec(update(ContentItem), params=rows)
+        await rebuild_artist_links(session, updates)
+    return list(updates)
+
+
+async def clear_retag_request(session: AsyncSession, artist: Artist) -> None:
+    """Keep the request when an editor has changed artist again since it was read."""
+    await session.exec(
+        update(Artist)
+        .filter_by(id=artist.id, retag_request_count=artist.retag_request_count)
+        .values(retag_request_count=0, removed_aliases=[])
     )
-    retagged_ids = []
-    for item, fixed_artist_id in rows:
-        artist_ids = [artist_id for artist_id in item.artist_ids if artist_id not in archived_ids]
-        if not item.has_editor_tags:
-            detected_ids = tagger.detect_artist_ids(
-                item.title, item.summary, item.hashtags, fixed_artist_id
-            )
-            if added_ids := sorted(changed_names.keys() & set(detected_ids) - set(artist_ids)):
-                artist_ids = [
-                    artist_id
-                    for artist_id in artist_ids + added_ids
-                    if artist_id != ENTERTAINMENT_ARTIST_ID
-                ]
-                added_names = [changed_names[artist_id] for artist_id in added_ids]
-                item.hashtags = normalize_hashtags(item.hashtags + added_names)
-        if artist_ids != item.artist_ids:
-            item.artist_ids = artist_ids or [ENTERTAINMENT_ARTIST_ID]
-            retagged_ids.append(item.id)
-    await rebuild_artist_links(session, retagged_ids)

@@ -1,13 +1,13 @@
 """Decides which mentions mean a catalog artist. docs/catalog.md describes the rules."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 from fanchant.catalog.vocabulary import VOCABULARY
 from fanchant.features.tagging.mentions import Mention
 from fanchant.features.tagging.names import Ambiguity, build_names, build_performers
 from fanchant.features.tagging.phrases import PhraseIndex, TokenizedText
+from fanchant.features.tagging.records import ArtistRecord, MemberRecord
 from fanchant.features.tagging.topics import Topic, detect_topic
-from fanchant.models.artists import Artist, ArtistMember
 
 ARTIST_LIST_SCORE = 2
 # Mentions are compared in pairs, so this bounds the time for an entry that is a list of names.
@@ -96,13 +96,32 @@ def collect_artist_ids(fixed_ids: Sequence[str], mentions: Sequence[Mention]) ->
     return list(dict.fromkeys([*fixed_ids, *named_ids]))
 
 
+def tokenize_entry(title: str, summary: str, categories: Sequence[str]) -> list[TokenizedText]:
+    hashtags = " ".join([f"#{category}" for category in categories])
+    return [TokenizedText(text) for text in (title, hashtags, summary) if text]
+
+
 class ArtistTagger:
-    def __init__(self, artists: Sequence[Artist], members: Sequence[ArtistMember]) -> None:
+    def __init__(self, artists: Sequence[ArtistRecord], members: Sequence[MemberRecord]) -> None:
+        self.name_by_artist_id = {artist.id: artist.name for artist in artists}
         self.performers = build_performers(artists, members)
+        self.names = list(build_names(artists, members, self.performers))
         self.name_index = PhraseIndex(
-            ((name.spelling, name) for name in build_names(artists, members, self.performers)),
+            ((name.spelling, name) for name in self.names),
             excluded_phrases=VOCABULARY.names.excluded_phrases,
         )
+
+    def list_names(self, artist_ids: Iterable[str]) -> list[str]:
+        return [self.name_by_artist_id[artist_id] for artist_id in artist_ids]
+
+    def find_related_ids(self, artist_ids: set[str]) -> set[str]:
+        """Return the ids that one name tags together with any of artist_ids, these included."""
+        return {
+            artist_id
+            for performer in self.performers.values()
+            if not artist_ids.isdisjoint(performer.artist_ids)
+            for artist_id in performer.artist_ids
+        }
 
     def find_mentions(self, texts: Sequence[TokenizedText]) -> list[Mention]:
         mentions = [
@@ -120,8 +139,7 @@ class ArtistTagger:
         fixed_artist_id: str | None = None,
     ) -> list[str]:
         """Return the fixed artist, then the named artists in order. The list may be empty."""
-        hashtags = " ".join(f"#{category}" for category in categories)
-        texts = [TokenizedText(text) for text in (title, hashtags, summary) if text]
+        texts = tokenize_entry(title, summary, categories)
         mentions = self.find_mentions(texts)
         fixed_ids = (
             self.performers[fixed_artist_id].artist_ids

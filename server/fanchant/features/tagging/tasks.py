@@ -1,15 +1,19 @@
 from datetime import datetime, timedelta
 
-from sqlmodel import col, select, update
+from sqlmodel import select
 
-from fanchant.features.tagging.retagging import list_affected_item_ids, retag_items
+from fanchant.features.content.service import split_into_batches
+from fanchant.features.stories.membership import split_stories_by_artists
+from fanchant.features.tagging.retagger import Retagger
+from fanchant.features.tagging.retagging import (
+    clear_retag_request,
+    list_affected_item_ids,
+    retag_items,
+)
 from fanchant.features.tagging.service import load_artist_tagger
 from fanchant.jobs import PeriodicJob
 from fanchant.models.artists import Artist
 from fanchant.runtime import Runtime
-
-# Each batch is a transaction, so that a like never waits long for an item's lock.
-BATCH_SIZE = 200
 
 
 async def retag_content(runtime: Runtime, now: datetime) -> None:
@@ -17,22 +21,18 @@ async def retag_content(runtime: Runtime, now: datetime) -> None:
         artists = (await session.exec(select(Artist).where(Artist.retag_request_count > 0))).all()
         if not artists:
             return
-        tagger = await load_artist_tagger(session)
-        item_ids = await list_affected_item_ids(session, artists, now=now)
+        retagger = Retagger(await load_artist_tagger(session), artists)
+        item_ids = await list_affected_item_ids(session, retagger, now=now)
 
-    for start in range(0, len(item_ids), BATCH_SIZE):
+    retagged_item_ids = []
+    for batch in split_into_batches(item_ids):
         async with runtime.begin_transaction() as session:
-            batch = item_ids[start : start + BATCH_SIZE]
-            await retag_items(session, batch, changed_artists=artists, tagger=tagger)
+            retagged_item_ids += await retag_items(session, retagger, batch)
 
-    # Subtracting keeps a request that an editor made during this run.
     async with runtime.begin_transaction() as session:
+        await split_stories_by_artists(session, retagged_item_ids)
         for artist in artists:
-            await session.exec(
-                update(Artist)
-                .where(col(Artist.id) == artist.id)
-                .values(retag_request_count=Artist.retag_request_count - artist.retag_request_count)
-            )
+            await clear_retag_request(session, artist)
 
 
 PERIODIC_JOBS = [PeriodicJob(retag_content, timedelta(minutes=5))]

@@ -26,7 +26,7 @@ TOPIC_INDEX = PhraseIndex(
 
 
 def detect_topic(texts: Sequence[TokenizedText]) -> Topic:
-    topics = {topic for text in texts for _, topic in TOPIC_INDEX.find_matches(text)}
+    topics = TOPIC_INDEX.find_values(texts)
     # Terms of both kinds cancel out: a comeback can be a football team's.
     if Topic.UNRELATED in topics and len(topics) > 1:
         return Topic.UNKNOWN
