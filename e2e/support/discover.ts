@@ -36,7 +36,8 @@ export async function createDrawnGiveaway(entrants) {
 
 export function scrollToText(page, text) {
   const element = page.getByText(text, { exact: true }).filter({ visible: true });
-  return element.evaluate(node => node.scrollIntoView());
+  // Without container, the browser also scrolls the clipped views around the screen.
+  return element.evaluate(node => node.scrollIntoView({ container: 'nearest' }));
 }
 
 /** Scrolls a recycling list until it renders the row that locator matches. */

@@ -1,14 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { getGiveaway, getGiveawayTickets } from '../../services/api/generated';
+import { getGiveawayTicketsQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
 import { verifyDraw } from '../../services/giveaways/drawVerification';
 import { getEntryReceipt } from '../../stores/entryReceiptStore';
 
 /** Downloads a draw's public record and recomputes it, anew on each visit. */
 export function useDrawVerification(giveawayId: string) {
+  const path = { id: giveawayId };
+
   return useQuery({
-    queryKey: ['drawVerification', giveawayId],
+    queryKey: [...getGiveawayTicketsQueryKey({ path }), 'verification'],
     async queryFn({ signal }) {
-      const request = { path: { id: giveawayId }, signal, throwOnError: true } as const;
+      const request = { path, signal, throwOnError: true } as const;
       const [{ data: giveaway }, { data: ticketList }] = await Promise.all([
         getGiveaway(request),
         getGiveawayTickets(request),
