@@ -6,6 +6,7 @@ import type { DeliveryDetailsInput } from '../../services/api/generated';
 import { claimGiveawayPrizeMutation } from '../../services/api/generated/@tanstack/react-query.gen';
 import { zDeliveryDetailsInput } from '../../services/api/generated/zod.gen';
 import { LIMITS } from '../../services/api/limits';
+import { normalizePhoneNumber } from '../../services/giveaways/phoneNumbers';
 import { showToast } from '../../services/toasts';
 import { createTextSchema } from '../../utils/textLength';
 import { storeGiveaway } from './useGiveaway';
@@ -16,7 +17,7 @@ const deliveryDetailsSchema = z.object({
   country: createTextSchema(LIMITS.nameLength, 'Enter the country'),
   phoneNumber: z
     .string()
-    .trim()
+    .overwrite(normalizePhoneNumber)
     .refine(
       text => zDeliveryDetailsInput.shape.phoneNumber.safeParse(text).success,
       'Enter a phone number, like +1 555 010 0199',

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { renderScreen } from '../../../test/renderScreen';
 import { PrizeClaimScreen } from './PrizeClaimScreen';
@@ -19,11 +19,18 @@ test('an invalid phone number is not sent', async () => {
   expect(apiMock.history.put).toEqual([]);
 });
 
-test('a late claim explains the refusal and keeps the input', async () => {
+test('a phone number that starts with a bracket is sent', async () => {
+  await submitDetails('(555) 010-0199');
+
+  await waitFor(() => expect(apiMock.history.put).toHaveLength(1));
+  expect(JSON.parse(apiMock.history.put[0].data).phoneNumber).toBe('555 010-0199');
+});
+
+test('a rejected claim keeps the input', async () => {
   apiMock.onPut().reply(409, { code: 'giveaway_claim_closed', message: '' });
 
   await submitDetails('+1 555 0142');
 
-  expect(await screen.findByText(/can no longer be claimed/)).toBeOnTheScreen();
+  await screen.findByText(/can no longer be claimed/);
   expect(screen.getByDisplayValue('12 Example Street')).toBeOnTheScreen();
 });

@@ -24,6 +24,8 @@ export function PrizeClaimScreen({ route }: ScreenProps<'PrizeClaim'>) {
         label="Full name"
         autoComplete="name"
         autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
       />
       <FormTextField
         control={form.control}
@@ -31,6 +33,8 @@ export function PrizeClaimScreen({ route }: ScreenProps<'PrizeClaim'>) {
         label="Address"
         hint="Street, city, region and postal code, as on a parcel."
         autoComplete="street-address"
+        autoCapitalize="words"
+        autoCorrect={false}
         multiline
       />
       <FormTextField
@@ -39,6 +43,7 @@ export function PrizeClaimScreen({ route }: ScreenProps<'PrizeClaim'>) {
         label="Country"
         autoComplete="country"
         autoCapitalize="words"
+        enterKeyHint="next"
       />
       <FormTextField
         control={form.control}
