@@ -16,8 +16,9 @@ export function EnterButton({ giveaway, size }: EnterButtonProps) {
   const isEditor = useCurrentUser()?.role === 'editor';
   const { enterGiveaway, isEntering } = useGiveawayEntry(giveaway.id);
 
-  if (isEditor)
+  if (isEditor) {
     return <Button disabled size={size} variant="outline" label="Editors can’t enter" />;
+  }
   if (giveaway.ownTicket) {
     return (
       <Button

@@ -5,6 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { useNow } from '../../hooks/useNow';
 import type { GiveawayOutput } from '../../services/api/generated';
 import {
@@ -24,7 +25,9 @@ import { EnterButton } from './EnterButton';
 import { GiveawayImage } from './GiveawayImage';
 import { WinnersLine } from './WinnersLine';
 
-function describeStage(giveaway: GiveawayOutput, now: Date) {
+export const PRIZE_THUMBNAIL_SIZE = 92;
+
+function describeStatus(giveaway: GiveawayOutput, now: Date) {
   if (giveaway.drawnAt) return { icon: Trophy, text: `Drawn ${format(giveaway.drawnAt, 'MMM d')}` };
   return getGiveawayStatus(giveaway, now) === 'open'
     ? { icon: Clock, text: `Ends in ${formatTimeLeft(giveaway.endsAt, now)}` }
@@ -34,15 +37,19 @@ function describeStage(giveaway: GiveawayOutput, now: Date) {
 export function GiveawayCard({ giveaway }: { giveaway: GiveawayOutput }) {
   const navigation = useNavigation();
   const now = useNow();
-  const stage = describeStage(giveaway, now);
-  const params = { giveawayId: giveaway.id };
-  const openDetail = () => navigation.navigate('GiveawayDetail', params);
+  const isTextEnlarged = useIsTextEnlarged();
+  const status = describeStatus(giveaway, now);
+  const openDetail = () => navigation.navigate('GiveawayDetail', { giveawayId: giveaway.id });
 
   return (
     <Card role="article" style={styles.card}>
-      <View style={styles.row}>
+      <View style={isTextEnlarged ? styles.card : styles.row}>
         <Pressable aria-hidden tabIndex={-1} onPress={openDetail}>
-          <GiveawayImage giveaway={giveaway} iconSize={36} style={styles.image} />
+          <GiveawayImage
+            giveaway={giveaway}
+            iconSize={36}
+            style={isTextEnlarged ? styles.wideImage : styles.thumbnail}
+          />
         </Pressable>
         <View style={styles.text}>
           {giveaway.artistId && <ArtistChips artistIds={[giveaway.artistId]} />}
@@ -50,10 +57,10 @@ export function GiveawayCard({ giveaway }: { giveaway: GiveawayOutput }) {
             <Text variant="headline" numberOfLines={3}>
               {giveaway.title}
             </Text>
-            <View style={styles.stage}>
-              <Icon icon={stage.icon} size={14} color="textMuted" />
-              <Text variant="caption" color="textMuted" style={styles.stageText}>
-                {`${stage.text} · ${formatEntryCount(giveaway)}`}
+            <View style={styles.status}>
+              <Icon icon={status.icon} size={14} color="textMuted" />
+              <Text variant="caption" color="textMuted" style={styles.statusText}>
+                {`${status.text} · ${formatEntryCount(giveaway)}`}
               </Text>
             </View>
           </Pressable>
@@ -74,9 +81,10 @@ export function GiveawayCard({ giveaway }: { giveaway: GiveawayOutput }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  image: { width: 92, height: 92, borderRadius: radii.lg },
-  text: { flex: 1, gap: spacing.xs },
+  thumbnail: { width: PRIZE_THUMBNAIL_SIZE, aspectRatio: 1, borderRadius: radii.lg },
+  wideImage: { aspectRatio: 2, borderRadius: radii.lg },
+  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   link: { gap: spacing.xs },
-  stage: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  stageText: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  statusText: { flex: 1 },
 });

@@ -1,11 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import Gift from 'lucide-react-native/icons/gift';
 import { type ImageStyle, StyleSheet } from 'react-native';
-import { useArtists } from '../../hooks/catalog/useArtistCatalog';
+import { useArtistGradient } from '../../hooks/catalog/useArtistGradient';
 import { useImageFallback } from '../../hooks/content/useImageFallback';
 import type { GiveawayOutput } from '../../services/api/generated';
-import { brandColors, mediaColors } from '../../theme';
-import { getArtistGradient } from '../../theme/artistColors';
+import { mediaColors } from '../../theme';
 import { RemoteImage } from '../ui/RemoteImage';
 
 interface GiveawayImageProps {
@@ -14,16 +13,16 @@ interface GiveawayImageProps {
   style: ImageStyle;
 }
 
-/** The prize's picture, or a gift on the artist's colours. */
+/** The prize's image, or a gift icon on the artist's colours. */
 export function GiveawayImage({ giveaway, iconSize, style }: GiveawayImageProps) {
   const { url, onError } = useImageFallback(giveaway.imageUrl);
-  const artist = useArtists(giveaway.artistId ? [giveaway.artistId] : []).at(0);
+  const gradient = useArtistGradient(giveaway.artistId ?? undefined);
   if (url) return <RemoteImage url={url} onError={onError} style={style} />;
 
   return (
     <LinearGradient
       aria-hidden
-      colors={artist ? getArtistGradient(artist) : brandColors.iconTileGradient}
+      colors={gradient}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={[styles.fallback, style]}

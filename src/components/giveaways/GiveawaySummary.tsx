@@ -11,6 +11,8 @@ import { StatusTag, type StatusTagProps } from '../ui/StatusTag';
 import { Text } from '../ui/Text';
 import { GiveawayImage } from './GiveawayImage';
 
+export const PRIZE_ASPECT_RATIO = 3 / 2;
+
 export const GIVEAWAY_STATUS_TAGS: Record<GiveawayStatus, StatusTagProps> = {
   draft: { label: 'Draft' },
   open: { label: 'Open', color: 'success' },
@@ -62,13 +64,15 @@ export function GiveawaySummary({ giveaway, now }: { giveaway: GiveawayOutput; n
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  image: { aspectRatio: 3 / 2 },
+  image: { aspectRatio: PRIZE_ASPECT_RATIO },
   body: { gap: spacing.sm, padding: spacing.lg },
   tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  figures: { flexDirection: 'row', gap: spacing.sm, marginVertical: spacing.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginVertical: spacing.xs },
   figure: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '30%',
     alignItems: 'center',
+    paddingHorizontal: spacing.xs,
     paddingVertical: 10,
     borderRadius: radii.lg,
     backgroundColor: colors.surfaceMuted,

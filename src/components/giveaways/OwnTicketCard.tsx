@@ -22,7 +22,7 @@ interface TicketDescription {
 
 function describeTicket({ status, ownAward }: GiveawayOutput): TicketDescription {
   const deadline = ownAward?.claimDeadline
-    ? format(ownAward.claimDeadline, "MMM d 'at' h:mm a")
+    ? format(ownAward.claimDeadline, "MMM\u00A0d 'at' h:mm\u00A0a")
     : '';
   switch (ownAward?.status) {
     case 'pending':
@@ -72,7 +72,7 @@ function Perforation() {
   );
 }
 
-/** The viewer's ticket, with what became of it. */
+/** The viewer's ticket, and its outcome. */
 export function OwnTicketCard({ giveaway }: { giveaway: GiveawayOutput }) {
   const styles = useStyles();
   const navigation = useNavigation();

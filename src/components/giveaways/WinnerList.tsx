@@ -1,5 +1,6 @@
 import { useOpenProfile } from '../../hooks/profile/useOpenProfile';
 import type { GiveawayOutput } from '../../services/api/generated';
+import { getWinningTickets } from '../../services/giveaways/presentation';
 import { formatUserName } from '../../utils/userNames';
 import { Avatar } from '../ui/Avatar';
 import { ListGroup } from '../ui/ListGroup';
@@ -7,7 +8,7 @@ import { ListRow } from '../ui/ListRow';
 
 export function WinnerList({ giveaway }: { giveaway: GiveawayOutput }) {
   const openProfile = useOpenProfile();
-  const winners = giveaway.drawnTickets.filter(({ outcome }) => outcome === 'won');
+  const winners = getWinningTickets(giveaway);
 
   return (
     <ListGroup title="Winners">

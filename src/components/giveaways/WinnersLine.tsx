@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { GiveawayOutput } from '../../services/api/generated';
+import { getWinningTickets } from '../../services/giveaways/presentation';
 import { radii, spacing } from '../../theme';
 import { formatQuantity } from '../../utils/numbers';
 import { formatUserName } from '../../utils/userNames';
@@ -12,7 +13,7 @@ const AVATAR_COUNT = 3;
 /** The winners in one line of a card. Renders nothing before the draw. */
 export function WinnersLine({ giveaway }: { giveaway: GiveawayOutput }) {
   const styles = useStyles();
-  const winners = giveaway.drawnTickets.filter(({ outcome }) => outcome === 'won');
+  const winners = getWinningTickets(giveaway);
   const [firstWinner, ...otherWinners] = winners;
   if (!firstWinner) return null;
 

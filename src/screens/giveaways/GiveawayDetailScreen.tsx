@@ -1,11 +1,9 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ContentCardsSkeleton } from '../../components/content/ContentCardsSkeleton';
 import { ShareLinkButton } from '../../components/engagement/ShareLinkButton';
 import { DrawCommitments } from '../../components/giveaways/DrawCommitments';
 import { EnterButton } from '../../components/giveaways/EnterButton';
 import { GiveawayRules } from '../../components/giveaways/GiveawayRules';
+import { GiveawayDetailSkeleton } from '../../components/giveaways/GiveawaySkeletons';
 import { GiveawaySummary } from '../../components/giveaways/GiveawaySummary';
 import { OwnTicketCard } from '../../components/giveaways/OwnTicketCard';
 import { WinnerList } from '../../components/giveaways/WinnerList';
@@ -13,26 +11,22 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
+import { ScreenFooter } from '../../components/ui/ScreenFooter';
 import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
-import { createThemedStyles } from '../../context/ThemeContext';
 import { useGiveaway } from '../../hooks/giveaways/useGiveaway';
 import { useNow } from '../../hooks/useNow';
 import type { GiveawayOutput } from '../../services/api/generated';
 import { getGiveawayStatus } from '../../services/giveaways/presentation';
-import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
 function GiveawayContent({ giveaway }: { giveaway: GiveawayOutput }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const now = useNow();
   const status = getGiveawayStatus(giveaway, now);
-  const ticket = giveaway.ownTicket !== null && <OwnTicketCard giveaway={giveaway} />;
 
   return (
     <>
       <ScreenScrollView>
-        {status === 'drawn' && ticket}
+        {giveaway.ownTicket !== null && <OwnTicketCard giveaway={giveaway} />}
         <GiveawaySummary giveaway={giveaway} now={now} />
         {status === 'closed' && (
           <ListGroup>
@@ -43,14 +37,14 @@ function GiveawayContent({ giveaway }: { giveaway: GiveawayOutput }) {
             />
           </ListGroup>
         )}
-        {status === 'drawn' ? <WinnerList giveaway={giveaway} /> : ticket}
+        {status === 'drawn' && <WinnerList giveaway={giveaway} />}
         <DrawCommitments giveaway={giveaway} />
         <GiveawayRules rules={giveaway.rules} />
       </ScreenScrollView>
       {status === 'open' && (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+        <ScreenFooter>
           <EnterButton giveaway={giveaway} size="large" />
-        </View>
+        </ScreenFooter>
       )}
     </>
   );
@@ -73,18 +67,13 @@ export function GiveawayDetailScreen({ route }: ScreenProps<'GiveawayDetail'>) {
         )
       }
     >
-      <QueryView query={query} skeleton={<ContentCardsSkeleton cardCount={1} />}>
+      <QueryView
+        query={query}
+        skeleton={<GiveawayDetailSkeleton />}
+        failureTitle="Couldn’t load this giveaway"
+      >
         {giveaway => <GiveawayContent giveaway={giveaway} />}
       </QueryView>
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  footer: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-}));

@@ -1,6 +1,6 @@
 import Trophy from 'lucide-react-native/icons/trophy';
-import { ThumbnailCardsSkeleton } from '../../components/discover/ThumbnailCardsSkeleton';
 import { GiveawayCard } from '../../components/giveaways/GiveawayCard';
+import { GiveawayCardsSkeleton } from '../../components/giveaways/GiveawaySkeletons';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { StatusMessage } from '../../components/ui/StatusMessage';
@@ -18,12 +18,13 @@ export function PastWinnersScreen({ navigation }: ScreenProps<'PastWinners'>) {
         query={giveaways}
         renderItem={({ item }) => <GiveawayCard giveaway={item} />}
         rowGap={spacing.md}
-        skeleton={<ThumbnailCardsSkeleton />}
+        skeleton={<GiveawayCardsSkeleton cardCount={4} />}
+        failureTitle="Couldn’t load winners"
         emptyState={
           <StatusMessage
             icon={Trophy}
             title="No winners yet"
-            message="The first draw is still to come. It could be you."
+            message="The first one could be you."
             action={{ label: 'Back to giveaways', onPress: () => navigation.goBack() }}
           />
         }

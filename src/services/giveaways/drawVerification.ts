@@ -1,6 +1,6 @@
 import type { GiveawayOutput } from '../api/generated';
 import { hashSeed, hashTicketList, rankTickets } from './drawFormat';
-import { countOutcomes } from './presentation';
+import { getWinningTickets } from './presentation';
 
 /** What the phone saved when the fan entered, which the server cannot change afterwards. */
 export interface EntryReceipt {
@@ -20,11 +20,11 @@ export interface DrawVerification {
 /** The result must be the start of the drawn order, and end only when prizes or tickets run out. */
 function matchesDrawnOrder(giveaway: GiveawayOutput, drawnOrder: string[]): boolean {
   const { drawnTickets, winnerCount } = giveaway;
-  const availableCount =
-    drawnOrder.length - countOutcomes(giveaway, 'excluded') - countOutcomes(giveaway, 'expired');
+  const wonCount = getWinningTickets(giveaway).length;
+  const skippedCount = drawnTickets.length - wonCount;
   return (
     drawnTickets.every(({ ticket }, index) => ticket === drawnOrder[index]) &&
-    countOutcomes(giveaway, 'won') === Math.min(winnerCount, availableCount)
+    wonCount === Math.min(winnerCount, drawnOrder.length - skippedCount)
   );
 }
 

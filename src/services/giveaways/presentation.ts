@@ -1,6 +1,6 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isAfter } from 'date-fns/isAfter';
-import type { DrawOutcome, GiveawayOutput, GiveawayStatus } from '../api/generated';
+import type { DrawnTicketOutput, GiveawayOutput, GiveawayStatus } from '../api/generated';
 
 /** Returns the status at now, since a cached giveaway can pass its closing time. */
 export function getGiveawayStatus(giveaway: GiveawayOutput, now: Date): GiveawayStatus {
@@ -11,13 +11,13 @@ export function hasPrizeToClaim(giveaway: GiveawayOutput): boolean {
   return giveaway.ownAward?.status === 'pending';
 }
 
-export function countOutcomes(giveaway: GiveawayOutput, outcome: DrawOutcome): number {
-  return giveaway.drawnTickets.filter(drawn => drawn.outcome === outcome).length;
+export function getWinningTickets(giveaway: GiveawayOutput): DrawnTicketOutput[] {
+  return giveaway.drawnTickets.filter(({ outcome }) => outcome === 'won');
 }
 
 /**
- * Picks from giveaways, which end latest first: prizes to claim, the open ones that end soonest,
- * and those that await their draw. With none of these, the latest result stands in.
+ * Selects from giveaways, which end latest first: prizes to claim, the open ones that end soonest,
+ * and those that await their draw. The fallback is the latest drawn giveaway.
  */
 export function selectFeaturedGiveaways(giveaways: GiveawayOutput[]): GiveawayOutput[] {
   const featured = [
