@@ -5,20 +5,24 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { ArticleSummary } from '../../services/api/generated';
-import { mediaColors, radii, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, mediaColors, radii, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { RemoteImage } from '../ui/RemoteImage';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 
-export const COVER_ASPECT_RATIO = 0.94;
-
+const COVER_ASPECT_RATIO = 0.94;
 const MAXIMUM_COVER_WIDTH = 380;
+
+function useCoverWidth(): number {
+  return Math.min(Math.round(useWindowDimensions().width * 0.8), MAXIMUM_COVER_WIDTH);
+}
 
 export function ArticleCarousel({ articles }: { articles: ArticleSummary[] }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const width = Math.min(Math.round(useWindowDimensions().width * 0.8), MAXIMUM_COVER_WIDTH);
+  const width = useCoverWidth();
 
   return (
     <ScrollView
@@ -26,7 +30,7 @@ export function ArticleCarousel({ articles }: { articles: ArticleSummary[] }) {
       showsHorizontalScrollIndicator={false}
       decelerationRate="fast"
       snapToInterval={width + spacing.md}
-      style={styles.scrollView}
+      style={styles.carousel}
       contentContainerStyle={styles.row}
     >
       {articles.map(article => (
@@ -38,11 +42,19 @@ export function ArticleCarousel({ articles }: { articles: ArticleSummary[] }) {
         >
           <RemoteImage url={article.coverUrl} style={StyleSheet.absoluteFill} />
           <LinearGradient
-            colors={[mediaColors.clearScrim, mediaColors.strongScrim]}
-            locations={[0, 0.6]}
+            colors={[mediaColors.clearScrim, mediaColors.scrim]}
+            style={styles.fade}
+          />
+          <LinearGradient
+            colors={[mediaColors.scrim, mediaColors.strongScrim]}
+            locations={[0, 0.35]}
             style={styles.caption}
           >
-            <Text variant="overline" style={styles.captionText}>
+            <Text
+              variant="overline"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.captionText}
+            >
               {`Editor’s pick · ${article.readingMinutes} min read`}
             </Text>
             <Text variant="title" numberOfLines={4} style={styles.captionText}>
@@ -59,11 +71,25 @@ export function ArticleCarousel({ articles }: { articles: ArticleSummary[] }) {
   );
 }
 
+export function ArticleCarouselSkeleton() {
+  const styles = useStyles();
+  const width = useCoverWidth();
+
+  return (
+    <Skeleton style={[styles.carousel, styles.row, styles.skeleton]}>
+      <SkeletonBlock width={width} aspectRatio={COVER_ASPECT_RATIO} radius={radii.xl} />
+      <SkeletonBlock width={width} aspectRatio={COVER_ASPECT_RATIO} radius={radii.xl} />
+    </Skeleton>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
-  scrollView: { marginHorizontal: -spacing.lg },
+  carousel: { marginHorizontal: -spacing.lg },
+  skeleton: { overflow: 'hidden' },
   row: { gap: spacing.md, paddingHorizontal: spacing.lg },
   cover: { justifyContent: 'flex-end', overflow: 'hidden', borderRadius: radii.xl },
-  caption: { gap: 6, padding: spacing.xl, paddingTop: 72 },
+  fade: { height: 64 },
+  caption: { gap: 6, padding: spacing.xl, paddingTop: spacing.md },
   captionText: { color: mediaColors.text },
   allStories: {
     alignItems: 'center',

@@ -6,6 +6,8 @@ import { RemoteImage } from '../ui/RemoteImage';
 import { Text } from '../ui/Text';
 import { MarkdownBody } from './MarkdownBody';
 
+export const COVER_HEIGHT = 280;
+
 interface ArticleLayoutProps {
   article: {
     title: string;
@@ -18,7 +20,7 @@ interface ArticleLayoutProps {
   };
 }
 
-/** An article as fans read it. Its cover reaches past the screen's side padding. */
+/** An article as fans read it. The cover's negative margins cancel the screen's side padding. */
 export function ArticleLayout({ article }: ArticleLayoutProps) {
   const { title, summary, body, coverUrl, publishedAt, readingMinutes } = article;
 
@@ -70,5 +72,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: brandColors.espresso,
   },
-  cover: { height: 280, marginHorizontal: -spacing.lg },
+  cover: { height: COVER_HEIGHT, marginHorizontal: -spacing.lg },
 });

@@ -2,36 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import { StyleSheet, View } from 'react-native';
 import { useFeatured } from '../../hooks/discover/useFeatured';
-import { radii, spacing } from '../../theme';
-import { ArticleCarousel, COVER_ASPECT_RATIO } from '../articles/ArticleCarousel';
+import { spacing } from '../../theme';
+import { ArticleCarousel, ArticleCarouselSkeleton } from '../articles/ArticleCarousel';
 import { ArticleListItem } from '../articles/ArticleListItem';
 import { GiveawayCard } from '../giveaways/GiveawayCard';
+import { GiveawayCardsSkeleton } from '../giveaways/GiveawaySkeletons';
 import type { TabScrollProps } from '../shell/TabScreen';
 import { Card } from '../ui/Card';
 import { PagedList } from '../ui/PagedList';
 import { QueryView } from '../ui/QueryView';
 import { SectionTitle } from '../ui/SectionTitle';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { StatusMessage } from '../ui/StatusMessage';
-import { ThumbnailCardsSkeleton } from './ThumbnailCardsSkeleton';
 
 interface FeaturedListProps extends TabScrollProps {
   onShowTrending: () => void;
 }
 
-function FeaturedSkeleton() {
-  return (
-    <Skeleton style={styles.cards}>
-      <SkeletonBlock width="87%" aspectRatio={COVER_ASPECT_RATIO} radius={radii.xl} />
-      <SkeletonBlock width="35%" height={24} />
-      <SkeletonBlock height={180} radius={radii.xl} />
-    </Skeleton>
-  );
-}
-
 export function FeaturedList({ onShowTrending, ...scrollProps }: FeaturedListProps) {
   const navigation = useNavigation();
   const { carouselArticles, olderArticles, giveaways } = useFeatured();
+  const areArticlesUnavailable = ['failed', 'offline'].includes(olderArticles.status);
 
   const noGiveaways = (
     <Card isPadded={false}>
@@ -46,6 +36,7 @@ export function FeaturedList({ onShowTrending, ...scrollProps }: FeaturedListPro
 
   const header = (
     <>
+      {olderArticles.status === 'loading' && <ArticleCarouselSkeleton />}
       {carouselArticles.length > 0 && <ArticleCarousel articles={carouselArticles} />}
       <SectionTitle
         title="Giveaways"
@@ -55,7 +46,7 @@ export function FeaturedList({ onShowTrending, ...scrollProps }: FeaturedListPro
       <View style={styles.cards}>
         <QueryView
           query={giveaways}
-          skeleton={<ThumbnailCardsSkeleton cardCount={1} />}
+          skeleton={<GiveawayCardsSkeleton cardCount={1} />}
           failureTitle="Couldn’t load giveaways"
           statusStyle={null}
         >
@@ -76,10 +67,12 @@ export function FeaturedList({ onShowTrending, ...scrollProps }: FeaturedListPro
     <PagedList
       {...scrollProps}
       query={olderArticles}
-      header={olderArticles.status === 'loaded' && header}
+      // With neither articles nor giveaways, the list's own Retry card reloads both.
+      header={areArticlesUnavailable && !giveaways.data ? null : header}
       renderItem={({ item }) => <ArticleListItem article={item} />}
       rowGap={spacing.md}
-      skeleton={<FeaturedSkeleton />}
+      skeleton={null}
+      failureTitle="Couldn’t load stories"
       emptyState={null}
     />
   );

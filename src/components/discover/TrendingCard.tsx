@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useImageFallback } from '../../hooks/content/useImageFallback';
+import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { useOpenContentItem } from '../../hooks/content/useOpenContentItem';
 import type { ContentItemOutput } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
@@ -15,6 +16,8 @@ import { RemoteImage } from '../ui/RemoteImage';
 import { Text } from '../ui/Text';
 import { TrendingRank } from './TrendingRank';
 
+export const HERO_ASPECT_RATIO = 2.1;
+
 interface TrendingCardProps {
   item: ContentItemOutput;
   rank: number;
@@ -22,17 +25,13 @@ interface TrendingCardProps {
 
 export const TrendingCard = memo(function TrendingCard({ item, rank }: TrendingCardProps) {
   const openContentItem = useOpenContentItem();
+  const isTextEnlarged = useIsTextEnlarged();
   const { url, onError } = useImageFallback(item.thumbUrl);
-  const isHero = rank === 1 && url !== null;
+  const isHero = url !== null && (rank === 1 || isTextEnlarged);
+  const openItem = () => openContentItem(item);
 
-  // Screen readers skip the image, because the headline opens the same item.
   const image = url && (
-    <Pressable
-      aria-hidden
-      tabIndex={-1}
-      onPress={() => openContentItem(item)}
-      style={!isHero && styles.thumbnailLink}
-    >
+    <View style={!isHero && styles.thumbnailFrame}>
       <RemoteImage
         url={url}
         autoplay={false}
@@ -40,42 +39,44 @@ export const TrendingCard = memo(function TrendingCard({ item, rank }: TrendingC
         style={isHero ? styles.heroImage : styles.thumbnail}
       />
       {item.mediaKind === 'video' && <PlayBadge size={isHero ? 52 : 28} />}
-    </Pressable>
+    </View>
   );
 
   return (
     <Card role="article" isPadded={false} testID={`trending-item-${item.id}`}>
-      {isHero && image}
-      {isHero && <TrendingRank rank={rank} style={styles.heroRank} />}
-      <View style={styles.body}>
-        <View style={styles.row}>
-          {!isHero && <TrendingRank rank={rank} />}
-          <View style={styles.text}>
-            <Pressable role="link" onPress={() => openContentItem(item)} style={styles.headline}>
-              {isHero && <SourceLine item={item} />}
-              <Text variant={isHero ? 'heading' : 'subheading'} numberOfLines={3}>
-                {item.title}
-              </Text>
-              {!isHero && item.additionalSourceCount > 0 && (
-                <Text variant="caption" color="textMuted">
-                  {`+${formatQuantity(item.additionalSourceCount, 'source')}`}
+      {/* An accessible parent would hide the headline and the hashtags from screen readers. */}
+      <Pressable role="none" accessible={false} tabIndex={-1} onPress={openItem}>
+        {isHero && image}
+        {isHero && <TrendingRank rank={rank} isOverImage />}
+        <View style={styles.body}>
+          <View style={styles.row}>
+            {!isHero && <TrendingRank rank={rank} />}
+            <View style={styles.text}>
+              <Pressable role="link" onPress={openItem} style={styles.headline}>
+                {isHero && <SourceLine item={item} />}
+                <Text variant={isHero ? 'heading' : 'subheading'} numberOfLines={4}>
+                  {item.title}
                 </Text>
-              )}
-            </Pressable>
-            <HashtagChips hashtags={item.hashtags.slice(0, isHero ? 4 : 2)} />
+                {!isHero && item.additionalSourceCount > 0 && (
+                  <Text variant="caption" color="textMuted">
+                    {`+${formatQuantity(item.additionalSourceCount, 'source')}`}
+                  </Text>
+                )}
+              </Pressable>
+              <HashtagChips hashtags={item.hashtags.slice(0, isHero ? 4 : 2)} />
+            </View>
+            {!isHero && image}
           </View>
-          {!isHero && image}
+          {item.editorNote && <EditorNote note={item.editorNote} />}
         </View>
-        {item.editorNote && <EditorNote note={item.editorNote} />}
-      </View>
+      </Pressable>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  heroImage: { aspectRatio: 2.1 },
-  heroRank: { position: 'absolute', top: 14, left: 14, width: 40, height: 40 },
-  thumbnailLink: { width: '22%', maxWidth: 92 },
+  heroImage: { aspectRatio: HERO_ASPECT_RATIO },
+  thumbnailFrame: { width: '22%', maxWidth: 92 },
   thumbnail: { aspectRatio: 1, borderRadius: radii.lg },
   body: { gap: spacing.md, padding: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },

@@ -2,14 +2,13 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import Flame from 'lucide-react-native/icons/flame';
 import { useTrendingItems } from '../../hooks/discover/useTrendingItems';
 import type { ContentItemOutput } from '../../services/api/generated';
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import type { TabScrollProps } from '../shell/TabScreen';
 import { PagedList } from '../ui/PagedList';
-import { SkeletonBlock } from '../ui/Skeleton';
 import { StatusMessage } from '../ui/StatusMessage';
 import { Text } from '../ui/Text';
-import { ThumbnailCardsSkeleton } from './ThumbnailCardsSkeleton';
 import { TrendingCard } from './TrendingCard';
+import { TrendingSkeleton } from './TrendingSkeleton';
 
 interface TrendingListProps extends TabScrollProps {
   onShowFeatured: () => void;
@@ -29,11 +28,8 @@ export function TrendingList({ onShowFeatured, ...scrollProps }: TrendingListPro
       renderItem={renderCard}
       getItemType={(_, index) => (index === 0 ? 'hero' : 'row')}
       rowGap={spacing.md}
-      skeleton={
-        <ThumbnailCardsSkeleton cardCount={3}>
-          <SkeletonBlock aspectRatio={1.1} radius={radii.xl} />
-        </ThumbnailCardsSkeleton>
-      }
+      skeleton={<TrendingSkeleton />}
+      failureTitle="Couldn’t load Trending"
       emptyState={
         <StatusMessage
           icon={Flame}

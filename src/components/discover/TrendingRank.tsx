@@ -1,9 +1,17 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../context/ThemeContext';
 import { brandColors, radii } from '../../theme';
 import { Text } from '../ui/Text';
 
-/** A chart position. The first three are medals. */
-export function TrendingRank({ rank, style }: { rank: number; style?: StyleProp<ViewStyle> }) {
+interface TrendingRankProps {
+  rank: number;
+  /** Positions the rank in the top corner of its parent. */
+  isOverImage?: boolean;
+}
+
+/** A chart position. The first three have the colours of medals. */
+export function TrendingRank({ rank, isOverImage }: TrendingRankProps) {
+  const styles = useStyles();
   const medalColor = brandColors.medals.at(rank - 1);
 
   return (
@@ -11,10 +19,14 @@ export function TrendingRank({ rank, style }: { rank: number; style?: StyleProp<
       accessible
       role="img"
       aria-label={`Number ${rank}`}
-      style={[styles.circle, { backgroundColor: medalColor }, style]}
+      style={[
+        styles.circle,
+        isOverImage && styles.overImage,
+        medalColor && { backgroundColor: medalColor },
+      ]}
     >
       <Text
-        variant={medalColor ? 'headline' : 'title'}
+        variant={medalColor || isOverImage ? 'headline' : 'title'}
         color="link"
         allowFontScaling={false}
         style={medalColor && styles.medalNumber}
@@ -25,13 +37,15 @@ export function TrendingRank({ rank, style }: { rank: number; style?: StyleProp<
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   circle: {
     width: 32,
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
+    backgroundColor: colors.surface,
   },
+  overImage: { position: 'absolute', top: 14, left: 14, width: 40, height: 40 },
   medalNumber: { color: brandColors.espresso },
-});
+}));

@@ -32,7 +32,11 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
         )
       }
     >
-      <QueryView query={query} skeleton={<ArticleSkeleton />}>
+      <QueryView
+        query={query}
+        skeleton={<ArticleSkeleton />}
+        failureTitle="Couldn’t load this story"
+      >
         {({ item, ...article }) => (
           <CommentThreads
             key={item.id}

@@ -1,6 +1,5 @@
 import Feather from 'lucide-react-native/icons/feather';
-import { ArticleListItem } from '../../components/articles/ArticleListItem';
-import { ThumbnailCardsSkeleton } from '../../components/discover/ThumbnailCardsSkeleton';
+import { ArticleListItem, ArticleListSkeleton } from '../../components/articles/ArticleListItem';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { StatusMessage } from '../../components/ui/StatusMessage';
@@ -17,7 +16,8 @@ export function ArticlesScreen({ navigation }: ScreenProps<'Articles'>) {
         query={articles}
         renderItem={({ item }) => <ArticleListItem article={item} />}
         rowGap={spacing.md}
-        skeleton={<ThumbnailCardsSkeleton />}
+        skeleton={<ArticleListSkeleton />}
+        failureTitle="Couldn’t load stories"
         emptyState={
           <StatusMessage
             icon={Feather}

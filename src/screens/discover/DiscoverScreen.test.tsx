@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { apiMock, buildPage } from '../../../test/apiMock';
 import { buildContentItem } from '../../../test/factories/content';
-import { buildArticle } from '../../../test/factories/discover';
+import { buildArticle, buildGiveaway } from '../../../test/factories/discover';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
 import { DiscoverScreen } from './DiscoverScreen';
 
@@ -36,10 +36,23 @@ test('articles stay readable when giveaways fail to load', async () => {
   expect(screen.getByText(article.title)).toBeOnTheScreen();
 });
 
-test('Trending shows the editor’s note', async () => {
-  await renderTrending([buildContentItem({ editorNote: 'Stay for the key change.' })]);
+test('giveaways stay available when articles fail to load', async () => {
+  apiMock.onGet('/articles').reply(503);
+  apiMock.onGet('/giveaways').reply(200, buildPage([buildGiveaway()]));
 
-  expect(await screen.findByText('Stay for the key change.')).toBeOnTheScreen();
+  await renderScreen(DiscoverScreen);
+
+  await screen.findByText('Couldn’t load stories');
+  expect(await screen.findByRole('button', { name: 'Enter' })).toBeOnTheScreen();
+});
+
+test('a press on the editor’s note opens the item', async () => {
+  const item = buildContentItem({ editorNote: 'Stay for the key change.' });
+  await renderTrending([item]);
+
+  fireEvent.press(await screen.findByText(item.editorNote));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ContentDetail', params: { itemId: item.id } });
 });
 
 test('Trending numbers its items', async () => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { HashtagItemList, HashtagPostList } from '../../components/discover/HashtagLists';
+import { HashtagItemList } from '../../components/discover/HashtagItemList';
+import { HashtagPostList } from '../../components/discover/HashtagPostList';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { spacing } from '../../theme';

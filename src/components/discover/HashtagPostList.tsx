@@ -1,41 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import Hash from 'lucide-react-native/icons/hash';
 import Images from 'lucide-react-native/icons/images';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import {
-  listHashtagItemsInfiniteOptions,
-  listPostsInfiniteOptions,
-} from '../../services/api/generated/@tanstack/react-query.gen';
+import { listPostsInfiniteOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { SignInInvitation } from '../account/SignInInvitation';
 import { PostListItem } from '../community/PostListItem';
 import { PostsSkeleton } from '../community/PostsSkeleton';
-import { ContentItemList } from '../content/ContentItemList';
 import { PagedList } from '../ui/PagedList';
 import { StatusMessage } from '../ui/StatusMessage';
-
-export function HashtagItemList({ hashtag }: { hashtag: string }) {
-  const navigation = useNavigation();
-  const items = usePagedQuery(listHashtagItemsInfiniteOptions({ path: { hashtag } }));
-
-  return (
-    <ContentItemList
-      query={items}
-      emptyState={
-        <StatusMessage
-          icon={Hash}
-          title="Nothing here yet"
-          message={`No news, photos or videos have #${hashtag}. Try Fan posts, or search for it.`}
-          action={{
-            label: 'Search',
-            onPress: () => navigation.navigate('Search', { initialText: hashtag }),
-          }}
-        />
-      }
-    />
-  );
-}
 
 export function HashtagPostList({ hashtag }: { hashtag: string }) {
   const navigation = useNavigation();
@@ -66,7 +39,10 @@ export function HashtagPostList({ hashtag }: { hashtag: string }) {
           icon={Images}
           title="No posts yet"
           message={`Be the first fan to post with #${hashtag}.`}
-          action={{ label: 'Create a post', ...guardWrite(() => navigation.navigate('Composer')) }}
+          action={{
+            label: 'Create a post',
+            ...guardWrite(() => navigation.navigate('Composer', { hashtag })),
+          }}
         />
       }
     />
