@@ -27,6 +27,25 @@ test('All artists lists the event of an artist who is not followed', async () =>
   expect(await screen.findByText('TWICE comeback')).toBeOnTheScreen();
 });
 
+test('an empty month offers all artists', async () => {
+  await renderCalendar(new Date());
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Show all artists' }));
+
+  expect(await screen.findByText('TWICE comeback')).toBeOnTheScreen();
+});
+
+test('Retry reloads a month that failed', async () => {
+  apiMock.onGet('/events').reply(503);
+  await renderScreen(CalendarCard);
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  apiMock.onGet('/events').reply(200, buildPage([]));
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Nothing this month.')).toBeOnTheScreen();
+});
+
 test('a day without events leads to the next day that has one', async () => {
   await renderCalendar(setDate(addMonths(new Date(), 1), 20));
   fireEvent.press(screen.getByText('All artists'));

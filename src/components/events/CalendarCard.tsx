@@ -15,9 +15,7 @@ import type { Option } from '../../types/options';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
-import { QueryView } from '../ui/QueryView';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
-import { RowsSkeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { DayAgenda } from './DayAgenda';
 import { EventMarkerLegend } from './EventMarker';
@@ -37,6 +35,7 @@ export function CalendarCard() {
   const [selectedDay, setSelectedDay] = useState(() => new Date());
   const month = startOfMonth(selectedDay);
   const query = useEvents(month, endOfMonth(month), scope === 'all' ? undefined : followedIds);
+  const showAllAction = { label: 'Show all artists', onPress: () => setScope('all') };
 
   function selectMonth(firstDay: Date) {
     setSelectedDay(isThisMonth(firstDay) ? new Date() : firstDay);
@@ -79,16 +78,12 @@ export function CalendarCard() {
         <Text variant="overline" color="textMuted">
           {format(selectedDay, 'EEEE, MMMM d')}
         </Text>
-        <QueryView
+        <DayAgenda
+          day={selectedDay}
           query={query}
-          skeleton={<RowsSkeleton rowCount={1} />}
-          failureTitle="Couldn’t load events"
-          statusStyle={styles.status}
-        >
-          {events => (
-            <DayAgenda day={selectedDay} monthEvents={events} onSelectDay={setSelectedDay} />
-          )}
-        </QueryView>
+          emptyMonthAction={scope === 'followed' ? showAllAction : undefined}
+          onSelectDay={setSelectedDay}
+        />
       </View>
     </Card>
   );
@@ -106,5 +101,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  status: { paddingVertical: spacing.sm },
 }));

@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useArtists } from '../../hooks/catalog/useArtistCatalog';
 import type { EventOutput } from '../../services/api/generated';
-import { formatEventTime } from '../../services/events/eventTimes';
 import { spacing } from '../../theme';
 import { ArtistAvatar } from '../catalog/ArtistAvatar';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
-import { EventMarker } from './EventMarker';
+import { EventSummary } from './EventSummary';
 import { ReminderBell } from './ReminderBell';
 
 /** An event in the list of one day. It opens the artist's page. */
@@ -23,20 +21,7 @@ export function EventRow({ event }: { event: EventOutput }) {
         style={[styles.row, styles.link]}
       >
         {artist && <ArtistAvatar artist={artist} />}
-        <View style={styles.text}>
-          <Text variant="bodyStrong">{event.title}</Text>
-          <View style={[styles.row, styles.artist]}>
-            <EventMarker kind={event.kind} />
-            <Text variant="caption" color="textMuted" style={styles.text}>
-              {artist?.name}
-            </Text>
-          </View>
-          {event.startsAt && (
-            <Text variant="caption" color="textMuted">
-              {formatEventTime(event.startsAt)}
-            </Text>
-          )}
-        </View>
+        <EventSummary event={event} detail={artist?.name} />
       </Pressable>
       <ReminderBell event={event} />
     </View>
@@ -46,6 +31,4 @@ export function EventRow({ event }: { event: EventOutput }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   link: { flex: 1, gap: spacing.md, paddingVertical: spacing.sm },
-  text: { flex: 1 },
-  artist: { gap: 6 },
 });
