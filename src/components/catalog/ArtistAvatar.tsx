@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
+import { useImageFallback } from '../../hooks/content/useImageFallback';
 import type { ArtistSummary } from '../../services/api/generated';
 import { mediaColors, radii } from '../../theme';
 import { getArtistGradient } from '../../theme/artistColors';
@@ -14,9 +15,10 @@ interface ArtistAvatarProps {
 }
 
 export function ArtistAvatar({ artist, size = 40 }: ArtistAvatarProps) {
+  const { url, onError } = useImageFallback(artist.imageUrl);
   const shape = { width: size, height: size, borderRadius: radii.pill };
 
-  if (artist.imageUrl) return <RemoteImage url={artist.imageUrl} style={shape} />;
+  if (url) return <RemoteImage url={url} onError={onError} style={shape} />;
   return (
     <LinearGradient
       aria-hidden

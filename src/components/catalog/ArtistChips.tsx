@@ -45,7 +45,14 @@ export function ArtistChips({ artistIds, maximumCount = Infinity }: ArtistChipsP
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 26, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  row: {
+    minHeight: 26,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
   chip: {
     minHeight: 26,
     maxWidth: '100%',

@@ -42,7 +42,9 @@ export function ArtistField({
             style={[styles.chip, { backgroundColor: getArtistTint(artist) }]}
           >
             <ArtistAvatar artist={artist} size={20} />
-            <Text variant="labelStrong">{artist.name}</Text>
+            <Text variant="labelStrong" numberOfLines={1} style={styles.name}>
+              {artist.name}
+            </Text>
             <Icon icon={X} size={14} />
           </Pressable>
         ))}
@@ -66,10 +68,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   chip: {
     minHeight: 34,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.pill,
   },
+  name: { flexShrink: 1 },
 });

@@ -49,7 +49,12 @@ export function ArtistGrid({ selectedIds, onPressArtist, bottomPadding = 0 }: Ar
           onChangeText={setSearchText}
         />
       </View>
-      <QueryView query={catalog} skeleton={<GridSkeleton />} statusStyle={styles.status}>
+      <QueryView
+        query={catalog}
+        skeleton={<GridSkeleton />}
+        failureTitle="Couldn’t load artists"
+        statusStyle={styles.status}
+      >
         {artists => (
           <RecyclingList
             // A new search starts at the top.
@@ -105,7 +110,7 @@ function GridSkeleton() {
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   search: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
-  status: { paddingHorizontal: GRID_PADDING },
-  skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
+  status: { paddingHorizontal: spacing.xl },
+  skeleton: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -TILE_INSET },
   skeletonTile: { width: '33.3%', padding: TILE_INSET },
 });

@@ -2,8 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useImageFallback } from '../../hooks/content/useImageFallback';
 import type { ArtistSummary } from '../../services/api/generated';
-import { fonts, mediaColors, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, fonts, mediaColors, spacing } from '../../theme';
 import { getArtistGradient } from '../../theme/artistColors';
 import { CheckMark } from '../ui/CheckMark';
 import { Pressable } from '../ui/Pressable';
@@ -38,6 +39,7 @@ export const ArtistTile = memo(function ArtistTile({
   onPress,
 }: ArtistTileProps) {
   const styles = useStyles();
+  const { url: imageUrl, onError } = useImageFallback(artist.imageUrl);
   const fontSize = getNameFontSize(artist.name, size);
 
   return (
@@ -50,19 +52,19 @@ export const ArtistTile = memo(function ArtistTile({
     >
       {isSelected && <View style={styles.selectionRing} />}
       <View style={styles.artwork}>
-        {artist.imageUrl && <RemoteImage url={artist.imageUrl} style={StyleSheet.absoluteFill} />}
+        {imageUrl && (
+          <RemoteImage url={imageUrl} onError={onError} style={StyleSheet.absoluteFill} />
+        )}
         <LinearGradient
           colors={
-            artist.imageUrl
-              ? [mediaColors.clearScrim, mediaColors.strongScrim]
-              : getArtistGradient(artist)
+            imageUrl ? [mediaColors.clearScrim, mediaColors.strongScrim] : getArtistGradient(artist)
           }
           start={{ x: 0.3, y: 0 }}
           end={{ x: 0.6, y: 1 }}
-          locations={artist.imageUrl ? [0.3, 0.8] : [0, 0.62]}
+          locations={imageUrl ? [0.3, 0.8] : [0, 0.62]}
           style={StyleSheet.absoluteFill}
         />
-        {!artist.imageUrl && (
+        {!imageUrl && (
           <Text aria-hidden allowFontScaling={false} style={styles.watermark}>
             {artist.koreanName}
           </Text>
@@ -75,7 +77,12 @@ export const ArtistTile = memo(function ArtistTile({
         >
           {artist.name}
         </Text>
-        <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+        <Text
+          variant="small"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.name}
+        >
           {artist.koreanName}
         </Text>
         <View style={styles.checkMark}>{isSelected && <CheckMark isChecked />}</View>
