@@ -4,22 +4,20 @@ import { useArtistFollow } from '../../hooks/account/useArtistFollow';
 import type { ArtistSummary } from '../../services/api/generated';
 import { Button, type ButtonProps } from '../ui/Button';
 
-interface ArtistFollowButtonProps extends Pick<ButtonProps, 'size' | 'style'> {
+interface ArtistFollowButtonProps extends Pick<ButtonProps, 'style'> {
   artist: Pick<ArtistSummary, 'id' | 'name'>;
 }
 
-export function ArtistFollowButton({ artist, size, style }: ArtistFollowButtonProps) {
+export function ArtistFollowButton({ artist, style }: ArtistFollowButtonProps) {
   const { isFollowing, disabled, toggleFollow } = useArtistFollow(artist.id);
   const label = isFollowing ? 'Following' : 'Follow';
-  const icon = isFollowing ? Check : Plus;
 
   return (
     <Button
       label={label}
       aria-label={`${label} ${artist.name}`}
       variant={isFollowing ? 'outline' : 'primary'}
-      icon={size === 'small' ? undefined : icon}
-      size={size}
+      icon={isFollowing ? Check : Plus}
       disabled={disabled}
       onPress={toggleFollow}
       style={style}

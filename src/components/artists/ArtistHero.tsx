@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 import { ArtistFollowButton } from './ArtistFollowButton';
 import { ArtistMembers } from './ArtistMembers';
 
-/** The height of the picture between the status bar and the card. */
+/** The height of the image between the status bar and the card. */
 export const BANNER_HEIGHT = 136;
 const BANNER_OVERLAP = 56;
 
@@ -24,7 +24,7 @@ export function ArtistHero({ artist }: { artist: ArtistDetail }) {
   const details = [
     artist.koreanName,
     artist.fandomName,
-    formatQuantity(artist.followerCount, 'fan'),
+    artist.followerCount > 0 && formatQuantity(artist.followerCount, 'fan'),
   ];
 
   return (
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
     top: 0,
-    // Reaches through the list's side padding.
+    // Cancels the list's side padding.
     left: -spacing.lg,
     right: -spacing.lg,
     justifyContent: 'flex-end',

@@ -13,19 +13,25 @@ import { invalidateOperations } from '../../services/api/queryCache';
 import { spacing } from '../../theme';
 import { ContentCardsSkeleton } from '../content/ContentCardsSkeleton';
 import { ContentItemCard, getContentCardType } from '../content/ContentItemCard';
-import { UpcomingEventItem } from '../events/UpcomingEventItem';
+import { UpcomingEventItem, UpcomingEventsSkeleton } from '../events/UpcomingEventItem';
 import { AlbumGridSkeleton, AlbumTileRow } from '../music/AlbumTileRow';
 import { MusicVideoRow, MusicVideosSkeleton } from '../music/MusicVideoRow';
 import { PagedList, type PagedListProps } from '../ui/PagedList';
-import { RowsSkeleton } from '../ui/Skeleton';
 import { StatusMessage } from '../ui/StatusMessage';
-import { AnnouncementCard } from './AnnouncementCarousel';
+import { AnnouncementCard } from './AnnouncementCard';
 
 const SKELETONS = {
   feed: <ContentCardsSkeleton />,
   albums: <AlbumGridSkeleton />,
   videos: <MusicVideosSkeleton />,
-  events: <RowsSkeleton rowCount={4} />,
+  events: <UpcomingEventsSkeleton />,
+};
+
+const FAILURE_TITLES = {
+  feed: 'Couldn’t load stories',
+  albums: 'Albums unavailable right now',
+  videos: 'Couldn’t load music videos',
+  events: 'Couldn’t load events',
 };
 
 const EMPTY_STATES = {
@@ -43,7 +49,7 @@ interface ArtistTabListProps extends Omit<
   tab: ArtistListTab;
 }
 
-/** One list for every tab, so that its header and scroll position outlive a change of tab. */
+/** One list for every tab, so that its header and scroll position persist across tabs. */
 export function ArtistTabList({ artist, tab, ...listProps }: ArtistTabListProps) {
   const navigation = useNavigation();
   const query = useArtistTabRows(artist.id, tab);
@@ -60,7 +66,7 @@ export function ArtistTabList({ artist, tab, ...listProps }: ArtistTabListProps)
       getItemType={getRowType}
       rowGap={tab === 'feed' ? spacing.lg : spacing.md}
       skeleton={SKELETONS[tab]}
-      failureTitle={tab === 'albums' ? 'Albums unavailable right now' : undefined}
+      failureTitle={FAILURE_TITLES[tab]}
       emptyState={
         <StatusMessage
           {...EMPTY_STATES[tab]}

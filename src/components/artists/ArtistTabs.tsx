@@ -14,7 +14,7 @@ const TAB_OPTIONS: Option<ArtistTab>[] = [
   { value: 'chat', label: 'Open Chat' },
 ];
 
-/** A narrower window would scroll a whole tab out of sight. */
+/** Below this window width, divided by fontScale, the full labels overflow. */
 const FULL_LABELS_MINIMUM_WIDTH = 360;
 const NARROW_TAB_OPTIONS = TAB_OPTIONS.map(option =>
   option.value === 'videos' ? { ...option, label: 'Videos' } : option,
@@ -30,7 +30,8 @@ type ArtistTabsProps = Omit<SelectionProps<ArtistTab>, 'options'> & Pick<ViewPro
 /** The offline banner moves with the tabs, so that it never covers a row. */
 export function ArtistTabs({ onLayout, ...props }: ArtistTabsProps) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < FULL_LABELS_MINIMUM_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_LABELS_MINIMUM_WIDTH;
   const options = isNarrow ? NARROW_TAB_OPTIONS : TAB_OPTIONS;
 
   return (

@@ -99,7 +99,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   chatOverlay: { bottom: 0, backgroundColor: colors.background },
-  // Reaches through the list's side padding.
+  // Cancels the list's side padding.
   inlineTabs: { marginHorizontal: -spacing.lg },
   hero: { paddingBottom: spacing.md },
 }));

@@ -16,30 +16,32 @@ export function HotArtistCarousel({ artists }: { artists: ArtistSummary[] }) {
   const navigation = useNavigation();
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <View style={[styles.row, styles.inset]}>
-        {artists.map((artist, index) => (
-          <Pressable
-            key={artist.id}
-            role="link"
-            aria-label={`Number ${index + 1}, ${artist.name}`}
-            onPress={() => navigation.navigate('Artist', { artistId: artist.id })}
-            style={styles.artist}
-          >
-            <View>
-              <ArtistAvatar artist={artist} size={AVATAR_SIZE} />
-              <View style={styles.rank}>
-                <Text variant="smallStrong" color="onPrimary" allowFontScaling={false}>
-                  {index + 1}
-                </Text>
-              </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
+      {artists.map((artist, index) => (
+        <Pressable
+          key={artist.id}
+          role="link"
+          aria-label={`Number ${index + 1}, ${artist.name}`}
+          onPress={() => navigation.navigate('Artist', { artistId: artist.id })}
+          style={styles.artist}
+        >
+          <View>
+            <ArtistAvatar artist={artist} size={AVATAR_SIZE} />
+            <View style={styles.rank}>
+              <Text variant="smallStrong" color="onPrimary" allowFontScaling={false}>
+                {index + 1}
+              </Text>
             </View>
-            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {artist.name}
-            </Text>
-          </Pressable>
-        ))}
-      </View>
+          </View>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {artist.name}
+          </Text>
+        </Pressable>
+      ))}
     </ScrollView>
   );
 }
@@ -48,7 +50,7 @@ export function HotArtistsSkeleton() {
   const styles = useStyles();
 
   return (
-    <Skeleton style={styles.row}>
+    <Skeleton style={[styles.row, styles.skeleton]}>
       {Array.from({ length: 6 }, (_, index) => (
         <View key={index} style={styles.artist}>
           <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />
@@ -60,8 +62,8 @@ export function HotArtistsSkeleton() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: 2, overflow: 'hidden' },
-  inset: { paddingHorizontal: spacing.md },
+  row: { flexDirection: 'row', gap: 2, paddingHorizontal: spacing.md },
+  skeleton: { overflow: 'hidden', marginHorizontal: -spacing.lg },
   artist: { width: 80, alignItems: 'center', gap: spacing.xs },
   rank: {
     position: 'absolute',

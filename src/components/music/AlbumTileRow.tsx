@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { AlbumSummary } from '../../services/api/generated';
 import { formatAlbumDetails } from '../../services/music/albumFormats';
-import { radii, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { Pressable } from '../ui/Pressable';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
@@ -29,10 +29,10 @@ export function AlbumTileRow({ albums }: { albums: AlbumSummary[] }) {
             style={styles.cover}
           />
           <View>
-            <Text variant="subheading" numberOfLines={2}>
+            <Text variant="subheading" numberOfLines={3} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {album.title}
             </Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {formatAlbumDetails(album)}
             </Text>
           </View>

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import type { MusicVideoOutput } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
 import { PlayBadge } from '../ui/MediaBadge';
@@ -19,16 +20,17 @@ export function MusicVideoPoster({ video }: { video: MusicVideoOutput }) {
   );
 }
 
-export function MusicVideoRow({
-  video,
-  onPress,
-}: {
+interface MusicVideoRowProps {
   video: MusicVideoOutput;
   onPress: () => void;
-}) {
+}
+
+export function MusicVideoRow({ video, onPress }: MusicVideoRowProps) {
+  const isTextEnlarged = useIsTextEnlarged();
+
   return (
     <Pressable role="link" onPress={onPress} style={styles.row}>
-      <View style={styles.thumbnail}>
+      <View style={[styles.thumbnail, isTextEnlarged && styles.narrowThumbnail]}>
         <MusicVideoPoster video={video} />
         <PlayBadge size={40} />
       </View>
@@ -65,6 +67,7 @@ export function MusicVideosSkeleton() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { width: '48%', aspectRatio: 16 / 9, overflow: 'hidden', borderRadius: radii.lg },
+  narrowThumbnail: { width: '30%' },
   text: { flex: 1, gap: spacing.xs },
   skeleton: { gap: spacing.md },
 });

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Disc3 from 'lucide-react-native/icons/disc-3';
-import Music from 'lucide-react-native/icons/music';
 import { StyleSheet } from 'react-native';
 import { useArtists } from '../../hooks/catalog/useArtistCatalog';
 import type { SongOutput } from '../../services/api/generated';
 import { radii } from '../../theme';
-import { RankedRow } from '../artists/RankedRow';
+import { RANKED_IMAGE_SIZE, RankedRow } from '../artists/RankedRow';
 import { Icon } from '../ui/Icon';
-import { StatusMessage } from '../ui/StatusMessage';
 import { AlbumArtwork } from './Artwork';
 
 /** Opens the song's video, or else its album. */
@@ -24,7 +22,7 @@ export function SongRow({ song }: { song: SongOutput }) {
   return (
     <RankedRow
       rank={song.rank}
-      picture={
+      image={
         <AlbumArtwork
           url={song.coverUrl}
           artistId={song.artistId}
@@ -40,16 +38,6 @@ export function SongRow({ song }: { song: SongOutput }) {
   );
 }
 
-export function EmptySongChart() {
-  return (
-    <StatusMessage
-      icon={Music}
-      title="The chart is warming up"
-      message="Songs are ranked every few minutes. Check back soon."
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  cover: { width: 48, borderRadius: radii.md },
+  cover: { width: RANKED_IMAGE_SIZE, borderRadius: radii.md },
 });

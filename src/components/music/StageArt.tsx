@@ -13,10 +13,10 @@ const STAGE = { x: 80, y: 46 };
 function buildLightstickPath(seed: number, dotCount: number): string {
   const random = createRandom(seed);
   return Array.from({ length: dotCount }, () => {
-    const nearness = random() ** 1.8;
+    const proximity = random() ** 1.8;
     const x = (random() * WIDTH).toFixed(1);
-    const y = (STAGE.y + 4 + nearness * (HEIGHT - STAGE.y)).toFixed(1);
-    const radius = (0.22 + nearness * (0.4 + random() * 0.7)).toFixed(2);
+    const y = (STAGE.y + 4 + proximity * (HEIGHT - STAGE.y)).toFixed(1);
+    const radius = (0.22 + proximity * (0.4 + random() * 0.7)).toFixed(2);
     return `M${x} ${y}a${radius} ${radius} 0 1 0 0.01 0z`;
   }).join('');
 }

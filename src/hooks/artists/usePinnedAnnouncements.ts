@@ -1,7 +1,11 @@
 import { listPinnedAnnouncementsInfiniteOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { PERSISTED_QUERY_OPTIONS } from '../../services/api/queryClient';
 import { usePagedQuery } from '../usePagedQuery';
 
-/** Omit artistId for all artists. */
+/** Omit artistId for all artists. Only that list is stored for offline use. */
 export function usePinnedAnnouncements(artistId?: string) {
-  return usePagedQuery(listPinnedAnnouncementsInfiniteOptions({ query: { artistId } }));
+  return usePagedQuery({
+    ...listPinnedAnnouncementsInfiniteOptions({ query: { artistId } }),
+    ...(artistId === undefined && PERSISTED_QUERY_OPTIONS),
+  });
 }

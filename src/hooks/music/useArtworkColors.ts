@@ -4,7 +4,7 @@ import { useArtists } from '../catalog/useArtistCatalog';
 
 const BRAND_COLORS = { primaryColor: brandColors.star, secondaryColor: brandColors.espresso };
 
-/** The brand's colours stand in until the catalog has loaded. */
+/** Falls back to the brand's colours while artistId is not in the catalog. */
 export function useArtworkColors(artistId: string, seed: number): ArtworkColors {
   const [artist = BRAND_COLORS] = useArtists([artistId]);
   return getArtworkColors(artist, seed);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ShareLinkButton } from '../../components/engagement/ShareLinkButton';
 import { InlinePlayer } from '../../components/media/InlinePlayer';
 import { MusicVideoDetails } from '../../components/music/MusicVideoDetails';
 import {
@@ -33,8 +34,26 @@ export function MusicVideoScreen({ route }: ScreenProps<'MusicVideo'>) {
   });
 
   return (
-    <Screen title="Music Video" actions={query.data && <RemoveVideoButton videoId={videoId} />}>
-      <QueryView query={query} skeleton={<PlayerSkeleton />}>
+    <Screen
+      title="Music Video"
+      actions={
+        query.data && (
+          <>
+            <RemoveVideoButton videoId={videoId} />
+            <ShareLinkButton
+              label="Share music video"
+              title={query.data.title}
+              path={`music-videos/${videoId}`}
+            />
+          </>
+        )
+      }
+    >
+      <QueryView
+        query={query}
+        skeleton={<PlayerSkeleton />}
+        failureTitle="Couldn’t load this video"
+      >
         {video => <VideoWithPlaylist key={video.id} video={video} />}
       </QueryView>
     </Screen>
@@ -74,13 +93,18 @@ function VideoWithPlaylist({ video }: { video: MusicVideoOutput }) {
 function PlayerSkeleton() {
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock aspectRatio={16 / 9} radius={radii.lg} />
+      <View style={styles.player}>
+        <SkeletonBlock aspectRatio={16 / 9} radius={0} />
+      </View>
       <SkeletonBlock width="60%" height={26} />
-      <SkeletonBlock width="35%" />
+      <SkeletonBlock width="45%" height={24} radius={radii.pill} />
+      <SkeletonBlock width="55%" height={36} radius={radii.lg} />
     </Skeleton>
   );
 }
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
+  // Cancels the padding of QueryView.
+  player: { margin: -spacing.lg, marginBottom: spacing.xs },
 });

@@ -1,12 +1,12 @@
-import { StyleSheet } from 'react-native';
-import { EmptySongChart, SongRow } from '../../components/music/SongRow';
+import { ChartBanner } from '../../components/artists/ChartBanner';
+import { RankedRowsSkeleton } from '../../components/artists/RankedRow';
+import { EmptySongChart } from '../../components/music/EmptySongChart';
+import { SongRow } from '../../components/music/SongRow';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
-import { RowsSkeleton } from '../../components/ui/Skeleton';
-import { Text } from '../../components/ui/Text';
 import { useSongChart } from '../../hooks/music/useSongChart';
 import { useSinglePageQuery } from '../../hooks/useSinglePageQuery';
-import { spacing } from '../../theme';
+import { radii } from '../../theme';
 
 export function SongsScreen() {
   const songs = useSinglePageQuery(useSongChart());
@@ -17,18 +17,16 @@ export function SongsScreen() {
         query={songs}
         rowGap={0}
         header={
-          <Text color="textMuted" style={styles.explanation}>
-            The songs everyone is talking about right now.
-          </Text>
+          <ChartBanner
+            description="The songs everyone is talking about."
+            topEntry={songs.items[0]}
+          />
         }
         renderItem={({ item }) => <SongRow song={item} />}
-        skeleton={<RowsSkeleton />}
-        emptyState={<EmptySongChart />}
+        skeleton={<RankedRowsSkeleton imageRadius={radii.md} />}
+        failureTitle="Couldn’t load songs"
+        emptyState={<EmptySongChart onRefresh={songs.refresh} />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  explanation: { paddingBottom: spacing.md, paddingHorizontal: spacing.xs },
-});

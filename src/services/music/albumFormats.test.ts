@@ -1,4 +1,5 @@
 import {
+  formatAlbumLength,
   formatReleaseDate,
   formatTrackLength,
   isReleaseDate,
@@ -20,4 +21,12 @@ test.each(['2023-02-30', '2023-13', '24', 'May 2024'])('%p is not a release date
 
 test.each([5, 185, 3_725, null])('a length of %p seconds survives a round trip', seconds => {
   expect(parseTrackLength(formatTrackLength(seconds))).toBe(seconds);
+});
+
+test('an album’s length is rounded up to a minute', () => {
+  expect(formatAlbumLength([200, 170])).toBe('7\u00A0min');
+});
+
+test('an album with an unknown track length has no length', () => {
+  expect(formatAlbumLength([200, null])).toBe('');
 });

@@ -30,6 +30,13 @@ export function formatReleaseDate(releaseDate: string): string {
   return format(parseISO(releaseDate), partCount === 2 ? 'MMMM yyyy' : 'MMMM d, yyyy');
 }
 
+/** Formats the sum of trackLengths, in seconds, as "19 min". Returns '' when one is unknown. */
+export function formatAlbumLength(trackLengths: (number | null)[]): string {
+  if (!trackLengths.every(seconds => seconds !== null)) return '';
+  const totalSeconds = trackLengths.reduce((sum, seconds) => sum + seconds, 0);
+  return `${Math.ceil(totalSeconds / 60)}\u00A0min`;
+}
+
 export function formatTrackLength(seconds: number | null): string {
   return seconds === null ? '' : formatDuration(seconds);
 }
