@@ -11,15 +11,15 @@ test('artists tab', async ({ page, capture, captureStates }) => {
   await expect(page.getByRole('link', { name: 'Number 1,' }).first()).toBeVisible();
   await capture('artists');
 
-  await captureStates(
-    'artists',
-    ['listArtists', 'listSongs', 'listEvents', 'listPinnedAnnouncements'],
-    { emptyText: 'The chart is warming up' },
-  );
+  await captureStates('artists-sections', ['listSongs', 'listEvents', 'listPinnedAnnouncements'], {
+    emptyText: 'The chart is warming up',
+  });
+  await captureStates('artists', ['listArtists']);
 });
 
 test('calendar', async ({ page, capture, captureStates }) => {
   await openAsGuest(page, '/artists');
+  await expect(page.getByRole('radio', { name: /, [1-9]\sevent/ }).first()).toBeAttached();
   await page
     .getByRole('radio', { name: /, 0\sevents/ })
     .first()

@@ -35,34 +35,42 @@ test('Hashtag Results shows matching posts to a signed-in fan', async ({ page })
   await expect(page.getByRole('article').first()).toContainText(items[0].author.handle);
 });
 
-test('an article reaches fans when it is published, and leaves when it is deleted', async ({
-  page,
-  otherPage,
-}) => {
+/** Publishes an article through Editor mode, and resolves to its title. */
+async function publishArticle(page) {
   const title = `Notes on ${createUniqueHandle('encores')}`;
   await openEditorTool(page, 'Articles');
   await pressButton(page, 'New article');
   await page.getByLabel('Title').fill(title);
   await page.getByLabel('Story').fill('## The last song\n\nEveryone <b>sings</b> along.');
-  await pressButton(page, 'Save');
-
-  await pressButton(page, new RegExp(title));
   await page.getByRole('radio', { name: 'Published' }).click();
   await pickSampleMedia(page.getByRole('button', { name: 'Add cover' }), 'stage_1.jpg');
   await expect(page.getByRole('button', { name: 'Change cover' })).toBeVisible();
   await pressButton(page, 'Save');
   await expect(page.getByText('Article published')).toBeVisible();
+  return title;
+}
+
+test('a published article opens from Featured', async ({ page, otherPage }) => {
+  const title = await publishArticle(page);
 
   await openAsGuest(otherPage, '/discover');
   await otherPage.getByRole('link', { name: title }).click();
+
   await expect(otherPage.getByRole('heading', { name: 'The last song' })).toBeVisible();
   await expect(otherPage.getByText('Everyone <b>sings</b> along.')).toBeVisible();
+});
+
+test('a deleted article is no longer available', async ({ page, otherPage }) => {
+  const title = await publishArticle(page);
+  const { items } = await callApi(null, 'GET', '/articles');
+  const { id } = items.find(article => article.title === title);
 
   await pressButton(page, new RegExp(title));
   await pressButton(page, 'Delete article');
   await pressButton(page, 'Delete');
   await expect(page.getByText('Article deleted')).toBeVisible();
-  await otherPage.reload();
+
+  await openAsGuest(otherPage, `/articles/${id}`);
   await expect(otherPage.getByText('No longer available')).toBeVisible();
 });
 

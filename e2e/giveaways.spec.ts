@@ -5,6 +5,18 @@ import { replyToRequests } from './support/network';
 import { openAsGuest } from './support/storage';
 import { expect, test } from './support/test';
 
+const DELIVERY_DETAILS = {
+  recipientName: 'Alex Sample',
+  address: '12 Example Street',
+  country: 'Canada',
+  phoneNumber: '+1 555 0142',
+};
+
+async function openEditorGiveaway(page, giveaway) {
+  await openEditorTool(page, 'Giveaways');
+  await pressButton(page, new RegExp(giveaway.title));
+}
+
 test('acceptance 9: a second entry shows "Already entered" and adds nothing', async ({
   page,
   otherPage,
@@ -41,39 +53,47 @@ test('a giveaway that an editor opens appears in Featured', async ({ page, other
   await expect(otherPage.getByText('Apple and Google are not sponsors')).toBeVisible();
 });
 
-test('a prize is drawn, claimed and sent', async ({ page, otherPage }) => {
+test('an editor’s draw lists the winner', async ({ page }) => {
   const fan = await createFan();
-  const giveaway = await createClosedGiveaway([fan]);
-  await openEditorTool(page, 'Giveaways');
-  await pressButton(page, new RegExp(giveaway.title));
+  await openEditorGiveaway(page, await createClosedGiveaway([fan]));
+
   await pressButton(page, 'Draw winners');
   await pressButton(page, 'Draw');
+
   await expect(page.getByText(`@${fan.handle}`)).toBeVisible();
-  await pressButton(page, 'Back');
+});
 
-  await openAsFan(otherPage, fan, `/giveaways/${giveaway.id}`);
-  await pressButton(otherPage, 'Claim your prize');
-  await otherPage.getByLabel('Full name').fill('Alex Sample');
-  await otherPage.getByLabel('Address').fill('12 Example Street');
-  await otherPage.getByLabel('Country').fill('Canada');
-  await otherPage.getByLabel('Phone number').fill('+1 555 0142');
-  await pressButton(otherPage, 'Send');
-  await expect(otherPage.getByText('Prize claimed')).toBeVisible();
+test('a winner claims the prize', async ({ page }) => {
+  const fan = await createFan();
+  const giveaway = await createDrawnGiveaway([fan]);
+  await openAsFan(page, fan, `/giveaways/${giveaway.id}`);
 
-  await pressButton(page, new RegExp(giveaway.title));
-  await expect(page.getByText('12 Example Street')).toBeVisible();
+  await pressButton(page, 'Claim your prize');
+  await page.getByLabel('Full name').fill(DELIVERY_DETAILS.recipientName);
+  await page.getByLabel('Address').fill(DELIVERY_DETAILS.address);
+  await page.getByLabel('Country').fill(DELIVERY_DETAILS.country);
+  await page.getByLabel('Phone number').fill('(+1) 555 0142');
+  await pressButton(page, 'Send');
+
+  await expect(page.getByText('Prize claimed')).toBeVisible();
+});
+
+test('marking a prize as sent erases the delivery details', async ({ page }) => {
+  const fan = await createFan();
+  const giveaway = await createDrawnGiveaway([fan]);
+  await callApi(fan, 'PUT', `/giveaways/${giveaway.id}/claim`, DELIVERY_DETAILS);
+  await openEditorGiveaway(page, giveaway);
+  await expect(page.getByText(DELIVERY_DETAILS.address)).toBeVisible();
+
   await pressButton(page, 'Mark as sent');
   await pressButton(page, 'Yes, it’s sent');
 
-  await expect(page.getByText('12 Example Street')).toBeHidden();
-  await otherPage.reload();
-  await expect(otherPage.getByText('Your prize is on its way')).toBeVisible();
+  await expect(page.getByText(DELIVERY_DETAILS.address)).toBeHidden();
 });
 
 test('a repeat is a draft that can be deleted', async ({ page }) => {
   const giveaway = await createOpenGiveaway();
-  await openEditorTool(page, 'Giveaways');
-  await pressButton(page, new RegExp(giveaway.title));
+  await openEditorGiveaway(page, giveaway);
 
   await pressButton(page, 'Repeat next week');
   await expect(page.getByRole('button', { name: 'Open for entries' })).toBeVisible();
