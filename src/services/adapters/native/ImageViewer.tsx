@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import ImageViewing from 'react-native-image-viewing';
@@ -9,23 +10,31 @@ export function ImageViewer({ imageUrls, initialIndex, onClose }: ImageViewerPro
   const insets = useSafeAreaInsets();
 
   return (
-    <ImageViewing
-      visible
-      images={imageUrls.map(uri => ({ uri }))}
-      imageIndex={initialIndex}
-      onRequestClose={onClose}
-      // The default header ignores Android's insets.
-      HeaderComponent={({ imageIndex }) => (
-        <View style={[styles.header, { marginTop: insets.top }]}>
-          <Text style={styles.position}>
-            {imageUrls.length > 1 && `${imageIndex + 1} / ${imageUrls.length}`}
-          </Text>
-          <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.closeButton}>
-            <X color={mediaColors.text} />
-          </Pressable>
-        </View>
-      )}
-    />
+    <>
+      <StatusBar style="light" />
+      <ImageViewing
+        visible
+        images={imageUrls.map(uri => ({ uri }))}
+        imageIndex={initialIndex}
+        onRequestClose={onClose}
+        // The default header ignores Android's insets.
+        HeaderComponent={({ imageIndex }) => (
+          <View style={[styles.header, { marginTop: insets.top }]}>
+            <Text style={styles.position}>
+              {imageUrls.length > 1 && `${imageIndex + 1} / ${imageUrls.length}`}
+            </Text>
+            <Pressable
+              role="button"
+              aria-label="Close"
+              onPress={onClose}
+              style={styles.closeButton}
+            >
+              <X color={mediaColors.text} />
+            </Pressable>
+          </View>
+        )}
+      />
+    </>
   );
 }
 

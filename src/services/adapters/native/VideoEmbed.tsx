@@ -8,7 +8,7 @@ import type { VideoEmbedProps } from '../views';
 export function VideoEmbed({ embedUrl, title, onError }: VideoEmbedProps) {
   return (
     <WebView
-      aria-label={title}
+      accessibilityLabel={title}
       // Video sites refuse to play without a Referer that identifies the app.
       source={{ uri: embedUrl, headers: { Referer: `https://${applicationId}` } }}
       allowsInlineMediaPlayback
@@ -18,6 +18,9 @@ export function VideoEmbed({ embedUrl, title, onError }: VideoEmbedProps) {
       onOpenWindow={event => openInAppBrowser(event.nativeEvent.targetUrl)}
       onError={onError}
       onHttpError={onError}
+      // Low memory ends the web view's process, which would leave the player blank.
+      onContentProcessDidTerminate={onError}
+      onRenderProcessGone={onError}
       style={styles.player}
     />
   );

@@ -16,7 +16,7 @@ jest.mock('expo-file-system', () => {
     }
     create() {}
     upload = mockUpload;
-    copy = async destination => mockSizeByUri.set(destination.uri, this.size);
+    move = async destination => mockSizeByUri.set(destination.uri, this.size);
     delete() {
       if (!mockSizeByUri.delete(this.uri)) throw new Error(`uri=${this.uri} does not exist`);
     }
@@ -25,7 +25,7 @@ jest.mock('expo-file-system', () => {
   return { Directory: Entry, File: Entry, Paths };
 });
 
-const asset = { uri: 'file:///tmp/a.jpg', fileName: 'a.jpg', type: 'image/jpg' };
+const asset = { uri: 'file:///tmp/a.jpg', fileName: 'a.heic', type: 'image/jpg' };
 
 beforeEach(() => {
   mockSizeByUri.clear();
@@ -33,7 +33,7 @@ beforeEach(() => {
   launchImageLibrary.mockResolvedValue({ assets: [asset] });
 });
 
-test('a picked file is copied to the document directory', async () => {
+test('a picked file is moved to the document directory', async () => {
   const [file] = await mediaFiles.pickFiles('image', 1);
 
   expect(file).toMatchObject({ contentType: 'image/jpg', byteCount: 1_234 });

@@ -34,13 +34,13 @@ function getFile(name: string): File {
   return new File(getDirectory(), name);
 }
 
-/** The picker's file is temporary, or belongs to the photo library. */
-async function copyAsset(asset: Asset, kind: MediaFileKind): Promise<LocalMediaFile> {
+/** The picker leaves its copy in a temporary directory, which the system may clear. */
+async function storeAsset(asset: Asset, kind: MediaFileKind): Promise<LocalMediaFile> {
   if (!asset.uri) throw new CodedError('media_unreadable');
   const contentType = asset.type ?? DEFAULT_CONTENT_TYPES[kind];
-  const source = new File(asset.uri);
-  const name = `${randomUUID()}${Paths.extname(asset.fileName ?? '')}`;
-  await source.copy(getFile(name));
+  // asset.fileName keeps its .heic after Android's conversion to JPEG.
+  const name = `${randomUUID()}${Paths.extname(asset.uri)}`;
+  await new File(asset.uri).move(getFile(name));
   return {
     name,
     kind,
@@ -60,7 +60,7 @@ export const mediaFiles: MediaFiles = {
     if (errorCode === 'permission') throw new CodedError('photo_access_denied');
     if (errorCode) throw new CodedError('media_unreadable');
     // Before Android 13 the picker ignores selectionLimit.
-    return Promise.all(assets.slice(0, selectionLimit).map(asset => copyAsset(asset, kind)));
+    return Promise.all(assets.slice(0, selectionLimit).map(asset => storeAsset(asset, kind)));
   },
 
   getUri: async name => getFile(name).uri,

@@ -20,7 +20,7 @@ jest.mock('expo-notifications', () => ({
 const message = { id: 'n1', title: 'New like', body: 'Encore night', path: '/posts/p1' };
 const request = {
   identifier: 'n1',
-  content: { title: 'New like', body: 'Encore night', data: { path: '/posts/p1' } },
+  content: { title: 'New like', body: 'Encore night', sound: true, data: { path: '/posts/p1' } },
 };
 
 function setPermission(granted) {

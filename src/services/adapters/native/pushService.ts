@@ -68,7 +68,7 @@ export const pushService: PushService = {
     if (await isPermissionDenied()) return;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { path } },
+      content: { title, body, sound: true, data: { path } },
       // A trigger with only a channel fires at once.
       trigger: { channelId: CHANNEL_ID },
     });

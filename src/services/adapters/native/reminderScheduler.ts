@@ -23,8 +23,9 @@ async function requestPermission(): Promise<boolean> {
 
 async function replaceReminders(reminders: Reminder[]): Promise<void> {
   for (const { identifier } of await getAllScheduledNotificationsAsync()) {
-    if (identifier.startsWith(IDENTIFIER_PREFIX))
+    if (identifier.startsWith(IDENTIFIER_PREFIX)) {
       await cancelScheduledNotificationAsync(identifier);
+    }
   }
   for (const { eventId, title, body, path, firesAt } of reminders) {
     await scheduleNotificationAsync({

@@ -29,3 +29,9 @@ test('an image is shared as a PNG file', async () => {
     expect.objectContaining({ url: 'data:image/png;base64,AAAA', type: 'image/png' }),
   );
 });
+
+test('the file name has its extension on iOS', async () => {
+  await sharing.shareImage('data:image/png;base64,AAAA');
+
+  expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({ filename: 'fanchant.png' }));
+});

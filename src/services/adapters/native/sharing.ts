@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { Sharing } from '../sharing';
 
@@ -9,7 +10,8 @@ export const sharing: Sharing = {
     await Share.open({
       url: pngDataUri,
       type: 'image/png',
-      filename: 'fanchant',
+      // The library appends the extension only on Android, and iOS takes the file's type from it.
+      filename: Platform.OS === 'ios' ? 'fanchant.png' : 'fanchant',
       // Android's external storage would need a permission.
       useInternalStorage: true,
       failOnCancel: false,
