@@ -18,19 +18,9 @@ import { ConfirmationDialog } from '../components/ui/ConfirmationDialog';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useTheme } from '../context/ThemeContext';
 import { useActivityTracking } from '../hooks/home/useActivityTracking';
-import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
-import { SearchScreen } from '../screens/search/SearchScreen';
 import type { Theme } from '../theme';
-import { MainNavigator } from './MainNavigator';
-import { RootStack } from './RootStack';
+import { RootScreens } from './RootScreens';
 import { createLinkingOptions } from './linking';
-import { accountScreens } from './stacks/accountScreens';
-import { artistScreens } from './stacks/artistScreens';
-import { communityScreens } from './stacks/communityScreens';
-import { discoverScreens } from './stacks/discoverScreens';
-import { editorScreens } from './stacks/editorScreens';
-import { homeScreens } from './stacks/homeScreens';
-import { messageScreens } from './stacks/messageScreens';
 
 function buildNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   return {
@@ -48,18 +38,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer linking={linking} theme={buildNavigationTheme(theme)}>
       <BottomSheetModalProvider>
-        <RootStack.Navigator screenOptions={{ headerShown: false }}>
-          <RootStack.Screen name="Main" component={MainNavigator} />
-          <RootStack.Screen name="Notifications" component={NotificationsScreen} />
-          <RootStack.Screen name="Search" component={SearchScreen} />
-          {accountScreens}
-          {artistScreens}
-          {communityScreens}
-          {discoverScreens}
-          {homeScreens}
-          {messageScreens}
-          {editorScreens}
-        </RootStack.Navigator>
+        <RootScreens />
         <EngagementSheets />
         <MuteSourceSheet />
         <PostOptionsSheet />

@@ -10,6 +10,7 @@ import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { registerOpenSheet } from '../../stores/sheetStore';
 import { radii, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -22,7 +23,15 @@ export interface SheetProps extends PropsWithChildren {
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessibilityLabel="Dismiss"
+      accessibilityHint="Closes the sheet"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
 }
 
 function Background({ style }: BottomSheetBackgroundProps) {
@@ -56,6 +65,8 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
     return () => subscription.remove();
   }, [isOpen]);
 
+  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
+
   function handleDismiss() {
     isPresented.current = false;
     if (isOpen) onClose();
@@ -77,7 +88,6 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={{ paddingBottom: insets.bottom + spacing.lg }}
