@@ -19,7 +19,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/nativeModuleMocks.ts'],
-  setupFilesAfterEnv: ['./test/resetState.ts'],
+  setupFilesAfterEnv: ['./test/deferredUpdates.ts', './test/resetState.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   clearMocks: true,

@@ -1,11 +1,10 @@
-import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { queryClient } from '../src/services/api/queryClient';
 import { apiMock, buildPage } from './apiMock';
 import { CATALOG } from './factories/artists';
 
 configure({ asyncUtilTimeout: 10_000 });
-notifyManager.setNotifyFunction(notify => act(notify));
 
 // Garbage collection timers would keep Jest running.
 const { queries, mutations } = queryClient.getDefaultOptions();
