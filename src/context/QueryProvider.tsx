@@ -14,9 +14,11 @@ function subscribeToConnectivity(): () => void {
 }
 
 function subscribeToAppState(): () => void {
-  const subscription = AppState.addEventListener('change', state =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const subscription = AppState.addEventListener('change', state => {
+    focusManager.setFocused(state === 'active');
+    // iOS reports no change of the network to an app in the background.
+    if (state === 'active') void NetInfo.refresh();
+  });
   return () => subscription.remove();
 }
 

@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import { createContext, type PropsWithChildren, use } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { createContext, type PropsWithChildren, use, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { useThemeStore } from '../stores/themeStore';
 import { type Theme, themes } from '../theme';
@@ -10,6 +11,11 @@ export function AppThemeProvider({ children }: PropsWithChildren) {
   const preference = useThemeStore(state => state.preference);
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[preference === 'system' ? systemThemeName : preference];
+
+  // The native root view shows during screen transitions and behind the keyboard's corners.
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
 
   return (
     <ThemeContext value={theme}>

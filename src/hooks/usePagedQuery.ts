@@ -36,6 +36,8 @@ export function usePagedQuery<P extends Page, E, Key extends QueryKey, Param>(
   options: PagedQueryOptions<P, E, Key, Param>,
 ): PagedQuery<P['items'][number]> {
   const query = useInfiniteQuery({
+    // New first rows would shift a scrolled list, as on each return from Android's in-app browser.
+    refetchOnWindowFocus: ({ state }) => (state.data?.pages.length ?? 0) <= 1,
     ...options,
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
