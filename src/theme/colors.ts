@@ -76,6 +76,7 @@ export const mediaColors = {
 
 export const brandColors = {
   star: '#E8843F',
+  textSelection: '#E8843F59',
   espresso: '#3D2817',
   badge: '#D4183D',
   onBadge: '#FFFFFF',

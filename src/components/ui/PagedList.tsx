@@ -54,7 +54,7 @@ export function PagedList<Item extends { id: string }>({
     loaded: emptyState,
   }[status];
   const footerContent = {
-    loading: <ActivityIndicator aria-label="Loading more" color={colors.textMuted} />,
+    loading: <ActivityIndicator accessibilityLabel="Loading more" color={colors.textMuted} />,
     offline: <OfflineCard />,
     failed: <RetryCard title="Couldn’t load more" onRetry={query.loadNextPage} />,
     loaded: status === 'loaded' && endMarker,

@@ -16,6 +16,8 @@ export function RemoteImage({ url, label = '', style, ...props }: RemoteImagePro
       recyclingKey={url}
       accessible={label !== ''}
       accessibilityLabel={label}
+      // With the default disk cache, a row that scrolls back into view decodes its image again.
+      cachePolicy="memory-disk"
       transition={150}
       {...props}
       style={[{ backgroundColor: colors.surfaceMuted }, style]}

@@ -28,7 +28,8 @@ export function SwitchRow({ isOn, disabled, onPress, ...rowProps }: SwitchRowPro
       </Pressable>
       <View>
         <Switch
-          aria-label={rowProps.label}
+          // Switch does not translate aria-label.
+          accessibilityLabel={rowProps.label}
           value={isOn}
           disabled={disabled}
           onValueChange={() => onPress()}

@@ -19,6 +19,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       maxFontSizeMultiplier={fontScaleLimits[variant] ?? MAX_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       {...props}
       style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -1,11 +1,12 @@
 import type { Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
   StyleSheet,
 } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { fonts, MAX_FONT_SCALE } from '../../theme';
+import { brandColors, fonts, MAX_FONT_SCALE } from '../../theme';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -19,6 +20,9 @@ export function TextInput({ style, ...props }: TextInputProps) {
     <NativeTextInput
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.link}
+      selectionHandleColor={colors.link}
+      // iOS derives the caret and a translucent highlight from it; Android paints it as it is.
+      selectionColor={Platform.select({ ios: colors.link, android: brandColors.textSelection })}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
