@@ -1,6 +1,7 @@
-import { openAsFan, pressButton, signInThroughApi } from './support/accounts';
+import { createFan, openAsFan, pressButton, signInThroughApi } from './support/accounts';
 import { expect, test } from './support/capture';
 import { getMessage, getMessageInput, swipeLeft } from './support/chat';
+import { failRequests, stallRequests } from './support/network';
 import { openAsGuest } from './support/storage';
 
 async function openSampleInbox(page) {
@@ -15,13 +16,30 @@ test('inbox', async ({ page, capture }) => {
   await pressButton(page, 'Back');
   await capture('messages');
 
+  await page.context().setOffline(true);
+  await capture('messages-offline');
+
+  await page.context().setOffline(false);
   await swipeLeft(page.getByRole('button', { name: /^@nova_jay,/ }));
   await capture('messages-swipe');
 });
 
-test('inbox load states', async ({ page, captureStates }) => {
-  await openSampleInbox(page);
-  await captureStates('messages', ['listConversations'], { emptyText: 'No chats yet' });
+// captureStates cannot show these, because a loaded inbox has an offline copy.
+test('inbox while loading, after a failure, and empty', async ({ page, capture }) => {
+  await stallRequests(page, /^\/conversations$/);
+  await openAsFan(page, await createFan(), '/messages');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('messages-loading');
+
+  await failRequests(page, /^\/conversations$/);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('messages-failed');
+
+  await page.unrouteAll();
+  await pressButton(page, 'Retry');
+  await expect(page.getByText('No chats yet')).toBeVisible();
+  await capture('messages-empty');
 });
 
 test('requests', async ({ page, capture, captureStates }) => {

@@ -89,7 +89,7 @@ export function ChatComposer({
       {image && !isUploading && (
         <ComposerAttachment
           title="Photo"
-          description="Add a caption, or send it as it is"
+          description="Add a caption if you like"
           leading={<RemoteImage url={image.thumbUrl} style={styles.thumbnail} />}
           removal={{ label: 'Remove photo', onPress: () => setImage(null) }}
         />

@@ -22,8 +22,10 @@ export function FollowedFanList({ header, renderFan }: FollowedFanListProps) {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const fans = useFollowedFans(searchText);
+  const isSearching = searchText.trim() !== '';
+  const followsNobody = fans.status === 'loaded' && fans.items.length === 0 && !isSearching;
 
-  const emptyState = searchText.trim() ? (
+  const emptyState = isSearching ? (
     <StatusMessage icon={SearchX} title="No match" message="No fan you follow has that handle." />
   ) : (
     <StatusMessage
@@ -39,6 +41,7 @@ export function FollowedFanList({ header, renderFan }: FollowedFanListProps) {
       <View style={styles.search}>
         <SearchField
           label="Search fans you follow"
+          placeholder="Search fans"
           maxLength={LIMITS.searchQueryLength}
           value={searchText}
           onChangeText={setSearchText}
@@ -46,11 +49,12 @@ export function FollowedFanList({ header, renderFan }: FollowedFanListProps) {
       </View>
       <PagedList
         query={fans}
-        header={fans.items.length > 0 && header}
+        header={!followsNobody && header}
         renderItem={({ item }) => renderFan(item)}
         rowGap={0}
         skeleton={<RowsSkeleton />}
         emptyState={emptyState}
+        failureTitle="Couldn’t load fans"
       />
     </>
   );

@@ -1,16 +1,16 @@
 import Crown from 'lucide-react-native/icons/crown';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRemoveGroupMember } from '../../hooks/messages/useConversationMutations';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { ConversationDetail, UserSummary } from '../../services/api/generated';
 import { useCurrentUserId } from '../../stores/sessionStore';
-import { spacing } from '../../theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { formatQuantity } from '../../utils/numbers';
 import { UserRow } from '../profile/UserRow';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
-import { StatusTag } from '../ui/StatusTag';
 
 /** Lists the admin first. The admin can remove the other members. */
 export function GroupMemberList({ group }: { group: ConversationDetail }) {
@@ -22,8 +22,18 @@ export function GroupMemberList({ group }: { group: ConversationDetail }) {
     ...group.members.filter(({ user }) => user.id !== group.adminId),
   ];
 
+  function getDescription({ id }: UserSummary) {
+    return [id === group.adminId && 'Admin', id === viewerId && 'You'].filter(Boolean).join(' · ');
+  }
+
   function renderAccessory(user: UserSummary) {
-    if (user.id === group.adminId) return <StatusTag label="Admin" icon={Crown} color="link" />;
+    if (user.id === group.adminId) {
+      return (
+        <View style={styles.adminIcon}>
+          <Icon icon={Crown} size={20} color="link" />
+        </View>
+      );
+    }
     if (viewerId !== group.adminId || user.deleted) return null;
     return (
       <IconButton
@@ -42,7 +52,7 @@ export function GroupMemberList({ group }: { group: ConversationDetail }) {
         <UserRow
           key={user.id}
           user={user}
-          description={user.id === viewerId ? 'You' : undefined}
+          description={getDescription(user)}
           accessory={renderAccessory(user)}
           style={styles.member}
         />
@@ -52,5 +62,6 @@ export function GroupMemberList({ group }: { group: ConversationDetail }) {
 }
 
 const styles = StyleSheet.create({
+  adminIcon: { width: TOUCH_TARGET_SIZE, alignItems: 'center' },
   member: { paddingHorizontal: spacing.lg },
 });

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getNotificationText } from '../../hooks/notifications/notificationContent';
 import { useOpenNotification } from '../../hooks/notifications/useNotifications';
@@ -13,19 +13,22 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { PUSH_TYPES } from './pushTypes';
 
-const IMAGE_SIZE = 48;
+const IMAGE_SIZES = { regular: 48, compact: 38 };
+/** Below this window width, in text-scaled dp, regular images would break a long handle. */
+const REGULAR_MINIMUM_WIDTH = 360;
 
 interface NotificationCardProps {
   notification: NotificationOutput;
 }
 
-function ActorAvatar({ notification: { actor, type } }: NotificationCardProps) {
+function ActorAvatar({ notification, size }: NotificationCardProps & { size: number }) {
+  const { actor, type } = notification;
   const styles = useStyles();
   const { icon: Glyph, color } = PUSH_TYPES[type];
 
   return (
-    <View aria-hidden style={styles.avatar}>
-      {actor ? <Avatar user={actor} size={IMAGE_SIZE} /> : <BrandStar size={26} />}
+    <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
+      {actor ? <Avatar user={actor} size={size} /> : <BrandStar size={26} />}
       <View style={[styles.typeBadge, { backgroundColor: color }]}>
         <Glyph size={12} strokeWidth={2.75} color={brandColors.onBadge} />
       </View>
@@ -38,6 +41,8 @@ export const NotificationCard = memo(function NotificationCard({
 }: NotificationCardProps) {
   const styles = useStyles();
   const openNotification = useOpenNotification();
+  const { width, fontScale } = useWindowDimensions();
+  const imageSize = IMAGE_SIZES[width / fontScale < REGULAR_MINIMUM_WIDTH ? 'compact' : 'regular'];
   const { subject, predicate, excerpt } = getNotificationText(notification);
 
   return (
@@ -46,7 +51,7 @@ export const NotificationCard = memo(function NotificationCard({
       onPress={() => openNotification(notification)}
       style={[styles.card, !notification.read && styles.unreadCard]}
     >
-      <ActorAvatar notification={notification} />
+      <ActorAvatar notification={notification} size={imageSize} />
       <View style={styles.body}>
         <Text style={styles.sentence}>
           <Text variant="bodyStrong" style={styles.sentence}>
@@ -66,7 +71,7 @@ export const NotificationCard = memo(function NotificationCard({
           </Text>
         </View>
       </View>
-      {notification.target && <TargetThumbnail target={notification.target} size={IMAGE_SIZE} />}
+      {notification.target && <TargetThumbnail target={notification.target} size={imageSize} />}
     </Pressable>
   );
 });
@@ -83,8 +88,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   unreadCard: { backgroundColor: colors.surface, boxShadow: shadows.card },
   avatar: {
-    width: IMAGE_SIZE,
-    height: IMAGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -51,6 +51,7 @@ export function NotificationList() {
         rowGap={spacing.sm}
         skeleton={<CardRowsSkeleton />}
         emptyState={emptyState}
+        failureTitle="Couldn’t load notifications"
         endMarker={
           <Text variant="caption" color="textMuted" align="center">
             Notifications are kept for 90 days.

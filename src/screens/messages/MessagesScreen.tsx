@@ -78,7 +78,7 @@ export function MessagesScreen() {
         rowGap={spacing.sm}
         skeleton={<CardRowsSkeleton />}
         emptyState={emptyState}
-        failureTitle="Couldn’t load your chats"
+        failureTitle={`Couldn’t load your ${section}`}
       />
     </Screen>
   );

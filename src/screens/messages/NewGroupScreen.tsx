@@ -13,6 +13,7 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { getErrorMessage } from '../../services/api/errors';
 import { zFanSummary } from '../../services/api/generated/zod.gen';
+import { LIMITS } from '../../services/api/limits';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
@@ -62,7 +63,13 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
       }
     >
       <View style={styles.fields}>
-        <FormTextField control={control} name="name" label="Group name" enterKeyHint="done" />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Group name"
+          maximumLength={LIMITS.nameLength}
+          enterKeyHint="done"
+        />
         {errorMessage && <FormError message={errorMessage} />}
       </View>
       <GroupMemberPicker
