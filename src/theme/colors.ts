@@ -4,6 +4,7 @@ const lightColors = {
   surfaceMuted: '#F3F1ED',
   surfaceRaised: '#FFFFFF',
   border: '#3D28171A',
+  inputBorder: '#3D281738',
   text: '#3D2817',
   textMuted: '#6B5D4F',
   primary: '#3D2817',
@@ -31,6 +32,7 @@ const darkColors: Theme['colors'] = {
   surfaceMuted: '#35302D',
   surfaceRaised: '#292524',
   border: '#44403C',
+  inputBorder: '#5C5651',
   text: '#E7E5E4',
   textMuted: '#A8A29E',
   primary: '#EA9A65',
@@ -49,6 +51,7 @@ const blackColors: Theme['colors'] = {
   surfaceMuted: '#1C1917',
   surfaceRaised: '#110F0E',
   border: '#2A2420',
+  inputBorder: '#4F463F',
   textMuted: '#C2B2A2',
 };
 

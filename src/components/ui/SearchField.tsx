@@ -51,7 +51,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.xs,
     borderRadius: 20,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
   input: { flex: 1, minWidth: 0, minHeight: 48 },
