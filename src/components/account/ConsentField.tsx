@@ -18,12 +18,12 @@ export function ConsentField<Values extends FieldValues, Output>(
 ) {
   const navigation = useNavigation();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController(binding);
 
   return (
-    <Field label="Before you join" error={error?.message}>
+    <Field label="Before you join" error={error?.message} focusRef={ref}>
       <ListGroup>
         <ListRow
           role="checkbox"

@@ -3,6 +3,7 @@ import { type FieldValues, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { handleSchema, useHandleStatus } from '../../hooks/account/useHandleStatus';
 import { accountMessages } from '../../services/api/errors/accountMessages';
+import { commonMessages } from '../../services/api/errors/commonMessages';
 import type { HandleStatus } from '../../services/api/generated';
 import { LIMITS } from '../../services/api/limits';
 import { spacing } from '../../theme';
@@ -14,6 +15,7 @@ import { Text } from '../ui/Text';
 const ERROR_BY_STATUS: Partial<Record<HandleStatus, string>> = {
   taken: accountMessages.handle_taken,
   reserved: accountMessages.handle_reserved,
+  blocked_term: commonMessages.blocked_term,
 };
 
 interface HandleFieldProps<Values extends FieldValues, Output> extends Pick<
@@ -49,7 +51,7 @@ export function HandleField<Values extends FieldValues, Output>({
         autoComplete="off"
         autoCorrect={false}
         keyboardType="ascii-capable"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <View aria-live="polite" style={styles.availability}>
         {status === 'available' && (

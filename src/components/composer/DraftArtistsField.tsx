@@ -15,12 +15,15 @@ const SUGGESTION_COUNT = 6;
 
 /** The artist tags. It suggests the artist of Community's open tab, then the followed ones. */
 export function DraftArtistsField({ control }: { control: Control<PostDraft> }) {
-  const { field, fieldState } = useController({ control, name: 'artistIds' });
+  const {
+    field: { ref, value: artistIds, onChange },
+    fieldState,
+  } = useController({ control, name: 'artistIds' });
   const followedIds = useFollowedArtistIds() ?? [];
   const tab = useCommunityTabStore(state => state.tab);
   const suggestedIds = [...new Set([tab, ...followedIds])];
-  const suggestions = useArtists(suggestedIds.filter(id => !field.value.includes(id)));
-  const hasSuggestions = suggestions.length > 0 && field.value.length < LIMITS.postArtistCount;
+  const suggestions = useArtists(suggestedIds.filter(id => !artistIds.includes(id)));
+  const hasSuggestions = suggestions.length > 0 && artistIds.length < LIMITS.postArtistCount;
 
   return (
     <View style={styles.field}>
@@ -28,9 +31,10 @@ export function DraftArtistsField({ control }: { control: Control<PostDraft> }) 
         label="Artists"
         hint={`Tag 1 to ${LIMITS.postArtistCount}, so that their fans find your post.`}
         error={fieldState.error?.message}
-        artistIds={field.value}
+        focusRef={ref}
+        artistIds={artistIds}
         maximumCount={LIMITS.postArtistCount}
-        onChange={field.onChange}
+        onChange={onChange}
       />
       {hasSuggestions && (
         <View style={styles.suggestions}>
@@ -43,7 +47,7 @@ export function DraftArtistsField({ control }: { control: Control<PostDraft> }) 
               icon={Plus}
               label={artist.name}
               aria-label={`Tag ${artist.name}`}
-              onPress={() => field.onChange([...field.value, artist.id])}
+              onPress={() => onChange([...artistIds, artist.id])}
             />
           ))}
         </View>

@@ -14,8 +14,16 @@ import { AddMediaTile } from './AddMediaTile';
 import { DraftPhotoTile, DraftVideoTile, PHOTO_TILE_WIDTH } from './DraftMediaTile';
 
 export function DraftMediaField({ form }: { form: UseFormReturn<PostDraft> }) {
-  const { files, isPicking, isAccessDenied, errorMessage, addFiles, removeFile, moveFile } =
-    useDraftFiles(form);
+  const {
+    files,
+    focusRef,
+    isPicking,
+    isAccessDenied,
+    errorMessage,
+    addFiles,
+    removeFile,
+    moveFile,
+  } = useDraftFiles(form);
   const [firstFile] = files;
   const remainingCount = LIMITS.postImageCount - files.length;
   const addPhotosTile = (
@@ -77,7 +85,7 @@ export function DraftMediaField({ form }: { form: UseFormReturn<PostDraft> }) {
 
   return (
     <>
-      <Field label="Photos or video" error={errorMessage} counter={counter}>
+      <Field label="Photos or video" error={errorMessage} counter={counter} focusRef={focusRef}>
         {renderFiles()}
       </Field>
       {isAccessDenied && (

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { type FieldErrors, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { LocalMediaFile } from '../../services/adapters/mediaFiles';
 import { communityMessages } from '../../services/api/errors/communityMessages';
 import { LIMITS } from '../../services/api/limits';
-import { showErrorToast, showToast } from '../../services/toasts';
+import { showToast } from '../../services/toasts';
 import { ALL_TAB, selectCommunityTab } from '../../stores/communityTabStore';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import {
@@ -42,12 +42,6 @@ const draftSchema = z
     path: ['hashtagText'],
     error: communityMessages.too_many_hashtags,
   });
-
-/** The invalid field may be under the keyboard or scrolled out of view. */
-function showFirstError({ files, caption, artistIds, hashtagText }: FieldErrors<PostDraft>): void {
-  const message = (files ?? caption ?? artistIds ?? hashtagText)?.message;
-  if (message) showErrorToast(message);
-}
 
 /** The account's draft as a form. Every change is saved, so closing Composer loses nothing. */
 export function useComposerForm(userId: string, initialHashtag?: string) {
@@ -95,6 +89,5 @@ export function useComposerForm(userId: string, initialHashtag?: string) {
     if (isConfirmed) form.reset(EMPTY_DRAFT);
   }
 
-  const submitDraft = form.handleSubmit(queueDraft, showFirstError);
-  return { form, hasDraft, submitDraft, discardDraft };
+  return { form, hasDraft, submitDraft: form.handleSubmit(queueDraft), discardDraft };
 }

@@ -52,6 +52,7 @@ export function useDraftFiles({ control, getValues }: UseFormReturn<PostDraft>) 
 
   return {
     files,
+    focusRef: field.ref,
     isPicking,
     isAccessDenied: getErrorCode(pickError) === 'photo_access_denied',
     errorMessage: pickError ? getErrorMessage(pickError) : fieldState.error?.message,

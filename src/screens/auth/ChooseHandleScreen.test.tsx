@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { buildCurrentUser } from '../../../test/factories/accounts';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
@@ -12,11 +12,11 @@ beforeEach(async () => {
 });
 
 function typeHandle(handle: string) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText('Handle'), handle));
+  return fireEventAsync.changeText(screen.getByLabelText('Handle'), handle);
 }
 
 function pressControl(role, name) {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  return fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
 async function submitHandle(handle: string) {
@@ -29,6 +29,7 @@ test.each([
   ['available', 'Available'],
   ['taken', 'That handle is taken. Try another.'],
   ['reserved', 'That handle is reserved for the Fanchant team.'],
+  ['blocked_term', 'That includes a word our community rules don’t allow.'],
 ])('the status %s is shown while typing', async (status, expectedText) => {
   apiMock.onGet('/handle-availability').reply(200, { status });
 

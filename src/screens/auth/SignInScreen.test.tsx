@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { buildCurrentUser, FAN_ID } from '../../../test/factories/accounts';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
@@ -16,7 +16,7 @@ function replyWithAccount(fields = {}) {
 async function signIn(idToken: string | null = 'id-token') {
   const signInProvider = { requestIdToken: async () => idToken };
   await renderScreen(SignInScreen, { adapters: { signInProvider } });
-  await act(async () => fireEvent.press(screen.getByRole('button', BUTTON)));
+  await fireEventAsync.press(screen.getByRole('button', BUTTON));
 }
 
 test('sign-in starts a session', async () => {
@@ -50,6 +50,14 @@ test('only the picks that no sign-in has merged are sent', async () => {
   await signIn();
 
   expect(JSON.parse(apiMock.history.post[0].data).guestArtistIds).toEqual(['bts']);
+});
+
+test('sign-in marks the picks as merged', async () => {
+  useGuestStore.setState({ artistIds: ['twice'] });
+  replyWithAccount();
+
+  await signIn();
+
   expect(getUnmergedArtistIds()).toEqual([]);
 });
 

@@ -14,10 +14,15 @@ async function renderPosts(...posts) {
   await screen.findByTestId(`post-${posts[0].id}`);
 }
 
-test('a guest is invited to sign in, and no posts are requested', async () => {
+test('a guest is invited to sign in', async () => {
   await renderScreen(CommunityScreen);
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('no posts are requested for a guest', async () => {
+  await renderScreen(CommunityScreen);
+
   expect(listPostRequests()).toEqual([]);
 });
 

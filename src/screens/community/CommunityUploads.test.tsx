@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { apiMock, buildPage } from '../../../test/apiMock';
 import {
   buildMedia,
@@ -116,7 +116,7 @@ test('a failure that Retry can fix also shows its cause', async () => {
 test('Edit returns a stopped post to the draft with its files', async () => {
   await renderWithUpload({ errorCode: 'unreachable' });
 
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Edit' })));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Edit' }));
 
   expect(getPostDraft(FAN_ID)).toEqual(buildPostDraft());
   expect(mediaFiles.deleteFile).not.toHaveBeenCalled();

@@ -38,12 +38,12 @@ test.each([
   ['Tag at least one artist', { artistIds: [] }],
   ['Keep it to 2,000 characters', { caption: 'a'.repeat(2_001) }],
   ['Use up to 30 hashtags.', { hashtagText: [...Array(32).keys()].join(' tag') }],
-])('an invalid draft shows "%s" at its field and in a toast', async (message, fields) => {
+])('an invalid draft is rejected with "%s"', async (message, fields) => {
   await renderComposer(buildPostDraft(fields));
 
   await pressButton('Post');
 
-  expect(screen.getAllByText(message)).toHaveLength(2);
+  expect(screen.getByText(message)).toBeOnTheScreen();
   expect(usePostUploadStore.getState().uploads).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { renderScreen } from '../../../test/renderScreen';
 import { signInAsFan } from '../../../test/session';
@@ -7,7 +7,7 @@ import { FollowedArtistsScreen } from './FollowedArtistsScreen';
 
 async function pressArtist(name: string) {
   const tile = await screen.findByRole('checkbox', { name });
-  await act(async () => fireEvent.press(tile));
+  await fireEventAsync.press(tile);
 }
 
 test('a guest’s follow is stored on the phone', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { renderScreen } from '../../../test/renderScreen';
 import { signInAsFan } from '../../../test/session';
@@ -13,8 +13,8 @@ beforeEach(async () => {
 });
 
 async function saveBio(bio: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Bio'), bio));
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+  await fireEventAsync.changeText(screen.getByLabelText('Bio'), bio);
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
 }
 
 function getSavedChanges() {
@@ -41,7 +41,7 @@ test('an unchanged photo is not part of the request', async () => {
 });
 
 test('a removed photo is sent as a null key', async () => {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Remove photo' })));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Remove photo' }));
 
   await saveBio('');
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { apiMock, buildPage } from '../../../test/apiMock';
 import { buildProfile } from '../../../test/factories/accounts';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
@@ -17,7 +17,7 @@ async function renderProfile(fields = {}) {
 }
 
 function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  return fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 test('a guest is invited to sign in', async () => {

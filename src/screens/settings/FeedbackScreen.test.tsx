@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { renderScreen } from '../../../test/renderScreen';
 import { signInAsFan } from '../../../test/session';
@@ -8,7 +8,7 @@ async function sendFeedback(replyEmail: string) {
   signInAsFan();
   await renderScreen(FeedbackScreen, { params: { initialText: 'Please add KARD' } });
   fireEvent.changeText(screen.getByLabelText('Email (optional)'), replyEmail);
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send' })));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Send' }));
 }
 
 test('a guest sees the support address', async () => {

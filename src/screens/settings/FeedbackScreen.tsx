@@ -55,7 +55,7 @@ function FeedbackForm({ initialText = '' }: { initialText?: string }) {
         placeholder="A missing artist, a question, an idea…"
         maximumLength={LIMITS.feedbackLength}
         multiline
-        style={styles.message}
+        minimumLineCount={7}
       />
       <FormTextField
         control={form.control}
@@ -67,7 +67,7 @@ function FeedbackForm({ initialText = '' }: { initialText?: string }) {
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
     </FormScreen>
   );
@@ -93,5 +93,4 @@ export function FeedbackScreen({ route }: ScreenProps<'Feedback'>) {
 
 const styles = StyleSheet.create({
   introduction: { paddingHorizontal: spacing.xs },
-  message: { minHeight: 180 },
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { renderScreen } from '../../../test/renderScreen';
 import { signInAsFan } from '../../../test/session';
@@ -14,7 +14,7 @@ async function renderSettings() {
 
 /** Presses the last button of that name, which is the dialog's while one is open. */
 function pressButton(name: string) {
-  return act(async () => void fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
+  return fireEventAsync.press(screen.getAllByRole('button', { name }).at(-1));
 }
 
 test('a guest has no account rows', async () => {
@@ -35,7 +35,7 @@ test('the switch hides the Liked grid', async () => {
   apiMock.onPatch('/me').reply(200, signInAsFan());
   await renderSettings();
 
-  await act(async () => fireEvent(screen.getByLabelText('Hide my likes'), 'valueChange', true));
+  await fireEventAsync(screen.getByLabelText('Hide my likes'), 'valueChange', true);
 
   expect(JSON.parse(apiMock.history.patch[0].data)).toEqual({ isLikedGridPublic: false });
 });
