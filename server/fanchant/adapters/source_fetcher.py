@@ -2,10 +2,12 @@
 
 import asyncio
 import socket
+import ssl
 import time
 import zlib
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
+from functools import cache
 from ipaddress import IPv6Address, ip_address
 from typing import Protocol
 
@@ -74,6 +76,12 @@ class SourceFetcher(Protocol):
         self, url: str, *, etag: str | None = None, last_modified: str | None = None
     ) -> SourceDocument:
         """Download a feed or a page, or raise SourceError."""
+
+
+# Loading the certificates blocks the event loop for longer than parsing a feed.
+@cache
+def get_tls_context() -> ssl.SSLContext:
+    return httpx.create_ssl_context(trust_env=False)
 
 
 async def resolve_host(host: str) -> list[str]:
@@ -187,12 +195,15 @@ class HttpSourceFetcher:
         self, url: httpx.URL, headers: dict[str, str]
     ) -> SourceDocument | httpx.URL:
         """Return the document at url, or the URL that it redirects to."""
-        # Connecting to the checked address leaves no second DNS look-up to answer differently.
+        # Connecting to the checked address prevents DNS rebinding.
         address = await self.resolve_permitted_address(url)
         # A pool would key connections by address, and reuse one host's TLS session for another.
         async with (
             httpx.AsyncClient(
-                transport=self.transport, timeout=self.timeout_seconds, trust_env=False
+                transport=self.transport,
+                verify=get_tls_context(),
+                timeout=self.timeout_seconds,
+                trust_env=False,
             ) as client,
             client.stream(
                 "GET",
