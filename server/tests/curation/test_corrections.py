@@ -66,7 +66,7 @@ async def test_retagging_replaces_only_the_artists_hashtags(editor_client, sessi
     assert (await editor_client.get(f"/content/{item.id}")).json()["hashtags"] == ["bts", "tour"]
 
 
-async def test_item_without_artists_is_filed_under_entertainment(editor_client, session):
+async def test_item_without_artists_is_tagged_entertainment(editor_client, session):
     await create_artist(session, "entertainment")
     item = await create_content_item(session)
 

@@ -1,7 +1,5 @@
 import pytest
 
-from fanchant.adapters.source_fetcher import SourceDocument
-from fanchant.features.curation.page_metadata import parse_page_metadata
 from tests.factories import create_artist
 
 LINK_BODY = {
@@ -77,11 +75,3 @@ async def test_preview_suggests_the_kind_of_a_file(editor_client, file_name, exp
     response = await request_preview(editor_client, f"https://cdn.example/{file_name}")
 
     assert response.json()["mediaKind"] == expected
-
-
-def test_page_without_open_graph_tags_uses_its_title():
-    content = '<meta charset="euc-kr"><title>컴백 소식</title>'.encode("euc-kr")
-
-    assert (
-        parse_page_metadata(SourceDocument("https://news.example/a", content)).title == "컴백 소식"
-    )

@@ -95,7 +95,7 @@ def test_video_site_page_gets_an_embed_url():
     assert entry.embed_url == "https://www.youtube.com/embed/abcDEF12345?playsinline=1"
 
 
-def test_frame_of_an_unknown_site_is_not_embedded():
+def test_iframe_of_an_unknown_site_is_not_embedded():
     item = build_item(body='<iframe src="https://ads.example/player"></iframe>')
 
     assert parse_item(item).embed_url is None

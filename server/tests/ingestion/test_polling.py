@@ -136,7 +136,7 @@ async def test_corrected_headline_moves_the_item_to_its_artist(
     assert (item["title"], item["artistIds"]) == ("BTS return", ["bts"])
 
 
-async def test_editors_tags_survive_reingestion(
+async def test_reingestion_keeps_an_editors_tags(
     publish_feed, run_ingestion, session, editor_client
 ):
     await publish_feed(build_item(title="BTS return"))

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from selectolax.lexbor import LexborHTMLParser
 
 from fanchant.adapters.source_fetcher import SourceDocument
+from fanchant.features.ingestion.korean_encoding import decode_korean_document
 from fanchant.features.ingestion.plain_text import clean_text
 from fanchant.features.ingestion.urls import resolve_media_url
 
@@ -18,7 +19,7 @@ class PageMetadata:
 
 
 def parse_page_metadata(document: SourceDocument) -> PageMetadata:
-    page = LexborHTMLParser(document.content, encoding=True)
+    page = LexborHTMLParser(decode_korean_document(document) or document.content, encoding=True)
 
     def find_content(*names: str) -> str:
         for name in names:

@@ -15,7 +15,7 @@ ItemArtistIds = Annotated[list[ArtistId], Field(max_length=LIMITS.item_artist_co
 
 
 class ItemArtistsInput(ApiInput):
-    # An empty list files the item under Entertainment.
+    # An empty list means Entertainment.
     artist_ids: ItemArtistIds
 
 
@@ -27,7 +27,7 @@ class LinkInput(ItemArtistsInput):
     source_type: ExternalSourceType
     media_kind: MediaKind
     thumb_url: WebUrl | None = None
-    # An editorial upload, which takes the place of thumb_url.
+    # An editorial upload, which replaces thumb_url.
     image_key: MediaKey | None = None
 
 

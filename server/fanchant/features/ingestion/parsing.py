@@ -15,6 +15,7 @@ from fanchant.api.input_limits import LIMITS
 from fanchant.features.ingestion.classification import classify_entry
 from fanchant.features.ingestion.dates import parse_date
 from fanchant.features.ingestion.errors import NotAFeedError
+from fanchant.features.ingestion.korean_encoding import decode_korean_document
 from fanchant.features.ingestion.media import EntryFields, find_media, list_links
 from fanchant.features.ingestion.plain_text import clean_text, extract_prose
 from fanchant.features.ingestion.urls import canonicalize_url, resolve_web_url
@@ -141,14 +142,16 @@ def parse_entry(
     )
 
 
-def parse_feed(document: SourceDocument, source: Source, now: datetime) -> Feed:
-    """Parse document, skipping entries that are rated adult or have no HTTP address."""
+def run_feedparser(document: SourceDocument) -> feedparser.FeedParserDict:
+    content, content_type = document.content, document.content_type
+    if text := decode_korean_document(document):
+        content, content_type = text.encode(), "application/xml; charset=utf-8"
     try:
         # Given bytes, feedparser would try them as a file name. Markup is never stored, so its
-        # sanitizer, which takes most of its time, is off.
+        # sanitizer is off.
         result = feedparser.parse(
-            BytesIO(document.content),
-            response_headers={"content-type": document.content_type},
+            BytesIO(content.lstrip()),
+            response_headers={"content-type": content_type},
             sanitize_html=False,
             resolve_relative_uris=False,
         )
@@ -156,6 +159,12 @@ def parse_feed(document: SourceDocument, source: Source, now: datetime) -> Feed:
         raise NotAFeedError(f"the document is malformed: {error!r}") from error
     if not result.get("version"):
         raise NotAFeedError(f"the document at url={document.url} is neither RSS nor Atom")
+    return result
+
+
+def parse_feed(document: SourceDocument, source: Source, now: datetime) -> Feed:
+    """Parse document, skipping entries that are rated adult or have no HTTP address."""
+    result = run_feedparser(document)
     title = clean_text(result.feed.get("title", "")) or urlsplit(document.url).netloc
     if is_rated_adult(result.feed):
         return Feed(title, [])

@@ -1,4 +1,4 @@
-"""Turns a feed's markup into the plain text that is stored."""
+"""Converts a feed's markup to the plain text that is stored."""
 
 import html
 import re

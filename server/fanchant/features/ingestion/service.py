@@ -89,7 +89,7 @@ class IngestionRun:
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
-        """Transactions run in turn, so de-duplication and story grouping see the earlier ones."""
+        """Transactions are serial, so de-duplication and story grouping see the earlier ones."""
         async with self.transaction_lock, AsyncSession(self.connection) as session, session.begin():
             yield session
 

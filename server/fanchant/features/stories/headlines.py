@@ -1,4 +1,4 @@
-"""Tells apart headlines that trigrams find similar but that report different events."""
+"""Distinguishes headlines that have a high trigram similarity but report different events."""
 
 import re
 from collections import Counter

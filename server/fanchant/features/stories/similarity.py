@@ -13,7 +13,7 @@ from fanchant.models.sources import SourceType
 
 STORY_WINDOW = timedelta(hours=48)
 MINIMUM_SIMILARITY = 0.6
-# Entertainment is many people, so the tag says nothing and the headlines must agree more.
+# Entertainment covers many people, so only the headlines show that the subject is the same.
 MINIMUM_ENTERTAINMENT_SIMILARITY = 0.75
 
 # External news, and official items of any kind, because a notice is often a picture.
