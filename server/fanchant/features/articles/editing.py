@@ -87,7 +87,8 @@ async def save_article(
         )
     if body.status is not ArticleStatus.DRAFT and not (article.cover_url and body.body):
         raise ArticleIncompleteError(f"status={body.status} requires a cover and a body")
-    await require_artists(session, set(body.artist_ids) - set(article.artist_ids))
+    if added_artist_ids := set(body.artist_ids) - set(article.artist_ids):
+        await require_artists(session, added_artist_ids)
     article.title = body.title
     article.summary = body.summary
     article.body = body.body

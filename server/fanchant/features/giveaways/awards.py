@@ -1,5 +1,6 @@
 """Gives prizes to tickets in the drawn order. The caller holds the lock of the giveaway's row."""
 
+from sqlalchemy import BindParameter
 from datetime import datetime, timedelta
 from itertools import islice
 from uuid import UUID
@@ -26,8 +27,9 @@ IS_ENTRY_OF_AWARD = and_(
     col(GiveawayEntry.giveaway_id) == GiveawayAward.giveaway_id,
     col(GiveawayEntry.ticket) == GiveawayAward.ticket,
 )
+IS_AWARD_UNSENT = col(GiveawayAward.status).in_([AwardStatus.PENDING, AwardStatus.CLAIMED])
 IS_UNSENT_AWARD_OF_DELETED_USER = and_(
-    col(GiveawayAward.status).in_([AwardStatus.PENDING, AwardStatus.CLAIMED]),
+    IS_AWARD_UNSENT,
     ~exists().where(IS_ENTRY_OF_AWARD, col(User.id) == GiveawayEntry.user_id, IS_USER_VISIBLE),
 )
 
@@ -48,7 +50,7 @@ AWARD_COUNTS_STATEMENT = select(
 ).where(col(GiveawayAward.giveaway_id) == bindparam("giveaway_id"))
 
 
-def is_claim_overdue(now: datetime) -> ColumnElement[bool]:
+def is_claim_overdue(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     return and_(
         col(GiveawayAward.status) == AwardStatus.PENDING, col(GiveawayAward.claim_deadline) <= now
     )

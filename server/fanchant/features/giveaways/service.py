@@ -35,6 +35,11 @@ GIVEAWAY_STATEMENT = PUBLISHED_GIVEAWAYS.where(outputs.HAS_GIVEAWAY_ID)
 OWN_TICKET_STATEMENT = select(GiveawayEntry.ticket).filter_by(
     giveaway_id=bindparam("giveaway_id"), user_id=bindparam("user_id")
 )
+CLAIMABLE_AWARD_STATEMENT = (
+    select(GiveawayAward)
+    .join(GiveawayEntry)
+    .where(col(GiveawayEntry.giveaway_id) == bindparam("giveaway_id"), col(GiveawayEntry.user_id) == bindparam("user_id"), awards.IS_AWARD_UNSENT, ~awards.is_claim_overdue(bindparam("now")))
+)
 
 
 async def list_giveaways(
@@ -100,16 +105,8 @@ async def claim_prize(
 ) -> None:
     """Store the winner's delivery details. They can be replaced until the prize is sent."""
     await lifecycle.lock_giveaway(session, giveaway_id)
-    award = await session.scalar(
-        select(GiveawayAward)
-        .join(GiveawayEntry)
-        .where(
-            GiveawayAward.giveaway_id == giveaway_id,
-            GiveawayEntry.user_id == user_id,
-            col(GiveawayAward.status).in_([AwardStatus.PENDING, AwardStatus.CLAIMED]),
-            ~awards.is_claim_overdue(now),
-        )
-    )
+    params = {"giveaway_id": giveaway_id, "user_id": user_id, "now": now}
+    award = await session.scalar(CLAIMABLE_AWARD_STATEMENT, params)
     if award is None:
         raise ClaimClosedError(
             f"user_id={user_id} has no claimable prize in giveaway_id={giveaway_id} at now={now}"

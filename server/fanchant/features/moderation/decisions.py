@@ -1,5 +1,6 @@
 """What an editor decides about a reported target."""
 
+from sqlalchemy import bindparam
 from datetime import datetime
 from uuid import UUID
 
@@ -19,16 +20,21 @@ from fanchant.models.content import ContentStatus
 from fanchant.models.reports import Report, ReportStatus, ReportTargetType
 from fanchant.models.users import User
 
+CLOSE_REPORTS_STATEMENT = (
+    update(Report)
+    .filter_by(target_id=bindparam("decided_target_id"), status=ReportStatus.OPEN)
+    .values(status=bindparam("new_status"))
+    .returning(Report)
+    .execution_options(synchronize_session=False)
+)
+
+
+
 
 async def close_reports(session: AsyncSession, target_id: UUID, status: ReportStatus) -> Report:
     """Give status to the target's open reports, and return one of them."""
-    result = await session.exec(
-        update(Report)
-        .filter_by(target_id=target_id, status=ReportStatus.OPEN)
-        .values(status=status)
-        .returning(Report)
-    )
-    report: Report | None = result.scalar()
+    params = {"decided_target_id": target_id, "new_status": status}
+    report = await session.scalar(CLOSE_REPORTS_STATEMENT, params)
     if report is None:
         raise ReportsResolvedError(f"target_id={target_id} has no open report")
     return report

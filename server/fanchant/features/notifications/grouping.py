@@ -1,5 +1,6 @@
 """Merges actions into one notification per recipient, type and target within GROUPING_WINDOW."""
 
+from sqlalchemy import DateTime
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4, uuid5
 
@@ -19,7 +20,7 @@ from fanchant.statements import run_statement
 
 GROUPING_WINDOW = timedelta(hours=1)
 
-ACTOR_ID = bindparam("actor_id", type_=Uuid())
+ACTOR_ID = bindparam("acting_user_id", type_=Uuid())
 RECIPIENT_ID = bindparam("recipient_id", type_=Uuid())
 # The target of a follow is the recipient.
 TARGET_ID = func.coalesce(Notification.content_item_id, Notification.post_id, Notification.user_id)
@@ -28,23 +29,57 @@ TARGET_ID = func.coalesce(Notification.content_item_id, Notification.post_id, No
 LOCK_UNLESS_BLOCKED_STATEMENT = select(
     func.pg_advisory_xact_lock(func.hashtextextended(bindparam("lock_key"), 0))
 ).where(~has_block_between(ACTOR_ID, RECIPIENT_ID))
-# Retracted actions count, so that like, unlike, like alerts the recipient once.
-HAS_ACTOR = exists().where(
-    col(NotificationAction.notification_id) == Notification.id,
+
+OPEN_NOTIFICATION = (
+    select(Notification.id)
+    .where(
+        col(Notification.user_id) == RECIPIENT_ID,
+        col(Notification.type) == bindparam("notification_type"),
+        col(Notification.created_at) > bindparam("window_start"),
+        bindparam("target_id") == TARGET_ID,
+    )
+    .limit(1)
+    .cte("open_notification")
+)
+OPEN_NOTIFICATION_ID = select(OPEN_NOTIFICATION.c.id).scalar_subquery()
+# It reads the rows from before the statement. Retracted actions count, so that like, unlike, like
+# alerts the recipient once.
+HAS_EARLIER_ACTION = exists().where(
+    col(NotificationAction.notification_id) == OPEN_NOTIFICATION_ID,
     col(NotificationAction.actor_id) == ACTOR_ID,
 )
-OPEN_NOTIFICATION_STATEMENT = select(Notification.id, HAS_ACTOR).where(
-    col(Notification.user_id) == RECIPIENT_ID,
-    col(Notification.type) == bindparam("type"),
-    col(Notification.created_at) > bindparam("window_start"),
-    bindparam("target_id") == TARGET_ID,
+SAVED_NOTIFICATION = (
+    insert(Notification)
+    .values(
+        id=func.coalesce(OPEN_NOTIFICATION_ID, func.gen_random_uuid()),
+        user_id=RECIPIENT_ID,
+        type=bindparam("notification_type"),
+        content_item_id=bindparam("target_item_id"),
+        post_id=bindparam("target_post_id"),
+        is_read=False,
+        created_at=bindparam("now"),
+    )
+    .on_conflict_do_update(
+        index_elements=["id"], set_={"is_read": col(Notification.is_read) & HAS_EARLIER_ACTION}
+    )
+    .returning(col(Notification.id))
+    .cte("saved_notification")
 )
-SAVE_UNREAD_NOTIFICATION_STATEMENT = insert(Notification).on_conflict_do_update(
-    index_elements=["id"], set_={"is_read": False}
+ACTION_FIELDS = {
+    "notification_id": select(SAVED_NOTIFICATION.c.id).scalar_subquery(),
+    "actor_id": ACTOR_ID,
+    "comment_id": bindparam("action_comment_id", type_=Uuid()),
+    "is_retracted": False,
+    "created_at": bindparam("now", type_=DateTime(timezone=True)),
+}
+SAVED_ACTION = (
+    insert(NotificationAction)
+    .values(id=bindparam("action_id"), **ACTION_FIELDS)
+    .on_conflict_do_update(index_elements=["id"], set_=ACTION_FIELDS)
+    .returning(col(NotificationAction.notification_id))
+    .cte("saved_action")
 )
-SAVE_ACTION_STATEMENT = insert(NotificationAction).on_conflict_do_update(
-    index_elements=["id"], set_={"is_retracted": False}
-)
+ADD_ACTION_STATEMENT = select(SAVED_ACTION.c.notification_id, HAS_EARLIER_ACTION)
 
 
 async def add_action(
@@ -61,44 +96,29 @@ async def add_action(
     if actor_id == recipient_id:
         return
     target_id = target.id if target else recipient_id
-    user_ids = {"actor_id": actor_id, "recipient_id": recipient_id}
+    user_ids = {"acting_user_id": actor_id, "recipient_id": recipient_id}
     locks = await run_statement(
         session, LOCK_UNLESS_BLOCKED_STATEMENT, lock_key=f"notifications:{target_id}", **user_ids
     )
     if locks.first() is None:
         return
 
-    open_notifications = await run_statement(
+    result = await run_statement(
         session,
-        OPEN_NOTIFICATION_STATEMENT,
-        type=notification_type,
-        target_id=target_id,
-        window_start=now - GROUPING_WINDOW,
+        ADD_ACTION_STATEMENT,
         **user_ids,
+        notification_type=notification_type,
+        target_id=target_id,
+        target_item_id=target and target.content_item_id,
+        target_post_id=target and target.post_id,
+        # A repeated like or follow gets the id of its retracted row, and reuses that row.
+        action_id=uuid5(recipient_id, f"{notification_type}:{target_id}:{actor_id}:{comment_id}"),
+        action_comment_id=comment_id,
+        window_start=now - GROUPING_WINDOW,
+        now=now,
     )
-    notification_id, has_actor = open_notifications.first() or (uuid4(), False)
-    if not has_actor:
-        await run_statement(
-            session,
-            SAVE_UNREAD_NOTIFICATION_STATEMENT,
-            id=notification_id,
-            user_id=recipient_id,
-            type=notification_type,
-            created_at=now,
-            **(target.foreign_keys if target else {}),
-        )
-    await run_statement(
-        session,
-        SAVE_ACTION_STATEMENT,
-        # A repeated like or follow has the id of its retracted row, and restores that row.
-        id=uuid5(notification_id, str(comment_id or actor_id)),
-        notification_id=notification_id,
-        actor_id=actor_id,
-        comment_id=comment_id,
-        created_at=now,
-    )
-
-    if has_actor:
+    notification_id, has_earlier_action = result.one()
+    if has_earlier_action:
         queue_notifications_changed_event(session, recipient_id)
     else:
         await queue_new_notification_event(session, notification_id, recipient_id=recipient_id)

@@ -52,7 +52,7 @@ async def store_renditions(storage: MediaStorage, media: Media, converted: Conve
     media.status = MediaStatus.CONFIRMED
 
 
-async def convert_upload(runtime: Runtime, upload: Media) -> None:
+async def convert_upload(runtime: Runtime, upload: Media, viewer: Viewer) -> Media:
     storage = runtime.adapters.storage
     async with CONVERSION_SEMAPHORES[upload.kind], TemporaryDirectory() as directory:
         original_path = Path(directory, "original")
@@ -60,11 +60,12 @@ async def convert_upload(runtime: Runtime, upload: Media) -> None:
         converted = await asyncio.to_thread(CONVERTERS[upload.kind], original_path, Path(directory))
         async with runtime.begin_transaction() as session:
             # The lock keeps a concurrent confirmation or release from changing published objects.
-            media = await session.get(Media, upload.key, with_for_update=True)
-            if media and media.status is MediaStatus.PENDING:
+            media = await get_upload(session, upload.key, viewer=viewer, with_for_update=True)
+            if media.status is MediaStatus.PENDING:
                 await store_renditions(storage, media, converted)
             original_names = [get_object_names(upload).original]
             run_after_commit(session, lambda _adapters: storage.delete_objects(original_names))
+    return media
 
 
 async def load_upload(runtime: Runtime, key: str, viewer: Viewer) -> Media:
@@ -72,14 +73,14 @@ async def load_upload(runtime: Runtime, key: str, viewer: Viewer) -> Media:
         return await get_upload(session, key, viewer=viewer)
 
 
-async def convert_or_fail_post(runtime: Runtime, upload: Media, viewer: Viewer) -> None:
+async def convert_or_fail_post(runtime: Runtime, upload: Media, viewer: Viewer) -> Media:
     try:
-        await convert_upload(runtime, upload)
+        return await convert_upload(runtime, upload, viewer)
     except ApiError:
         media = await load_upload(runtime, upload.key, viewer)
         # A concurrent confirmation finished first and deleted the original.
         if media.status is MediaStatus.CONFIRMED:
-            return
+            return media
         if media.post_id:
             async with runtime.begin_transaction() as session:
                 await fail_post_upload(session, media.post_id)
@@ -89,8 +90,7 @@ async def convert_or_fail_post(runtime: Runtime, upload: Media, viewer: Viewer) 
 async def confirm_upload(runtime: Runtime, key: str, *, viewer: Viewer) -> MediaOutput:
     media = await load_upload(runtime, key, viewer)
     if media.status is MediaStatus.PENDING:
-        await convert_or_fail_post(runtime, media, viewer)
-        media = await load_upload(runtime, key, viewer)
+        media = await convert_or_fail_post(runtime, media, viewer)
     if media.post_id:
         async with runtime.begin_transaction() as session:
             await publish_post_if_complete(session, media.post_id, now=runtime.adapters.get_now())
