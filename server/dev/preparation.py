@@ -16,14 +16,15 @@ from dev.sample_data import (
     moderation,
     music,
     posts,
-    rankings,
     relationships,
-    scores,
-    search,
     trending_notes,
 )
 from dev.test_logins import DEV_ISSUER
 from fanchant.features.catalog.service import load_catalog
+from fanchant.features.music.tasks import recognize_music_videos
+from fanchant.features.rankings.tasks import rank_artists, rank_songs
+from fanchant.features.scores.tasks import snapshot_trend_scores
+from fanchant.features.search.tasks import count_hashtags
 from fanchant.models.users import User
 from fanchant.runtime import Runtime
 
@@ -41,10 +42,13 @@ SAMPLE_LOADERS = (
     music.load_samples,
     messages.load_samples,
     moderation.load_samples,
-    scores.load_samples,
+    # The items now have likes and comments.
+    snapshot_trend_scores,
     trending_notes.load_samples,
-    rankings.load_samples,
-    search.load_samples,
+    recognize_music_videos,
+    rank_artists,
+    rank_songs,
+    count_hashtags,
 )
 
 DEV_URL_PATTERN = "^http://[^/]+/dev/"

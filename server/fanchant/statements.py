@@ -2,9 +2,12 @@
 
 from typing import Any
 
-from sqlalchemy import CursorResult, Executable
+from sqlalchemy import CursorResult, Executable, Uuid, bindparam
 from sqlalchemy.orm import Session
 from sqlmodel.ext.asyncio.session import AsyncSession
+
+# The requesting account, or null for a guest.
+VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 
 
 async def run_statement(

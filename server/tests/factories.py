@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from sqlmodel import func, select
+from sqlmodel import func, select, update
 
 from fanchant.features.content.service import rebuild_artist_links
 from fanchant.models.artists import Artist, ArtistType
@@ -24,6 +24,14 @@ async def insert_row(session, row):
 
 async def count_rows(session, model):
     return await session.scalar(select(func.count()).select_from(model))
+
+
+async def read_column(session, row, column_name):
+    return await session.scalar(select(getattr(type(row), column_name)).filter_by(id=row.id))
+
+
+async def update_row(session, row, **values):
+    await session.exec(update(type(row)).filter_by(id=row.id).values(values))
 
 
 async def create_user(session, **fields):

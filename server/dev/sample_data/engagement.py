@@ -7,7 +7,7 @@ from sqlalchemy import any_
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dev.sample_data.crowd import insert_crowd, insert_crowd_activity
+from dev.sample_data.bulk_accounts import insert_bulk_accounts, insert_bulk_activity
 from dev.test_logins import get_sample_user_id
 from fanchant.features.comments.schemas import CreateCommentInput
 from fanchant.features.comments.service import create_comment
@@ -111,8 +111,8 @@ async def load_samples(runtime: Runtime, now: datetime) -> None:
     async with runtime.begin_transaction() as session:
         items = await session.exec(select(ContentItem).order_by(col(ContentItem.published_at)))
         posts = (await session.exec(select(Post).filter_by(status=PostStatus.LIVE))).all()
-        await insert_crowd(session, runtime.settings.public_url, now)
-        await insert_crowd_activity(session, [*items, *posts], now)
+        await insert_bulk_accounts(session, runtime.settings.public_url, now)
+        await insert_bulk_activity(session, [*items, *posts], now)
 
     async with runtime.begin_transaction() as session:
         for user_id in LOGIN_USER_IDS:

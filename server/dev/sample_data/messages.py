@@ -7,8 +7,8 @@ from uuid import UUID, uuid4
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dev.sample_data.conversations import DMS, GROUP, GROUP_NAME, OPEN_CHATS, SampleMessage
 from dev.sample_data.media import SAMPLE_MEDIA_DIRECTORY
-from dev.sample_data.message_scripts import DMS, GROUP, GROUP_NAME, OPEN_CHATS, SampleMessage
 from dev.test_logins import get_sample_user_id
 from fanchant.adapters.storage import MediaStorage
 from fanchant.features.conversations.direct import open_dm
@@ -27,7 +27,7 @@ from fanchant.runtime import Runtime
 
 
 @dataclass
-class ScriptLoader:
+class ConversationLoader:
     session: AsyncSession
     storage: MediaStorage
     now: datetime
@@ -83,7 +83,7 @@ class ScriptLoader:
 async def load_samples(runtime: Runtime, now: datetime) -> None:
     created_at = now - timedelta(days=7)
     async with runtime.begin_transaction() as session:
-        loader = ScriptLoader(session, runtime.adapters.storage, now)
+        loader = ConversationLoader(session, runtime.adapters.storage, now)
         group_id = await create_group(
             session,
             {get_sample_user_id(sample.handle) for sample in GROUP},

@@ -23,27 +23,31 @@ FEEDBACK_BY_HANDLE = {
 
 async def load_samples(runtime: Runtime, now: datetime) -> None:
     async with runtime.begin_transaction() as session:
-        reseller = User(
+        reported_user = User(
             issuer=DEV_ISSUER,
             subject="reseller",
             handle="cheap_tix_4u",
             bio="Front row tickets for every tour. Pay first, no refunds. DM me!!!",
             created_at=now,
         )
-        session.add(reseller)
+        session.add(reported_user)
         posts = await session.exec(
             select(Post.id)
             .filter_by(author_id=get_sample_user_id("purple_hour"))
             .order_by(col(Post.created_at).desc())
             .limit(1)
         )
-        spam = CreateReportInput(
-            target_type=ReportTargetType.USER, target_id=reseller.id, reason=ReportReason.SPAM
+        user_report = CreateReportInput(
+            target_type=ReportTargetType.USER, target_id=reported_user.id, reason=ReportReason.SPAM
         )
-        complaint = CreateReportInput(
+        post_report = CreateReportInput(
             target_type=ReportTargetType.POST, target_id=posts.one(), reason=ReportReason.OTHER
         )
-        reports = [("carat_cam", complaint), ("candy_bong", spam), ("my_winter", spam)]
+        reports = [
+            ("carat_cam", post_report),
+            ("candy_bong", user_report),
+            ("my_winter", user_report),
+        ]
         for age_hours, (handle, report) in enumerate(reports, start=1):
             created_at = now - timedelta(hours=age_hours)
             await create_report(

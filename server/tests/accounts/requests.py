@@ -1,6 +1,7 @@
 from fanchant.features.accounts.tasks import purge_deleted_accounts
 from tests.fixtures.application import NOW
 from tests.fixtures.clients import build_client
+from tests.requests import list_items
 
 
 async def request_session(guest_client, subject="new", **fields):
@@ -27,13 +28,5 @@ async def block_user(client, user):
     return await client.post("/blocks", json={"userId": str(user.id)})
 
 
-async def get_json(client, path, **params):
-    return (await client.get(path, params=params)).raise_for_status().json()
-
-
 async def list_handles(client, path, **params):
-    return [item["handle"] for item in (await get_json(client, path, **params))["items"]]
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
+    return [item["handle"] for item in await list_items(client, path, **params)]

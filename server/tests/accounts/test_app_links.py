@@ -1,6 +1,6 @@
 import pytest
 
-from tests.accounts.requests import get_json
+from tests.requests import get_json
 
 ANDROID_PATH = "/.well-known/assetlinks.json"
 APPLE_PATH = "/.well-known/apple-app-site-association"

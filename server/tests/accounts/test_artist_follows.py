@@ -5,9 +5,9 @@ from sqlmodel import update
 
 from fanchant.api.input_limits import LIMITS
 from fanchant.models.artists import Artist
-from tests.accounts.requests import get_error, get_json
 from tests.factories import create_artist
 from tests.fixtures.application import NOW
+from tests.requests import get_error, get_json
 
 
 @pytest.fixture(autouse=True)

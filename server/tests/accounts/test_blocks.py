@@ -1,8 +1,9 @@
 import asyncio
 
 from fanchant.models.relationships import Follow
-from tests.accounts.requests import block_user, follow_user, get_error, get_json, list_handles
+from tests.accounts.requests import block_user, follow_user, list_handles
 from tests.factories import count_rows, create_block, create_follow
+from tests.requests import get_error, get_json
 
 
 async def test_blocked_account_is_listed_once(fan_client, other_fan):

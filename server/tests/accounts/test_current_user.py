@@ -1,8 +1,9 @@
 import pytest
 
-from tests.accounts.requests import get_error, get_json, sign_in
+from tests.accounts.requests import sign_in
 from tests.factories import create_user
 from tests.media.requests import upload_media
+from tests.requests import get_error, get_json
 
 HEART_ON_FIRE = "❤️‍🔥"
 

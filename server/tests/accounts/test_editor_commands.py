@@ -4,7 +4,7 @@ import pytest
 from typer.testing import CliRunner
 
 from fanchant.cli import app
-from tests.accounts.requests import get_json
+from tests.requests import get_json
 
 
 @pytest.fixture

@@ -8,8 +8,8 @@ from fanchant.features.accounts.tasks import purge_deleted_accounts
 from fanchant.features.feedback.routes import FEEDBACK_RATE_LIMIT
 from fanchant.features.feedback.tasks import mail_pending_feedback
 from fanchant.models.feedback import Feedback
-from tests.accounts.requests import get_error, get_json
 from tests.fixtures.application import NOW
+from tests.requests import get_error, get_json
 
 
 class RecordingMailer:

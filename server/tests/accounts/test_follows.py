@@ -2,9 +2,10 @@ import pytest
 
 from fanchant.api.pagination import PAGE_SIZE
 from fanchant.models.relationships import Follow
-from tests.accounts.requests import follow_user, get_json, list_handles
+from tests.accounts.requests import follow_user, list_handles
 from tests.factories import count_rows, create_block, create_follow, create_post, create_user
 from tests.fixtures.application import NOW
+from tests.requests import get_json
 
 
 async def create_followers(session, followee, count):
@@ -133,7 +134,7 @@ async def test_suggestions_include_followers(fan_client, fan, other_fan, session
     assert await list_handles(fan_client, "/me/suggested-fans") == ["other_fan"]
 
 
-async def test_suggestions_omit_accounts_that_need_no_follow(fan_client, fan, other_fan, session):
+async def test_suggestions_omit_ineligible_accounts(fan_client, fan, other_fan, session):
     blocker = await create_user(session)
     suspended_fan = await create_user(session, suspension_reason="Spam")
     await create_block(session, blocker, fan)

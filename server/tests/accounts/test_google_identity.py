@@ -6,8 +6,8 @@ from requests.adapters import HTTPAdapter
 from fanchant.models.users import User
 from fanchant.production import create_production_adapters
 from tests.accounts.fake_google import FakeGoogle, generate_private_key, sign_id_token
-from tests.accounts.requests import get_error
 from tests.factories import count_rows
+from tests.requests import get_error
 
 GRANT = {"code": "granted-code", "codeVerifier": "verifier"}
 

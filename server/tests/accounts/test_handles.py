@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.accounts.requests import get_error, get_json, sign_in
+from tests.accounts.requests import sign_in
+from tests.requests import get_error, get_json
 
 
 async def get_handle_status(client, handle):

@@ -1,9 +1,9 @@
 from datetime import timedelta
 
 from fanchant.models.posts import PostStatus
-from tests.accounts.requests import get_json
 from tests.factories import create_follow, create_post, create_user
 from tests.fixtures.application import NOW
+from tests.requests import get_json
 
 
 async def test_profile_counts_followers_and_followees(fan_client, fan, other_fan, editor, session):

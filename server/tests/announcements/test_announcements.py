@@ -4,6 +4,7 @@ import pytest
 
 from tests.factories import create_missing_artists
 from tests.fixtures.application import NOW
+from tests.requests import list_items
 
 FIELDS = {
     "artistId": "twice",
@@ -19,7 +20,7 @@ async def announcement(editor_client, session):
 
 
 async def list_texts(client, path="/announcements"):
-    return [item["text"] for item in (await client.get(path)).json()["items"]]
+    return [item["text"] for item in await list_items(client, path)]
 
 
 async def test_guest_sees_a_pinned_announcement(guest_client, announcement):

@@ -3,6 +3,7 @@ import pytest
 from fanchant.features.articles.tasks import publish_due_articles
 from tests.factories import create_artist
 from tests.media.requests import upload_media
+from tests.requests import list_items
 
 ARTICLE_BODY = {
     "title": "Lightstick oceans",
@@ -29,13 +30,9 @@ async def update_article(editor_client, article, **fields):
     return (await editor_client.put(path, json=ARTICLE_BODY | fields)).raise_for_status().json()
 
 
-async def get_items(client, path):
-    return (await client.get(path)).raise_for_status().json()["items"]
-
-
 async def test_guest_reads_a_published_article(editor_client, guest_client):
     await create_article(editor_client)
-    [summary] = await get_items(guest_client, "/articles")
+    [summary] = await list_items(guest_client, "/articles")
 
     response = await guest_client.get(f"/articles/{summary['id']}")
 
@@ -45,7 +42,7 @@ async def test_guest_reads_a_published_article(editor_client, guest_client):
 async def test_published_article_enters_its_artists_feed(editor_client, guest_client):
     article = await create_article(editor_client)
 
-    [item] = await get_items(guest_client, "/feed?artists=twice")
+    [item] = await list_items(guest_client, "/feed?artists=twice")
 
     assert (item["id"], item["sourceType"]) == (article["id"], "editorial")
 
@@ -53,7 +50,7 @@ async def test_published_article_enters_its_artists_feed(editor_client, guest_cl
 async def test_hashtags_come_from_the_text_and_the_artists(editor_client, guest_client):
     await create_article(editor_client, body="## Heading\n\nSee #ConcertDiary")
 
-    [item] = await get_items(guest_client, "/feed?artists=twice")
+    [item] = await list_items(guest_client, "/feed?artists=twice")
 
     assert item["hashtags"] == ["concertdiary", "twice"]
 
@@ -61,7 +58,7 @@ async def test_hashtags_come_from_the_text_and_the_artists(editor_client, guest_
 async def test_reading_time_is_rounded_up(editor_client, guest_client):
     await create_article(editor_client, body="word " * 201)
 
-    [summary] = await get_items(guest_client, "/articles")
+    [summary] = await list_items(guest_client, "/articles")
 
     assert summary["readingMinutes"] == 2
 
@@ -81,7 +78,7 @@ async def test_scheduled_article_is_not_listed_early(editor_client, runtime, clo
 
     await publish_due_articles(runtime, clock.now)
 
-    assert await get_items(editor_client, path) == []
+    assert await list_items(editor_client, path) == []
 
 
 @pytest.mark.parametrize("path", ["/articles", "/feed?artists=twice"])
@@ -91,7 +88,7 @@ async def test_scheduled_article_is_listed_at_its_time(editor_client, runtime, c
 
     await publish_due_articles(runtime, clock.now)
 
-    [item] = await get_items(editor_client, path)
+    [item] = await list_items(editor_client, path)
     assert item["publishedAt"] == SCHEDULE["publishedAt"]
 
 
@@ -100,7 +97,7 @@ async def test_edit_reaches_the_feed_item(editor_client):
 
     await update_article(editor_client, article, title="Oceans of light")
 
-    [item] = await get_items(editor_client, "/feed?artists=twice")
+    [item] = await list_items(editor_client, "/feed?artists=twice")
     assert item["title"] == "Oceans of light"
 
 
@@ -119,7 +116,7 @@ async def test_withdrawn_article_leaves_the_feed(editor_client):
 
     await update_article(editor_client, article, status="draft")
 
-    assert await get_items(editor_client, "/feed?artists=twice") == []
+    assert await list_items(editor_client, "/feed?artists=twice") == []
 
 
 async def test_republished_article_keeps_its_likes(editor_client, fan_client):
@@ -138,7 +135,7 @@ async def test_deleted_article_is_not_listed(editor_client, path):
 
     await editor_client.delete(f"/editor/articles/{article['id']}")
 
-    assert await get_items(editor_client, path) == []
+    assert await list_items(editor_client, path) == []
 
 
 async def test_draft_needs_only_a_title(editor_client):

@@ -2,6 +2,7 @@ import pytest
 
 from fanchant.features.blocked_terms.errors import BlockedTermError
 from fanchant.features.blocked_terms.service import contains_term, reject_blocked_terms
+from tests.requests import list_items
 
 
 async def block_term(editor_client, term):
@@ -43,7 +44,7 @@ async def test_deleted_term_leaves_the_list(editor_client):
 
     await editor_client.delete(f"/editor/blocked-terms/{blocked_term['id']}")
 
-    assert (await editor_client.get("/editor/blocked-terms")).json()["items"] == []
+    assert await list_items(editor_client, "/editor/blocked-terms") == []
 
 
 async def test_second_page_continues_the_alphabetical_list(editor_client):
@@ -59,7 +60,7 @@ async def test_second_page_continues_the_alphabetical_list(editor_client):
 async def test_blocking_a_term_is_audited(editor_client, editor):
     await block_term(editor_client, "scam")
 
-    [entry] = (await editor_client.get("/editor/audit-log")).json()["items"]
+    [entry] = await list_items(editor_client, "/editor/audit-log")
 
     assert (entry["editor"]["id"], entry["action"], entry["targetLabel"]) == (
         str(editor.id),

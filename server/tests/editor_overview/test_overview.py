@@ -63,7 +63,7 @@ async def test_week_with_only_a_draft_has_no_giveaway(editor_client, session):
     assert (await get_overview(editor_client))["weekWithoutGiveaway"] == "2027-01-11"
 
 
-async def test_two_covered_weeks_need_no_attention(editor_client, session):
+async def test_week_is_null_when_both_weeks_have_a_giveaway(editor_client, session):
     await create_giveaway(session, ends_at=NOW)
     await create_giveaway(session, ends_at=NOW + timedelta(weeks=1))
 

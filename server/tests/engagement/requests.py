@@ -1,8 +1,7 @@
 from uuid import uuid4
 
-from sqlmodel import select, update
-
 from fanchant.models.posts import Post
+from tests.requests import list_items
 
 
 def build_reference(target):
@@ -27,10 +26,6 @@ async def create_comment(client, target, text="So good", **fields):
     return (await send_comment(client, target, text, **fields)).raise_for_status().json()
 
 
-async def list_items(client, path, **params):
-    return (await client.get(path, params=params)).raise_for_status().json()["items"]
-
-
 async def list_comments(client, target):
     return await list_items(client, "/comments", **build_reference(target))
 
@@ -41,11 +36,3 @@ async def list_notifications(client, **params):
 
 async def get_unread_count(client):
     return (await client.get("/notifications/unread-count")).json()["unreadCount"]
-
-
-async def read_column(session, row, column_name):
-    return await session.scalar(select(getattr(type(row), column_name)).filter_by(id=row.id))
-
-
-async def update_row(session, row, **values):
-    await session.exec(update(type(row)).filter_by(id=row.id).values(values))

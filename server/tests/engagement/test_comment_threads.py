@@ -1,11 +1,6 @@
-from tests.engagement.requests import (
-    build_reference,
-    create_comment,
-    list_comments,
-    list_items,
-    update_row,
-)
-from tests.factories import create_block
+from tests.engagement.requests import build_reference, create_comment, list_comments
+from tests.factories import create_block, update_row
+from tests.requests import list_items
 
 
 async def test_guest_reads_comments_on_an_item(guest_client, fan_client, item):
@@ -56,9 +51,13 @@ async def test_new_comment_between_pages_repeats_and_skips_nothing(fan_client, c
     clock.advance(seconds=1)
     await create_comment(fan_client, item)
 
-    rest = await list_items(fan_client, "/comments", **reference, cursor=first_page["nextCursor"])
+    later_comments = await list_items(
+        fan_client, "/comments", **reference, cursor=first_page["nextCursor"]
+    )
 
-    assert sorted(comment["id"] for comment in first_page["items"] + rest) == sorted(expected_ids)
+    assert sorted(comment["id"] for comment in first_page["items"] + later_comments) == sorted(
+        expected_ids
+    )
 
 
 async def test_removed_root_with_replies_is_a_placeholder(fan_client, other_fan_client, item):

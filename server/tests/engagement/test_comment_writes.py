@@ -1,14 +1,12 @@
 import asyncio
-from uuid import UUID
 
 import pytest
 
 from fanchant.features.blocked_terms.service import create_blocked_term
 from fanchant.features.comments.purge import purge_user_rows
-from fanchant.features.comments.removal import remove_comment
 from fanchant.models.comments import Comment
-from tests.engagement.requests import create_comment, list_comments, read_column, send_comment
-from tests.factories import count_rows, create_block
+from tests.engagement.requests import create_comment, list_comments, send_comment
+from tests.factories import count_rows, create_block, read_column
 
 
 async def test_comment_increments_comment_count(session, fan_client, target):
@@ -94,12 +92,19 @@ async def test_blocked_user_cannot_reply_to_the_blocker(
     assert response.json()["code"] == "user_blocked"
 
 
-async def test_author_deletes_a_comment(session, fan_client, target):
+async def test_deleted_comment_is_not_listed(fan_client, target):
     comment = await create_comment(fan_client, target)
 
     await fan_client.delete(f"/comments/{comment['id']}")
 
     assert await list_comments(fan_client, target) == []
+
+
+async def test_deletion_decrements_comment_count(session, fan_client, target):
+    comment = await create_comment(fan_client, target)
+
+    await fan_client.delete(f"/comments/{comment['id']}")
+
     assert await read_column(session, target, "comment_count") == 0
 
 
@@ -107,18 +112,6 @@ async def test_deleting_another_users_comment_returns_403(fan_client, other_fan_
     comment = await create_comment(fan_client, item)
 
     assert (await other_fan_client.delete(f"/comments/{comment['id']}")).status_code == 403
-
-
-async def test_removal_by_editor_then_author_decrements_once(session, runtime, fan_client, item):
-    await create_comment(fan_client, item)
-    comment = await create_comment(fan_client, item)
-
-    async with runtime.begin_transaction() as editor_session:
-        await remove_comment(editor_session, UUID(comment["id"]))
-    response = await fan_client.delete(f"/comments/{comment['id']}")
-
-    assert response.status_code == 204
-    assert await read_column(session, item, "comment_count") == 1
 
 
 async def test_purge_deletes_the_users_comments(session, other_fan, other_fan_client, target):

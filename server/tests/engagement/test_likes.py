@@ -7,8 +7,16 @@ from fanchant.models.content import ContentStatus
 from fanchant.models.likes import Like
 from fanchant.models.notifications import NotificationAction
 from fanchant.models.posts import PostStatus
-from tests.engagement.requests import list_items, read_column, send_like, send_unlike, update_row
-from tests.factories import count_rows, create_block, create_post, create_user
+from tests.engagement.requests import send_like, send_unlike
+from tests.factories import (
+    count_rows,
+    create_block,
+    create_post,
+    create_user,
+    read_column,
+    update_row,
+)
+from tests.requests import list_items
 
 
 async def test_like_increments_like_count(other_fan_client, target):
@@ -25,12 +33,19 @@ async def test_repeated_like_counts_once(other_fan_client, target):
     assert response.json()["likeCount"] == 1
 
 
-async def test_unlike_deletes_the_row(session, other_fan_client, target):
+async def test_unlike_decrements_like_count(other_fan_client, target):
     await send_like(other_fan_client, target)
 
     response = await send_unlike(other_fan_client, target)
 
     assert response.json() == {"isLiked": False, "likeCount": 0}
+
+
+async def test_unlike_deletes_the_row(session, other_fan_client, target):
+    await send_like(other_fan_client, target)
+
+    await send_unlike(other_fan_client, target)
+
     assert await count_rows(session, Like) == 0
 
 

@@ -10,9 +10,8 @@ from tests.engagement.requests import (
     list_notifications,
     send_like,
     send_unlike,
-    update_row,
 )
-from tests.factories import count_rows, create_block, create_post
+from tests.factories import count_rows, create_block, create_post, update_row
 
 
 @pytest.fixture(autouse=True)

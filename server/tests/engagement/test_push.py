@@ -1,3 +1,4 @@
+import pytest
 from sqlmodel import select
 
 from fanchant.features.push.purge import purge_user_rows
@@ -33,10 +34,11 @@ async def test_new_token_replaces_the_sessions_earlier_one(session, fan, fan_cli
     assert await list_token_owners(session) == [("new-token", fan.id)]
 
 
-async def test_sign_out_deletes_the_token(session, fan_client):
+@pytest.mark.parametrize("path", ["/auth/session", "/me"], ids=["sign-out", "account deletion"])
+async def test_token_is_deleted_with_its_session(session, fan_client, path):
     await register_token(fan_client)
 
-    await fan_client.delete("/auth/session")
+    await fan_client.delete(path)
 
     assert await list_token_owners(session) == []
 

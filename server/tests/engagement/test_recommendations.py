@@ -2,8 +2,9 @@ import pytest
 
 from fanchant.features.recommendations.purge import purge_user_rows
 from fanchant.models.recommendations import Recommendation
-from tests.engagement.requests import build_reference, list_items, list_notifications
+from tests.engagement.requests import build_reference, list_notifications
 from tests.factories import count_rows, create_follow
+from tests.requests import list_items
 
 
 @pytest.fixture(autouse=True)

@@ -4,14 +4,10 @@ from sqlmodel import select, update
 from fanchant.models.media import Media, MediaFileKind, MediaPurpose
 from fanchant.models.messages import Conversation, ConversationKind, ConversationMember, Message
 from fanchant.models.reports import Report, ReportStatus
-from tests.engagement.requests import create_comment, update_row
-from tests.factories import count_rows, insert_row
+from tests.engagement.requests import create_comment
+from tests.factories import count_rows, insert_row, update_row
 from tests.fixtures.application import NOW
-
-
-async def send_report(client, target_type, target_id):
-    body = {"targetType": target_type, "targetId": str(target_id), "reason": "spam"}
-    return await client.post("/reports", json=body)
+from tests.moderation.requests import send_report
 
 
 async def get_only_report(session):

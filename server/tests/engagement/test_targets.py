@@ -1,6 +1,6 @@
 from fanchant.features.targets.service import get_target_previews
 from fanchant.models.content import ContentStatus
-from tests.engagement.requests import update_row
+from tests.factories import update_row
 
 
 async def test_previews_cover_items_and_posts(session, fan, item, post):

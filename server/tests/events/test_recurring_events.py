@@ -113,5 +113,5 @@ async def test_lookup_finds_a_birthday_whose_name_has_a_period(guest_client, ses
 @pytest.mark.parametrize(
     ("number", "expected"), [(1, "1st"), (2, "2nd"), (3, "3rd"), (11, "11th"), (22, "22nd")]
 )
-def test_format_ordinal(number, expected):
+def test_ordinal_has_its_english_suffix(number, expected):
     assert format_ordinal(number) == expected

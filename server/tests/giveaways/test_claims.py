@@ -85,6 +85,15 @@ async def test_next_ticket_succeeds_after_seven_days(giveaway_id, entrants, runt
 
     giveaway = await get_giveaway(entrants[1].client, giveaway_id)
     assert giveaway["winnerIds"] == [str(entrants[1].user.id)]
+
+
+@pytest.mark.usefixtures("winner")
+async def test_successor_gets_seven_days_to_claim(giveaway_id, entrants, runtime, clock):
+    clock.advance(days=7)
+
+    await appoint_giveaway_successors(runtime, clock.now)
+
+    giveaway = await get_giveaway(entrants[1].client, giveaway_id)
     assert giveaway["ownAward"] == {"status": "pending", "claimDeadline": "2027-01-23T12:00:00Z"}
 
 

@@ -5,10 +5,10 @@ from sqlmodel import select, update
 
 from fanchant.features.giveaways import draw_format
 from fanchant.features.giveaways.tasks import close_ended_giveaways
-from fanchant.models.giveaways import GiveawayAward
+from fanchant.models.giveaways import Giveaway, GiveawayAward
 from fanchant.models.notifications import Notification
-from fanchant.models.users import User, UserRole
-from tests.factories import count_rows
+from fanchant.models.users import UserRole
+from tests.factories import count_rows, update_row
 from tests.fixtures.application import NOW
 from tests.giveaways.requests import (
     create_open_giveaway,
@@ -18,6 +18,7 @@ from tests.giveaways.requests import (
     get_giveaway,
     get_outcomes,
 )
+from tests.requests import list_items
 
 
 async def test_ticket_list_is_secret_while_open(guest_client, giveaway_id, runtime, clock):
@@ -65,6 +66,12 @@ async def test_only_the_winner_is_notified(session, winner):
     assert (await session.exec(select(Notification.user_id))).all() == [winner.user.id]
 
 
+async def test_notification_targets_the_giveaway(giveaway_id, winner):
+    [notification] = await list_items(winner.client, "/notifications")
+
+    assert (notification["targetType"], notification["targetId"]) == ("giveaway", giveaway_id)
+
+
 async def test_open_giveaway_cannot_be_drawn(editor_client, giveaway_id):
     response = await draw_giveaway(editor_client, giveaway_id)
 
@@ -95,16 +102,26 @@ async def test_all_win_when_there_are_too_few_entrants(editor_client, fan_client
 async def test_ineligible_account_is_listed_as_excluded(
     editor_client, giveaway_id, entrants, session, fields
 ):
-    await session.exec(update(User).filter_by(id=entrants[0].user.id).values(fields))
+    await update_row(session, entrants[0].user, **fields)
 
     await draw_giveaway(editor_client, giveaway_id)
 
     assert await get_outcomes(editor_client, giveaway_id) == ["excluded", "won"]
 
 
+async def test_exclusion_leaves_no_prize_without_a_winner(
+    editor_client, giveaway_id, entrants, session
+):
+    await session.exec(update(Giveaway).values(winner_count=2))
+    await update_row(session, entrants[1].user, suspension_reason="Spam")
+
+    await draw_giveaway(editor_client, giveaway_id)
+
+    assert await get_outcomes(editor_client, giveaway_id) == ["won", "excluded", "won"]
+
+
 async def test_excluded_ticket_names_no_account(editor_client, giveaway_id, entrants, session):
-    suspension = update(User).filter_by(id=entrants[0].user.id).values(suspension_reason="Spam")
-    await session.exec(suspension)
+    await update_row(session, entrants[0].user, suspension_reason="Spam")
 
     await draw_giveaway(editor_client, giveaway_id)
 

@@ -9,6 +9,7 @@ from tests.giveaways.requests import (
     update_giveaway,
 )
 from tests.media.requests import upload_media
+from tests.requests import list_items
 
 
 async def repeat_giveaway(editor_client, giveaway_id):
@@ -18,7 +19,7 @@ async def repeat_giveaway(editor_client, giveaway_id):
 async def test_draft_is_hidden_from_fans(editor_client, fan_client):
     draft_id = await create_draft(editor_client)
 
-    assert (await fan_client.get("/giveaways")).json()["items"] == []
+    assert await list_items(fan_client, "/giveaways") == []
     assert (await fan_client.get(f"/giveaways/{draft_id}")).status_code == 404
 
 
@@ -83,7 +84,7 @@ async def test_unknown_artist_is_refused(editor_client):
 async def test_giveaway_without_entries_can_be_deleted(editor_client, giveaway_id):
     await editor_client.delete(f"/editor/giveaways/{giveaway_id}")
 
-    assert (await editor_client.get("/editor/giveaways")).json()["items"] == []
+    assert await list_items(editor_client, "/editor/giveaways") == []
 
 
 async def test_giveaway_with_entries_cannot_be_deleted(editor_client, fan_client, giveaway_id):

@@ -1,10 +1,11 @@
 import pytest
 
 from tests.giveaways.requests import claim_prize
+from tests.requests import list_items
 
 
 async def get_listed_giveaway(editor_client):
-    [giveaway] = (await editor_client.get("/editor/giveaways")).json()["items"]
+    [giveaway] = await list_items(editor_client, "/editor/giveaways")
     return giveaway
 
 

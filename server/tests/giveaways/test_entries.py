@@ -8,12 +8,13 @@ from tests.giveaways.requests import (
     enter_giveaway,
     get_giveaway,
 )
+from tests.requests import list_items
 
 
 async def test_entrant_sees_their_own_ticket(fan_client, giveaway_id):
     ticket = (await enter_giveaway(fan_client, giveaway_id)).json()["ownTicket"]
 
-    [giveaway] = (await fan_client.get("/giveaways")).json()["items"]
+    [giveaway] = await list_items(fan_client, "/giveaways")
 
     assert ticket is not None
     assert giveaway["ownTicket"] == ticket

@@ -45,7 +45,7 @@ async def test_purge_erases_delivery_details(giveaway_id, winner, session):
     assert (await session.exec(select(GiveawayAward.delivery_details))).all() == [None]
 
 
-async def test_unsent_prize_of_a_purged_winner_passes_on(
+async def test_unsent_prize_of_a_purged_winner_gets_a_successor(
     giveaway_id, winner, session, runtime, clock
 ):
     await claim_prize(winner.client, giveaway_id)

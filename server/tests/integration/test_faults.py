@@ -50,7 +50,9 @@ async def send_traffic(
 ):
     users = [await create_user(session) for _ in range(FAN_COUNT)]
     groups = [users[index::GROUP_COUNT] for index in range(GROUP_COUNT)]
-    group_ids = [await chat.create_group_chat(runtime, admin, rest) for admin, *rest in groups]
+    group_ids = [
+        await chat.create_group_chat(runtime, admin, members) for admin, *members in groups
+    ]
     fans = [
         RetryingFan(
             user,

@@ -42,13 +42,13 @@ def wheel(wheel_path):
 
 @pytest.fixture
 def python_path(wheel_path, tmp_path):
-    """A new environment with the wheel. It borrows the dependencies, and needs no registry."""
+    """A new environment with the wheel. A .pth file adds the installed dependencies."""
     directory = tmp_path / "environment"
     venv.create(directory, symlinks=True)
     python_path = directory / "bin/python"
     pip = [sys.executable, "-m", "pip", "--python", python_path]
     subprocess.run([*pip, "install", "--no-index", "--no-deps", wheel_path], check=True)
-    # Python ignores the .pth files of a borrowed directory, so the checkout stays off sys.path.
+    # Python ignores the .pth files of the added directory, so the checkout stays off sys.path.
     [site_directory] = directory.glob("lib/*/site-packages")
     (site_directory / "dependencies.pth").write_text(sysconfig.get_path("purelib"))
     return python_path

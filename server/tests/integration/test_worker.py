@@ -1,11 +1,10 @@
 from datetime import timedelta
 
 import pytest
-from sqlmodel import select
 
 from fanchant.features.posts.tasks import expire_post_uploads
 from fanchant.models.posts import Post, PostStatus
-from tests.factories import create_post
+from tests.factories import create_post, read_column
 from tests.integration.connections import wait_for_blocked_query
 
 
@@ -16,10 +15,6 @@ def create_stalled_post(session, fan, clock):
     )
 
 
-async def get_status(session, post):
-    return await session.scalar(select(Post.status).where(Post.id == post.id))
-
-
 async def test_worker_runs_a_queued_job(session, start_worker, queue_job, create_stalled_post):
     post = await create_stalled_post()
     worker = start_worker()
@@ -27,7 +22,7 @@ async def test_worker_runs_a_queued_job(session, start_worker, queue_job, create
     await queue_job(expire_post_uploads)
     await worker.wait_for_records(event="job_finished")
 
-    assert await get_status(session, post) is PostStatus.FAILED
+    assert await read_column(session, post, "status") is PostStatus.FAILED
 
 
 async def test_worker_runs_jobs_after_redis_restarts(
@@ -43,7 +38,7 @@ async def test_worker_runs_jobs_after_redis_restarts(
     await queue_job(expire_post_uploads)
     await worker.wait_for_records(event="job_finished", count=2)
 
-    assert await get_status(session, post) is PostStatus.FAILED
+    assert await read_column(session, post, "status") is PostStatus.FAILED
 
 
 async def test_job_queued_during_its_own_run_is_run_afterwards(
@@ -61,4 +56,4 @@ async def test_job_queued_during_its_own_run_is_run_afterwards(
         await worker.wait_for_records(event="job_skipped")
     await worker.wait_for_records(event="job_finished", count=2)
 
-    assert await get_status(session, second_post) is PostStatus.FAILED
+    assert await read_column(session, second_post, "status") is PostStatus.FAILED

@@ -124,7 +124,7 @@ async def test_message_image_needs_its_signature(fan_client):
     assert (await fan_client.get(url.partition("?")[0])).status_code == 403
 
 
-async def test_waiting_videos_hold_up_no_other_request(fan_client, settings, monkeypatch):
+async def test_queued_video_conversions_block_no_other_request(fan_client, settings, monkeypatch):
     has_started, may_finish = threading.Event(), threading.Event()
 
     def convert_slowly(*paths):

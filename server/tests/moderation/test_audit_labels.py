@@ -1,10 +1,11 @@
 from fanchant.features.moderation.purge import purge_user_rows
 from tests.factories import create_content_item
 from tests.moderation.requests import report_target
+from tests.requests import list_items
 
 
 async def get_audit_label(editor_client):
-    [entry] = (await editor_client.get("/editor/audit-log")).json()["items"]
+    [entry] = await list_items(editor_client, "/editor/audit-log")
     return entry["targetLabel"]
 
 

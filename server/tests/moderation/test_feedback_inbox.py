@@ -1,7 +1,10 @@
+from tests.requests import list_items
+
+
 async def test_feedback_is_listed_with_its_sender(editor_client, fan_client, fan):
     await fan_client.post("/feedback", json={"text": "Please add more bands"})
 
-    [entry] = (await editor_client.get("/editor/feedback")).json()["items"]
+    [entry] = await list_items(editor_client, "/editor/feedback")
 
     assert (entry["handle"], entry["text"]) == (fan.handle, "Please add more bands")
 
@@ -10,6 +13,6 @@ async def test_feedback_of_a_deleted_account_has_no_handle(editor_client, fan_cl
     await fan_client.post("/feedback", json={"text": "Goodbye"})
     await fan_client.delete("/me")
 
-    [entry] = (await editor_client.get("/editor/feedback")).json()["items"]
+    [entry] = await list_items(editor_client, "/editor/feedback")
 
     assert entry["handle"] is None

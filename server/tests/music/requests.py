@@ -1,3 +1,5 @@
+from tests.requests import list_items
+
 ALBUM_FIELDS = {
     "artistId": "twice",
     "title": "With YOU-th",
@@ -8,9 +10,8 @@ ALBUM_FIELDS = {
 
 
 async def list_albums(client):
-    return (await client.get("/artists/twice/albums")).raise_for_status().json()["items"]
+    return await list_items(client, "/artists/twice/albums")
 
 
 async def list_music_videos(client, artist_id="twice"):
-    response = await client.get(f"/artists/{artist_id}/music-videos")
-    return response.raise_for_status().json()["items"]
+    return await list_items(client, f"/artists/{artist_id}/music-videos")

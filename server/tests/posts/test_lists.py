@@ -9,7 +9,7 @@ from tests.factories import create_block, create_follow, create_post, create_use
 from tests.fixtures.application import NOW
 from tests.posts.requests import fetch_post, list_captions, publish_post
 
-each_filter = pytest.mark.parametrize(
+parametrize_filters = pytest.mark.parametrize(
     "params",
     [
         {},
@@ -81,7 +81,7 @@ async def test_hashtag_matches_in_any_case_and_normalization_form(fan_client):
     assert captions == ["#BTS뷔"]
 
 
-@each_filter
+@parametrize_filters
 async def test_pages_hold_every_post_once_newest_first(session, fan_client, followed_fan, params):
     for index in range(45):
         created_at = NOW - timedelta(minutes=index)
@@ -90,7 +90,7 @@ async def test_pages_hold_every_post_once_newest_first(session, fan_client, foll
     assert await list_captions(fan_client, **params) == [str(index) for index in range(45)]
 
 
-@each_filter
+@parametrize_filters
 async def test_blocked_author_is_hidden(session, fan, fan_client, followed_fan, params):
     await create_linked_post(session, followed_fan)
     await create_block(session, fan, followed_fan)
@@ -98,7 +98,7 @@ async def test_blocked_author_is_hidden(session, fan, fan_client, followed_fan, 
     assert await list_captions(fan_client, **params) == []
 
 
-@each_filter
+@parametrize_filters
 async def test_query_count_is_independent_of_the_row_count(
     session, fan_client, followed_fan, count_queries, params
 ):

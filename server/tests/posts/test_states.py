@@ -6,7 +6,14 @@ from fanchant.features.posts.tasks import expire_post_uploads
 from fanchant.models.posts import Post
 from tests.factories import count_rows
 from tests.media.requests import JPEG_BYTES, confirm_upload, put_file
-from tests.posts.requests import fetch_post, list_captions, publish_post, send_files, start_post
+from tests.posts.requests import (
+    fetch_post,
+    list_captions,
+    publish_post,
+    request_post,
+    send_files,
+    start_post,
+)
 
 
 async def get_status(client, post):
@@ -67,6 +74,21 @@ async def test_renewing_a_url_resumes_a_failed_post(fan_client):
     await fan_client.post(f"/media/{upload['key']}/upload-url")
 
     assert await get_status(fan_client, post) == "uploading"
+
+
+async def test_repeated_request_resumes_a_failed_post(fan_client):
+    post, uploads = await start_post(fan_client, clientPostId="draft-1")
+    await report_failure(fan_client, post)
+
+    response = await request_post(fan_client, uploads, clientPostId="draft-1")
+
+    assert response.json()["status"] == "uploading"
+
+
+async def test_live_post_has_the_thumb_of_its_first_file(fan_client):
+    post = await publish_post(fan_client, 3)
+
+    assert post["thumbUrl"] == post["media"][0]["thumbUrl"]
 
 
 async def test_post_is_dated_when_it_turns_live(fan_client, clock):

@@ -8,13 +8,14 @@ from fanchant.models.relationships import ArtistFollow
 from tests.factories import create_artist, create_missing_artists, create_user, insert_row
 from tests.fixtures.application import NOW
 from tests.rankings.factories import create_scored_item
+from tests.requests import list_items
 
 
 @pytest.fixture
 def compute_hot_scores(guest_client, runtime):
     async def compute_hot_scores():
         await rank_artists(runtime, NOW)
-        artists = (await guest_client.get("/artists")).json()["items"]
+        artists = await list_items(guest_client, "/artists")
         return {artist["id"]: artist["hotScore"] for artist in artists}
 
     return compute_hot_scores

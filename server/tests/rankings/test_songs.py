@@ -8,13 +8,14 @@ from fanchant.features.rankings.tasks import rank_songs
 from tests.fixtures.application import NOW
 from tests.music.factories import create_album, create_music_video
 from tests.rankings.factories import create_scored_item
+from tests.requests import list_items
 
 
 @pytest.fixture
 def compute_chart(guest_client, runtime):
     async def compute_chart():
         await rank_songs(runtime, NOW)
-        return (await guest_client.get("/songs")).json()["items"]
+        return await list_items(guest_client, "/songs")
 
     return compute_chart
 
@@ -108,4 +109,4 @@ async def test_deleted_album_leaves_the_chart_at_once(editor_client, session, co
 
     await editor_client.delete(f"/editor/albums/{album.id}")
 
-    assert (await editor_client.get("/songs")).json()["items"] == []
+    assert await list_items(editor_client, "/songs") == []

@@ -2,21 +2,16 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlmodel import col, select, update
+from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fanchant.access.users import UNPURGED_USER_IDS
 from fanchant.features import import_feature_modules
 from fanchant.jobs import PeriodicJob
 from fanchant.models.users import User, UserRole
 from fanchant.runtime import Runtime
 
 logger = structlog.get_logger()
-
-UNPURGED_USER_IDS_STATEMENT = (
-    select(User.id)
-    .where(col(User.deleted_at).is_not(None), col(User.purged_at).is_(None))
-    .order_by(col(User.deleted_at))
-)
 
 
 async def purge_account(session: AsyncSession, user_id: UUID, *, now: datetime) -> None:
@@ -40,7 +35,7 @@ async def purge_account(session: AsyncSession, user_id: UUID, *, now: datetime) 
 
 async def purge_deleted_accounts(runtime: Runtime, now: datetime) -> None:
     async with runtime.open_read_session() as session:
-        user_ids = (await session.exec(UNPURGED_USER_IDS_STATEMENT)).all()
+        user_ids = (await session.exec(UNPURGED_USER_IDS.order_by(col(User.deleted_at)))).all()
     for user_id in user_ids:
         try:
             async with runtime.begin_transaction() as session:

@@ -8,7 +8,7 @@ from fanchant.runtime import Runtime
 
 
 async def delete_expired_sessions(runtime: Runtime, now: datetime) -> None:
-    """Free the rows. Requests and sockets check expires_at themselves."""
+    """Delete the rows. Requests and sockets check expires_at themselves."""
     async with runtime.begin_transaction() as session:
         await session.exec(delete(UserSession).where(col(UserSession.expires_at) <= now))
 

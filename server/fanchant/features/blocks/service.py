@@ -11,11 +11,12 @@ from fanchant.api.pagination import Page, SortOrder, fetch_page
 from fanchant.database import select_columns
 from fanchant.errors import InvalidInputError
 from fanchant.features.follows.service import lock_user_pair, unfollow_user
-from fanchant.features.profiles.queries import FAN_SUMMARY_COLUMNS, VIEWER_ID
+from fanchant.features.profiles.queries import FAN_SUMMARY_COLUMNS
 from fanchant.features.profiles.schemas import FanSummary
 from fanchant.features.profiles.service import require_profile
 from fanchant.models.relationships import Block
 from fanchant.models.users import User
+from fanchant.statements import VIEWER_ID
 
 NEWEST_FIRST = SortOrder([col(Block.created_at), col(Block.blocked_id)], tuple[AwareDatetime, UUID])
 

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Uuid, bindparam, func, or_
+from sqlalchemy import bindparam, func, or_
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 
@@ -16,10 +16,10 @@ from fanchant.features.user_summaries.schemas import UserSummary
 from fanchant.models.comments import Comment
 from fanchant.models.likes import TargetType
 from fanchant.models.users import User
+from fanchant.statements import VIEWER_ID
 
 Reply = aliased(Comment, name="reply")
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 IS_VISIBLE = is_comment_visible(VIEWER_ID)
 REPLY_COUNT = (
     select(func.count())

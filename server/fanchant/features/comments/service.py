@@ -11,14 +11,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fanchant.access.blocks import require_no_block
 from fanchant.errors import InvalidInputError
 from fanchant.features.blocked_terms.service import reject_blocked_terms
-from fanchant.features.comments.queries import COMMENTS_STATEMENT, VIEWER_ID, build_comment
+from fanchant.features.comments.queries import COMMENTS_STATEMENT, build_comment
 from fanchant.features.comments.schemas import CommentContext, CommentOutput, CreateCommentInput
 from fanchant.features.comments.threads import get_comment_context
 from fanchant.features.notifications.service import notify_comment
 from fanchant.features.targets.counters import change_counter
 from fanchant.features.targets.service import Target, get_visible_target
 from fanchant.models.comments import Comment
-from fanchant.statements import run_statement
+from fanchant.statements import VIEWER_ID, run_statement
 
 HAS_CLIENT_ID = (col(Comment.author_id) == VIEWER_ID) & (
     col(Comment.client_comment_id) == bindparam("client_comment_id")

@@ -11,11 +11,12 @@ from fanchant.access.blocks import has_block_between
 from fanchant.access.follows import is_following
 from fanchant.access.users import IS_USER_VISIBLE
 from fanchant.database import select_columns
-from fanchant.features.profiles.queries import FAN_SUMMARY_COLUMNS, VIEWER_ID
+from fanchant.features.profiles.queries import FAN_SUMMARY_COLUMNS
 from fanchant.features.profiles.schemas import FanSummary
 from fanchant.models.posts import Post, PostStatus
 from fanchant.models.relationships import ArtistFollow, Follow
 from fanchant.models.users import User
+from fanchant.statements import VIEWER_ID
 
 # Bounds the work of one request, whatever the number of accounts.
 CANDIDATE_ROW_COUNT = 200

@@ -1,11 +1,10 @@
 """Gives prizes to tickets in the drawn order. The caller holds the lock of the giveaway's row."""
 
-from sqlalchemy import BindParameter
 from datetime import datetime, timedelta
 from itertools import islice
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, bindparam, exists, func, or_
+from sqlalchemy import BindParameter, ColumnElement, and_, any_, bindparam, exists, func, or_
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 

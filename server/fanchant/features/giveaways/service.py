@@ -38,7 +38,12 @@ OWN_TICKET_STATEMENT = select(GiveawayEntry.ticket).filter_by(
 CLAIMABLE_AWARD_STATEMENT = (
     select(GiveawayAward)
     .join(GiveawayEntry)
-    .where(col(GiveawayEntry.giveaway_id) == bindparam("giveaway_id"), col(GiveawayEntry.user_id) == bindparam("user_id"), awards.IS_AWARD_UNSENT, ~awards.is_claim_overdue(bindparam("now")))
+    .where(
+        col(GiveawayEntry.giveaway_id) == bindparam("giveaway_id"),
+        col(GiveawayEntry.user_id) == bindparam("user_id"),
+        awards.IS_AWARD_UNSENT,
+        ~awards.is_claim_overdue(bindparam("now")),
+    )
 )
 
 

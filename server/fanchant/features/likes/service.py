@@ -25,14 +25,14 @@ from fanchant.features.targets.schemas import TargetInput, TargetPreview
 from fanchant.features.targets.service import build_statement_per_target_type, get_visible_target
 from fanchant.models.likes import Like
 from fanchant.models.users import User
-from fanchant.statements import run_statement
+from fanchant.statements import VIEWER_ID, run_statement
 
 NEWEST_FIRST = SortOrder([col(Like.created_at), col(Like.id)], tuple[AwareDatetime, UUID])
 LIKED_TARGETS_STATEMENT = join_visible_targets(
     select_columns(TARGET_PREVIEW).select_from(Like),
     content_item_id=col(Like.content_item_id),
     post_id=col(Like.post_id),
-    viewer_id=bindparam("viewer_id"),
+    viewer_id=VIEWER_ID,
 ).where(col(Like.user_id) == bindparam("user_id"), VISIBLE_TARGET_ID.is_not(None))
 
 INSERT_STATEMENT = insert(Like).on_conflict_do_nothing().returning(col(Like.id))

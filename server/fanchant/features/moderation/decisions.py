@@ -1,9 +1,9 @@
 """What an editor decides about a reported target."""
 
-from sqlalchemy import bindparam
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -27,8 +27,6 @@ CLOSE_REPORTS_STATEMENT = (
     .returning(Report)
     .execution_options(synchronize_session=False)
 )
-
-
 
 
 async def close_reports(session: AsyncSession, target_id: UUID, status: ReportStatus) -> Report:

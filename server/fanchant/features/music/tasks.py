@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 
 from fanchant.features.music.discography_import import import_next_discography
-from fanchant.features.music.videos import store_recognized_videos
+from fanchant.features.music.video_recognition import store_recognized_videos
 from fanchant.jobs import PeriodicJob
 from fanchant.runtime import Runtime
 

@@ -1,10 +1,9 @@
 """Merges actions into one notification per recipient, type and target within GROUPING_WINDOW."""
 
-from sqlalchemy import DateTime
 from datetime import datetime, timedelta
-from uuid import UUID, uuid4, uuid5
+from uuid import UUID, uuid5
 
-from sqlalchemy import Uuid, bindparam, exists, func
+from sqlalchemy import DateTime, Uuid, bindparam, exists, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession

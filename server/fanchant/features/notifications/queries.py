@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, distinct, func, or_, true
+from sqlalchemy import bindparam, distinct, func, or_, true
 from sqlalchemy.orm import Bundle, aliased
 from sqlmodel import col, select
 
@@ -27,11 +27,11 @@ from fanchant.models.comments import Comment
 from fanchant.models.giveaways import Giveaway
 from fanchant.models.notifications import Notification, NotificationAction, NotificationType
 from fanchant.models.users import User
+from fanchant.statements import VIEWER_ID
 
 # The badge shows "99+" from here on.
 MAXIMUM_UNREAD_COUNT = 100
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 Actor = aliased(User, name="actor")
 
 

@@ -1,4 +1,4 @@
-"""What other features call to take an action back. A notification without actions is not listed."""
+"""What other features call to retract an action. A notification without actions is not listed."""
 
 from uuid import UUID
 

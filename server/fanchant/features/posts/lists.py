@@ -9,7 +9,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import ColumnElement, Uuid, bindparam, func, true
+from sqlalchemy import ColumnElement, bindparam, func, true
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,11 +21,11 @@ from fanchant.features.posts.queries import VISIBLE_POSTS
 from fanchant.features.posts.schemas import PostListQuery, PostOutput
 from fanchant.models.posts import Post, PostArtistLink
 from fanchant.models.relationships import Follow
+from fanchant.statements import VIEWER_ID
 from fanchant.text.hashtags import normalize_hashtag
 
 SCANNED_POST_COUNT = 1_000
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 NEWEST_POST_FIRST = SortOrder([col(Post.created_at), col(Post.id)], tuple[AwareDatetime, UUID])
 NEWEST_LINK_FIRST = SortOrder(
     [col(PostArtistLink.created_at), col(PostArtistLink.post_id)], tuple[AwareDatetime, UUID]

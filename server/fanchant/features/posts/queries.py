@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import SQLColumnExpression, bindparam, func, literal_column
+from sqlalchemy import SQLColumnExpression, func, literal_column
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Bundle
 from sqlmodel import col, select
@@ -17,6 +17,7 @@ from fanchant.models.media import Media, MediaStatus
 from fanchant.models.posts import Post
 from fanchant.models.relationships import Follow
 from fanchant.models.users import User
+from fanchant.statements import VIEWER_ID
 
 # One column per field of MediaOutput.
 CONFIRMED_MEDIA = (
@@ -77,6 +78,4 @@ def select_post_columns(viewer_id: UserIdExpression) -> ColumnSelect:
 
 
 # Takes the parameter viewer_id.
-VISIBLE_POSTS = select_post_columns(bindparam("viewer_id")).where(
-    is_post_visible(bindparam("viewer_id"))
-)
+VISIBLE_POSTS = select_post_columns(VIEWER_ID).where(is_post_visible(VIEWER_ID))

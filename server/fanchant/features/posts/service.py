@@ -10,9 +10,10 @@ from fanchant.errors import ForbiddenError, NotFoundError
 from fanchant.features.posts.queries import VISIBLE_POSTS, select_post_columns
 from fanchant.features.posts.schemas import PostOutput
 from fanchant.models.posts import Post
+from fanchant.statements import VIEWER_ID
 
-POST_STATEMENT = select_post_columns(bindparam("viewer_id")).where(
-    col(Post.id) == bindparam("post_id"), is_post_detail_visible(bindparam("viewer_id"))
+POST_STATEMENT = select_post_columns(VIEWER_ID).where(
+    col(Post.id) == bindparam("post_id"), is_post_detail_visible(VIEWER_ID)
 )
 POSTS_STATEMENT = VISIBLE_POSTS.where(
     col(Post.id) == any_(bindparam("post_ids", type_=ARRAY(Uuid)))

@@ -15,8 +15,8 @@ from fanchant.features.artist_follows.queries import FOLLOWED_ARTIST_IDS
 from fanchant.models.posts import Post
 from fanchant.models.relationships import Follow
 from fanchant.models.users import User
+from fanchant.statements import VIEWER_ID
 
-VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id")
 USER_ID: BindParameter[UUID] = bindparam("user_id")
 
 IS_FAN_LISTED = IS_USER_VISIBLE & ~has_blocked(VIEWER_ID, col(User.id))

@@ -24,7 +24,7 @@ from fanchant.models.comments import Comment
 from fanchant.models.content import ContentItem
 from fanchant.models.likes import Like, TargetType
 from fanchant.models.posts import Post
-from fanchant.statements import run_statement
+from fanchant.statements import VIEWER_ID, run_statement
 
 StatementT = TypeVar("StatementT", ColumnSelect, Delete)
 TargetedTable: TypeAlias = type[Bookmark | Comment | Like]
@@ -34,7 +34,7 @@ ITEM_ID_STATEMENT = select(ContentItem.id).where(
     col(ContentItem.id) == bindparam("target_id"), IS_CONTENT_ITEM_VISIBLE
 )
 AUTHOR_ID_STATEMENT = select(Post.author_id).where(
-    col(Post.id) == bindparam("target_id"), is_post_visible(bindparam("viewer_id"))
+    col(Post.id) == bindparam("target_id"), is_post_visible(VIEWER_ID)
 )
 
 
@@ -93,7 +93,7 @@ def build_previews_statement(*, is_guest: bool) -> ColumnSelect:
         select_columns(TARGET_PREVIEW).select_from(TARGET_ID_TABLE),
         content_item_id=TARGET_ID_TABLE.c.id,
         post_id=TARGET_ID_TABLE.c.id,
-        viewer_id=None if is_guest else bindparam("viewer_id"),
+        viewer_id=None if is_guest else VIEWER_ID,
     ).where(VISIBLE_TARGET_ID.is_not(None))
 
 

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from fanchant.api.dependencies import DatabaseSession, Now, OptionalViewerId
 from fanchant.api.pagination import Cursor, Page
 from fanchant.features.content.schemas import ContentItemOutput
-from fanchant.features.trending import service
+from fanchant.features.trending import hashtags, service
 
 router = APIRouter(tags=["trending"])
 
@@ -23,4 +23,4 @@ async def list_hashtag_items(
     viewer_id: OptionalViewerId,
     cursor: Cursor | None = None,
 ) -> Page[ContentItemOutput]:
-    return await service.list_hashtag_items(session, hashtag, viewer_id=viewer_id, cursor=cursor)
+    return await hashtags.list_hashtag_items(session, hashtag, viewer_id=viewer_id, cursor=cursor)

@@ -83,7 +83,9 @@ def create_upload(
     return issue_upload_url(storage, media, now)
 
 
-async def get_upload(session: AsyncSession, key: str, *, viewer: Viewer, with_for_update: bool = False) -> Media:
+async def get_upload(
+    session: AsyncSession, key: str, *, viewer: Viewer, with_for_update: bool = False
+) -> Media:
     media = await session.get(Media, key, with_for_update=with_for_update)
     if media is None or media.owner_id != viewer.user_id or media.status is MediaStatus.RELEASED:
         raise NotFoundError(f"key={key} is not an upload of user_id={viewer.user_id}")

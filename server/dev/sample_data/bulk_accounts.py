@@ -54,7 +54,7 @@ THREADS = (
     ("Exactly what I needed today",),
 )
 
-INSERT_LIKES = text("""
+INSERT_LIKES_STATEMENT = text("""
     INSERT INTO likes (id, user_id, content_item_id, post_id, created_at)
     SELECT gen_random_uuid(), user_id, content_items.id, posts.id, :now
     FROM unnest(CAST(:target_ids AS uuid[]), CAST(:like_counts AS int[])) AS target(id, like_count)
@@ -65,12 +65,14 @@ INSERT_LIKES = text("""
 
 
 def choose_like_count(random: Random, target: ContentItem | Post, now: datetime) -> int:
-    """Favour what the test logins see first: posts, and recent items of their artists."""
+    """Return higher counts for posts, and for recent items of FOLLOWED_ARTIST_IDS."""
     if isinstance(target, Post):
         return random.randint(20, 220)
     age_days = (now - target.published_at) / timedelta(days=1)
-    audience_share = 1 if FOLLOWED_ARTIST_IDS.intersection(target.artist_ids) else 0.1
-    return int(len(USER_IDS) * audience_share * random.uniform(0.2, 1) / (1 + (2 * age_days) ** 2))
+    account_fraction = 1 if FOLLOWED_ARTIST_IDS.intersection(target.artist_ids) else 0.1
+    return int(
+        len(USER_IDS) * account_fraction * random.uniform(0.2, 1) / (1 + (2 * age_days) ** 2)
+    )
 
 
 def build_comment_rows(
@@ -100,7 +102,7 @@ def build_comment_rows(
     return rows
 
 
-async def insert_crowd(session: AsyncSession, public_url: str, now: datetime) -> None:
+async def insert_bulk_accounts(session: AsyncSession, public_url: str, now: datetime) -> None:
     rows = [
         {
             "id": get_sample_user_id(handle),
@@ -117,7 +119,7 @@ async def insert_crowd(session: AsyncSession, public_url: str, now: datetime) ->
     await session.exec(insert(User), params=rows)
 
 
-async def insert_crowd_activity(
+async def insert_bulk_activity(
     session: AsyncSession, targets: list[ContentItem | Post], now: datetime
 ) -> None:
     """Add likes and threads to targets, and the same numbers to their counters."""
@@ -133,7 +135,7 @@ async def insert_crowd_activity(
     connection = await session.connection()
     await connection.execute(insert(Comment), comment_rows)
     await connection.execute(
-        INSERT_LIKES,
+        INSERT_LIKES_STATEMENT,
         {
             "target_ids": [target.id for target in targets],
             "like_counts": like_counts,
