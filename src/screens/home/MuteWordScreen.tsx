@@ -10,8 +10,14 @@ import { zMuteDuration } from '../../services/api/generated/zod.gen';
 import { LIMITS } from '../../services/api/limits';
 import { createTextSchema } from '../../utils/textLength';
 
+const MISSING_WORD_MESSAGE = 'Enter a word or phrase';
+
 const muteSchema = z.object({
-  word: createTextSchema(LIMITS.nameLength, 'Enter a word or phrase'),
+  // The server strips a leading '#', which must leave a word.
+  word: createTextSchema(LIMITS.nameLength, MISSING_WORD_MESSAGE).regex(
+    /[^#\s]/,
+    MISSING_WORD_MESSAGE,
+  ),
   duration: zMuteDuration,
 });
 
@@ -33,7 +39,7 @@ export function MuteWordScreen() {
         control={form.control}
         name="word"
         label="Word or phrase"
-        placeholder="Setlist, spoiler, #hashtag…"
+        placeholder="Setlist, spoiler…"
         hint="Items that mention it stay out of Home, Trending and “While you were away”."
         autoCapitalize="none"
         autoFocus
