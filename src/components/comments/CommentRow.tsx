@@ -116,8 +116,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   byline: {
     minHeight: 22,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    alignContent: 'center',
+    columnGap: 6,
     paddingRight: spacing.xxxl,
   },
   handle: { flexShrink: 1, fontSize: 14 },

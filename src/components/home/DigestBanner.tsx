@@ -49,7 +49,7 @@ export function DigestBanner({ since, style }: { since: string; style: StyleProp
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 10 },
+  card: { flexDirection: 'row', alignItems: 'center', padding: 10 },
   avatars: { flexDirection: 'row', paddingLeft: AVATAR_OVERLAP },
   avatarRing: {
     marginLeft: -AVATAR_OVERLAP,
@@ -57,5 +57,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingHorizontal: 6 },
 }));

@@ -59,6 +59,14 @@ describe('a guest', () => {
     expect(getPostedBodies()).toEqual([]);
   });
 
+  test('sees no comment count above an empty list', async () => {
+    await renderDetail({ comments: [] });
+
+    await screen.findByText('No comments yet');
+
+    expect(screen.queryByText('2 comments')).not.toBeOnTheScreen();
+  });
+
   test('expands a thread', async () => {
     await renderDetail();
 

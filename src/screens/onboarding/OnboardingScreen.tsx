@@ -10,6 +10,7 @@ import { Text } from '../../components/ui/Text';
 import { Wordmark } from '../../components/ui/Wordmark';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { useArtistFollows } from '../../hooks/account/useArtistFollow';
+import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { completeOnboarding } from '../../stores/guestStore';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
@@ -22,6 +23,7 @@ export function OnboardingScreen() {
   const isGuest = useCurrentUserId() === null;
   const { artistIds, toggleArtist } = useArtistFollows();
   const hasSelection = artistIds.length > 0;
+  const showsCount = !useIsTextEnlarged() && hasSelection;
   const continueLabel = isGuest ? 'Continue as guest' : 'Continue';
 
   return (
@@ -34,7 +36,7 @@ export function OnboardingScreen() {
             <Button label="Sign in" variant="plain" onPress={() => navigation.navigate('SignIn')} />
           )}
         </View>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text role="heading" variant="display">
           Who do you stan?
         </Text>
         <Text color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -48,7 +50,7 @@ export function OnboardingScreen() {
       />
       <Button
         size="large"
-        label={hasSelection ? `${continueLabel} · ${artistIds.length} picked` : continueLabel}
+        label={showsCount ? `${continueLabel} · ${artistIds.length} picked` : continueLabel}
         disabled={!hasSelection}
         onPress={completeOnboarding}
         style={styles.continueButton}
