@@ -42,6 +42,14 @@ test('a link that arrives before onboarding leads back to onboarding', async () 
   expect(await screen.findByText('Who do you stan?')).toBeOnTheScreen();
 });
 
+test('a truncated link reports that its target is unavailable', async () => {
+  apiMock.onGet('/giveaways/3f').reply(422, { code: 'invalid_input', message: 'invalid UUID' });
+
+  await launchApp({ initialUrl: 'fanchant://giveaways/3f' });
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
 test('the notification that started the app opens its screen', async () => {
   const adapters = createFakeAdapters();
   adapters.pushService.onOpen.mockImplementation(listener => listener({ path: '/settings' }));

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { useQuery } from '@tanstack/react-query';
 import { act, renderAsync, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { AppState, Text } from 'react-native';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '../services/api/queryClient';
 import { endSession, expireSession, startSession, useSessionStore } from '../stores/sessionStore';
 import { QueryProvider } from './QueryProvider';
@@ -61,6 +62,15 @@ beforeEach(async () => {
   fetchOwnerName.mockImplementation(
     async () => useSessionStore.getState().session?.userId ?? 'guest',
   );
+});
+
+test('reads the network state again on returning to the foreground', async () => {
+  await renderApp();
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  await act(async () => handleAppStateChange('active'));
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });
 
 test('reloads the open queries after sign-in', async () => {

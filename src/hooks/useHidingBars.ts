@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useAreBarsHidden } from '../context/BarVisibilityContext';
+import { useIsOnline } from './useIsOnline';
 
 const MINIMUM_SCROLL_DISTANCE = 12;
 
@@ -12,8 +13,13 @@ export function useBarScrollHandler(
 ): (event: NativeSyntheticEvent<NativeScrollEvent>) => void {
   const areBarsHidden = useAreBarsHidden();
   const previousOffset = useRef(0);
+  const isOnline = useIsOnline();
 
   useFocusEffect(useCallback(() => areBarsHidden.set(false), [areBarsHidden]));
+  // The header holds the offline banner, which explains the disabled controls.
+  useEffect(() => {
+    if (!isOnline) areBarsHidden.set(false);
+  }, [isOnline, areBarsHidden]);
 
   return event => {
     const offset = event.nativeEvent.contentOffset.y;

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { getErrorCode } from '../../services/api/errors';
+import { isMissingResource } from '../../services/api/errors';
 import { QueryView } from './QueryView';
 import { Screen } from './Screen';
 import { RowsSkeleton } from './Skeleton';
@@ -21,9 +21,7 @@ export function QueryScreen<Data>({
   skeleton = <RowsSkeleton rowCount={4} />,
   children,
 }: QueryScreenProps<Data>) {
-  const isMissing = getErrorCode(query.error) === 'not_found';
-
-  if (query.data !== undefined && !isMissing) return children(query.data);
+  if (query.data !== undefined && !isMissingResource(query.error)) return children(query.data);
   return (
     <Screen title={title}>
       <ScrollView alwaysBounceVertical={false}>

@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { getLoadStatus } from '../../hooks/loadStatus';
-import { getErrorCode } from '../../services/api/errors';
+import { isMissingResource } from '../../services/api/errors';
 import { spacing } from '../../theme';
 import { OfflineCard, RetryCard } from './RetryCard';
 import { StatusMessage } from './StatusMessage';
@@ -25,7 +25,7 @@ export function QueryView<Data>({
   statusStyle = styles.status,
   children,
 }: QueryViewProps<Data>) {
-  if (getErrorCode(query.error) === 'not_found') {
+  if (isMissingResource(query.error)) {
     return (
       <StatusMessage
         icon={SearchX}

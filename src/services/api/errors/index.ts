@@ -32,6 +32,11 @@ export function getErrorCode(error: unknown): string {
   return zErrorResponse.safeParse(error.response.data).data?.code ?? 'unknown';
 }
 
+/** Whether a read's target does not exist. The id of a truncated link fails validation instead. */
+export function isMissingResource(error: unknown): boolean {
+  return ['not_found', 'invalid_input'].includes(getErrorCode(error));
+}
+
 /** Returns the text that the user sees. The server's message is never shown. */
 export function getErrorMessage(error: unknown): string {
   return MESSAGE_BY_CODE[getErrorCode(error)] ?? commonMessages.unknown;
