@@ -9,19 +9,19 @@ interface Confirmation {
 }
 
 interface ConfirmationState {
-  request: (Confirmation & { answer: (isConfirmed: boolean) => void }) | null;
+  request: (Confirmation & { submitAnswer: (isConfirmed: boolean) => void }) | null;
 }
 
 export const useConfirmationStore = create<ConfirmationState>(() => ({ request: null }));
 
 /** Shows the dialog in place of any pending one, and resolves to whether the user confirmed. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
-  useConfirmationStore.getState().request?.answer(false);
+  useConfirmationStore.getState().request?.submitAnswer(false);
   return new Promise(resolve => {
-    function answer(isConfirmed: boolean) {
+    function submitAnswer(isConfirmed: boolean) {
       useConfirmationStore.setState({ request: null });
       resolve(isConfirmed);
     }
-    useConfirmationStore.setState({ request: { ...confirmation, answer } });
+    useConfirmationStore.setState({ request: { ...confirmation, submitAnswer } });
   });
 }

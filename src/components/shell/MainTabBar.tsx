@@ -10,7 +10,7 @@ import Animated from 'react-native-reanimated';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useHidingBarStyle } from '../../hooks/useHidingBars';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { radii } from '../../theme';
+import { radii, spacing } from '../../theme';
 import type { TabRoutes } from '../../types/navigation';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
@@ -76,7 +76,14 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  container: { position: 'absolute', left: 0, right: 0, bottom: 0, flexDirection: 'row' },
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+  },
   surface: {
     position: 'absolute',
     top: CREATE_BUTTON_OVERHANG,
@@ -97,8 +104,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   createRing: {
     alignSelf: 'flex-start',
-    marginHorizontal: 4,
-    padding: 4,
+    padding: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,

@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   medium: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.xl },
   large: { minHeight: 52, paddingHorizontal: spacing.xl },
   primary: { backgroundColor: colors.primary },
-  outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.inputBorder },
   danger: { backgroundColor: colors.danger },
   plain: { paddingHorizontal: spacing.xs },
 }));

@@ -21,11 +21,11 @@ export function ConfirmationDialog() {
       navigationBarTranslucent
       animationType="fade"
       aria-label={request.title}
-      onRequestClose={() => request.answer(false)}
+      onRequestClose={() => request.submitAnswer(false)}
     >
       <ScrollView bounces={false} contentContainerStyle={styles.backdrop}>
         <Card
-          onAccessibilityEscape={() => request.answer(false)}
+          onAccessibilityEscape={() => request.submitAnswer(false)}
           style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
         >
           <Text role="heading" variant="heading" align="center">
@@ -38,13 +38,13 @@ export function ConfirmationDialog() {
             <Button
               label={request.cancelLabel ?? 'Cancel'}
               variant="outline"
-              onPress={() => request.answer(false)}
+              onPress={() => request.submitAnswer(false)}
               style={styles.button}
             />
             <Button
               label={request.confirmLabel}
               variant={request.isDestructive ? 'danger' : 'primary'}
-              onPress={() => request.answer(true)}
+              onPress={() => request.submitAnswer(true)}
               style={styles.button}
             />
           </View>

@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { isMissingResource } from '../../services/api/errors';
 import { QueryView } from './QueryView';
 import { Screen } from './Screen';
@@ -24,11 +23,9 @@ export function QueryScreen<Data>({
   if (query.data !== undefined && !isMissingResource(query.error)) return children(query.data);
   return (
     <Screen title={title}>
-      <ScrollView alwaysBounceVertical={false}>
-        <QueryView query={query} skeleton={skeleton}>
-          {children}
-        </QueryView>
-      </ScrollView>
+      <QueryView query={query} skeleton={skeleton}>
+        {children}
+      </QueryView>
     </Screen>
   );
 }

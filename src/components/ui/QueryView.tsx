@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { getLoadStatus } from '../../hooks/loadStatus';
 import { isMissingResource } from '../../services/api/errors';
 import { spacing } from '../../theme';
@@ -25,27 +25,34 @@ export function QueryView<Data>({
   statusStyle = styles.status,
   children,
 }: QueryViewProps<Data>) {
-  if (isMissingResource(query.error)) {
-    return (
-      <StatusMessage
-        icon={SearchX}
-        title="No longer available"
-        message="It may have been removed. Go back to keep browsing."
-      />
-    );
-  }
-  if (query.data !== undefined) return children(query.data);
+  const status = isMissingResource(query.error) ? 'missing' : getLoadStatus(query);
 
-  const status = getLoadStatus(query);
+  if (query.data !== undefined && status !== 'missing') return children(query.data);
   return (
-    <View style={statusStyle}>
-      {status === 'loading' && skeleton}
-      {status === 'offline' && <OfflineCard />}
-      {status === 'failed' && <RetryCard title={failureTitle} onRetry={query.refetch} />}
-    </View>
+    // With large text on a small phone, a card is taller than the screen.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      scrollsToTop={false}
+      style={styles.scrollView}
+    >
+      <View style={statusStyle}>
+        {status === 'loading' && skeleton}
+        {status === 'offline' && <OfflineCard />}
+        {status === 'failed' && <RetryCard title={failureTitle} onRetry={query.refetch} />}
+        {status === 'missing' && (
+          <StatusMessage
+            icon={SearchX}
+            title="No longer available"
+            message="It may have been removed. Go back to keep browsing."
+          />
+        )}
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
   status: { padding: spacing.lg },
 });

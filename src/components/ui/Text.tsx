@@ -20,6 +20,8 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
     <NativeText
       maxFontSizeMultiplier={fontScaleLimits[variant] ?? MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
+      // Unlike View, the native Text does not translate aria-live.
+      accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
       {...props}
       style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
     />
