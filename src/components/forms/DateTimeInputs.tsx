@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.xs,
     borderRadius: radii.lg,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
 }));

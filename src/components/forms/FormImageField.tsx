@@ -84,6 +84,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.xl,
     backgroundColor: colors.surface,
   },
-  emptyFrame: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.border },
+  emptyFrame: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.inputBorder },
   removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.xl,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
 }));

@@ -76,7 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.lg,
     borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
   multiline: { lineHeight: LINE_HEIGHT, textAlignVertical: 'top' },
