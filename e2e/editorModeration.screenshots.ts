@@ -2,6 +2,7 @@ import { callApi, createFan, pressButton, signInThroughApi } from './support/acc
 import { expect, test } from './support/capture';
 import { openEditorTool } from './support/editor';
 import { createReportedFan } from './support/moderation';
+import { failRequests } from './support/network';
 
 const SUSPENSION_REASON =
   '콘서트 티켓을 웃돈을 받고 되파는 글을 여러 번 올려 이용이 정지되었습니다';
@@ -19,15 +20,16 @@ test('reports', async ({ page, capture, captureStates }) => {
   await expect(page.getByText('@cheap_tix_4u').first()).toBeVisible();
   await capture('editor-reports');
 
-  await page.getByRole('button', { name: 'Suspend', exact: true }).first().click();
-  await capture('editor-suspension-form');
-
-  await pressButton(page, 'Back');
   await page
     .getByRole('button', { name: /reported (image|video)$/ })
     .first()
     .scrollIntoViewIfNeeded();
   await capture('editor-reports-post');
+
+  await page.getByRole('button', { name: 'Suspend', exact: true }).first().click();
+  await capture('editor-suspension-form');
+
+  await pressButton(page, 'Back');
   await captureStates('editor-reports', ['listReportGroups'], { emptyText: 'No open reports' });
 });
 
@@ -53,6 +55,19 @@ test('blocked terms', async ({ page, capture, captureStates }) => {
   await captureStates('editor-blocked-terms', ['listBlockedTerms'], {
     emptyText: 'No blocked terms',
   });
+});
+
+test('a form after a failed submit', async ({ page, capture }) => {
+  await openEditorTool(page, 'Blocked terms');
+  await pressButton(page, 'New term');
+  await page.getByLabel('Word or phrase').fill('대리 티켓팅');
+  await failRequests(page, /^\/editor\/blocked-terms$/);
+  await pressButton(page, 'Block');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('editor-form-submit-failed');
+
+  await pressButton(page, 'Back');
+  await capture('editor-form-discard');
 });
 
 test('feedback', async ({ page, capture, captureStates }) => {

@@ -1,9 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { StatusTag, type StatusTagProps } from '../ui/StatusTag';
 import { Text } from '../ui/Text';
@@ -15,6 +13,7 @@ interface EditorRecordCardProps extends PropsWithChildren {
   detail: string;
   /** A picture of RECORD_THUMBNAIL_SIZE. */
   thumbnail: ReactNode;
+  /** Follows overline when there is one, and otherwise precedes detail. */
   status?: StatusTagProps;
   onPress: () => void;
 }
@@ -29,28 +28,32 @@ export function EditorRecordCard({
   onPress,
   children,
 }: EditorRecordCardProps) {
+  const statusTag = status && <StatusTag {...status} />;
+
   return (
     <Pressable onPress={onPress}>
       <Card style={styles.card}>
         <View style={styles.row}>
           {thumbnail}
           <View style={styles.text}>
-            {overline && (
-              <Text variant="label" color="textMuted" numberOfLines={1}>
-                {overline}
-              </Text>
-            )}
+            {overline ? (
+              <View style={styles.line}>
+                <Text variant="label" color="textMuted" style={styles.lineText}>
+                  {overline}
+                </Text>
+                {statusTag}
+              </View>
+            ) : null}
             <Text variant="subheading" numberOfLines={2}>
               {title}
             </Text>
-            <View style={styles.details}>
-              {status && <StatusTag {...status} />}
-              <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.detail}>
+            <View style={styles.line}>
+              {!overline && statusTag}
+              <Text variant="caption" color="textMuted" style={styles.lineText}>
                 {detail}
               </Text>
             </View>
           </View>
-          <Icon icon={ChevronRight} size={18} color="textMuted" />
         </View>
         {children}
       </Card>
@@ -60,8 +63,8 @@ export function EditorRecordCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1, gap: spacing.xs, paddingLeft: spacing.xs },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  detail: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  lineText: { flexShrink: 1 },
 });

@@ -10,7 +10,6 @@ import { formatUserName } from '../../../utils/userNames';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
 import { StatusTag, type StatusTagProps } from '../../ui/StatusTag';
 import { Text } from '../../ui/Text';
 
@@ -30,24 +29,28 @@ export function AwardCard({ award }: { award: GiveawayAwardOutput }) {
   const { status, claimDeadline, deliveryDetails: details } = award;
 
   return (
-    <Card isPadded={false}>
-      <ListRow
-        leading={<Avatar user={award.user} />}
-        label={formatUserName(award.user)}
-        description={
-          status === 'pending' && claimDeadline
-            ? `Until ${formatKstDateTime(claimDeadline)}`
-            : `Ticket ${award.ticket}`
-        }
-        accessory={<StatusTag {...STATUS_TAGS[status]} />}
-      />
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Avatar user={award.user} />
+        <View style={styles.headerText}>
+          <View style={styles.nameRow}>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {formatUserName(award.user)}
+            </Text>
+            <StatusTag {...STATUS_TAGS[status]} />
+          </View>
+          <Text variant="caption" color="textMuted">
+            {status === 'pending' && claimDeadline
+              ? `Until ${formatKstDateTime(claimDeadline)}`
+              : `Ticket ${award.ticket}`}
+          </Text>
+        </View>
+      </View>
       {details && (
-        <View style={styles.claim}>
+        <>
           <View style={styles.address}>
             <Text selectable>
-              {[details.recipientName, details.address, details.country, details.phoneNumber].join(
-                '\n',
-              )}
+              {`${details.recipientName}\n${details.address}\n${details.country}\n${details.phoneNumber}`}
             </Text>
           </View>
           <Button
@@ -56,13 +59,22 @@ export function AwardCard({ award }: { award: GiveawayAwardOutput }) {
             isLoading={isMarking}
             {...guardWrite(markAsSent)}
           />
-        </View>
+        </>
       )}
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  claim: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
+  card: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  headerText: { flex: 1 },
+  nameRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   address: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.surfaceMuted },
 }));

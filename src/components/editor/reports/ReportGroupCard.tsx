@@ -27,11 +27,15 @@ export function ReportGroupCard({ group }: { group: ReportGroup }) {
   return (
     <Card role="article" style={styles.card}>
       <View style={styles.heading}>
-        <Text variant="headline">{TARGET_LABELS[group.targetType]}</Text>
-        {group.reasons.map(reason => (
-          <StatusTag key={reason} label={REASON_LABELS[reason]} color="link" />
-        ))}
-        <Text variant="caption" color="textMuted" style={styles.count}>
+        <View style={styles.subject}>
+          <Text role="heading" variant="headline">
+            {TARGET_LABELS[group.targetType]}
+          </Text>
+          {group.reasons.map(reason => (
+            <StatusTag key={reason} label={REASON_LABELS[reason]} color="link" />
+          ))}
+        </View>
+        <Text variant="caption" color="textMuted">
           {`${formatQuantity(group.reportCount, 'report')} · ${formatAge(group.createdAt)}`}
         </Text>
       </View>
@@ -51,5 +55,12 @@ export function ReportGroupCard({ group }: { group: ReportGroup }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  count: { marginLeft: 'auto' },
+  subject: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
 });

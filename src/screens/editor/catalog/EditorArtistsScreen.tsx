@@ -56,7 +56,7 @@ export function EditorArtistsScreen() {
       creation={{ label: 'New artist', onPress: () => openForm() }}
       emptyState={EMPTY_STATES[tab]}
       search={{
-        label: 'Search artists and members',
+        label: 'Artist or member',
         value: searchText,
         onChangeText: setSearchText,
       }}

@@ -50,7 +50,13 @@ function FeedbackEntryCard({ entry }: { entry: FeedbackEntry }) {
       )}
       {replyEmail && (
         <View style={styles.row}>
-          <Text selectable variant="caption" color="textMuted" style={styles.email}>
+          <Text
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            variant="caption"
+            color="textMuted"
+            style={styles.email}
+          >
             {replyEmail}
           </Text>
           <Button
@@ -68,6 +74,6 @@ function FeedbackEntryCard({ entry }: { entry: FeedbackEntry }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  email: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  email: { flex: 1 },
 });
