@@ -29,43 +29,54 @@ export function AccountDrawer({ navigation: drawer }: DrawerContentComponentProp
   useEffect(() => navigation.addListener('blur', () => drawer.closeDrawer()), [navigation, drawer]);
 
   return (
-    <ScrollView
-      style={{ marginTop: insets.top }}
-      contentContainerStyle={{ paddingBottom: insets.bottom }}
-    >
-      <DrawerHeader />
-      <View style={styles.section}>
-        {user?.suspensionReason ? (
-          <ListRow
-            icon={ShieldAlert}
-            label="Account suspended"
-            isDestructive
-            onPress={() => navigate('Suspension')}
-          />
-        ) : null}
-        {userId !== null && (
-          <>
+    <View style={styles.drawer}>
+      <ScrollView
+        style={{ marginTop: insets.top }}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
+        <DrawerHeader />
+        <View style={styles.section}>
+          {user?.suspensionReason ? (
             <ListRow
-              icon={UserRound}
-              label="Profile"
-              onPress={() => navigate('Profile', { userId })}
+              icon={ShieldAlert}
+              label="Account suspended"
+              isDestructive
+              onPress={() => navigate('Suspension')}
             />
-            <ListRow icon={Bookmark} label="Saved" onPress={() => navigate('Saved')} />
-          </>
-        )}
-        {user?.role === 'editor' && (
-          <ListRow icon={PenLine} label="Editor mode" onPress={() => navigate('EditorOverview')} />
-        )}
-        <ListRow icon={Settings} label="Settings" onPress={() => navigate('Settings')} />
-        <ListRow icon={MessageSquareHeart} label="Feedback" onPress={() => navigate('Feedback')} />
-      </View>
-      <View style={styles.section}>
-        <DrawerArtists />
-      </View>
-    </ScrollView>
+          ) : null}
+          {userId !== null && (
+            <>
+              <ListRow
+                icon={UserRound}
+                label="Profile"
+                onPress={() => navigate('Profile', { userId })}
+              />
+              <ListRow icon={Bookmark} label="Saved" onPress={() => navigate('Saved')} />
+            </>
+          )}
+          {user?.role === 'editor' && (
+            <ListRow
+              icon={PenLine}
+              label="Editor mode"
+              onPress={() => navigate('EditorOverview')}
+            />
+          )}
+          <ListRow icon={Settings} label="Settings" onPress={() => navigate('Settings')} />
+          <ListRow
+            icon={MessageSquareHeart}
+            label="Feedback"
+            onPress={() => navigate('Feedback')}
+          />
+        </View>
+        <View style={styles.section}>
+          <DrawerArtists />
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  drawer: { flex: 1, borderRightWidth: 1, borderRightColor: colors.border },
   section: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { ActivityIndicator } from 'react-native';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
-import { radii, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import type { ButtonProps } from '../ui/Button';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
@@ -26,7 +26,12 @@ export function GoogleSignInButton({ isLoading, disabled, onPress }: GoogleSignI
       ) : (
         <Image source={GOOGLE_LOGO} accessibilityLabel="" style={styles.logo} />
       )}
-      <Text variant="bodyStrong" align="center" style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         Continue with Google
       </Text>
     </Pressable>

@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { useOpenProfile } from '../../hooks/profile/useOpenProfile';
 import type { PostOutput } from '../../services/api/generated';
 import { openPostOptions } from '../../stores/postOptionsStore';
@@ -12,19 +13,16 @@ import { IconButton } from '../ui/IconButton';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
-// Below this window width per unit of font scale, Follow hides the handle. The menu has it too.
-const FOLLOW_BUTTON_BREAKPOINT = 300;
-
 export function PostByline({ post }: { post: PostOutput }) {
   const openProfile = useOpenProfile();
-  const { width, fontScale } = useWindowDimensions();
+  const isTextEnlarged = useIsTextEnlarged();
   const { author } = post;
   const age = formatAge(post.createdAt);
   // Once shown, the button stays for this post, so that a tap on it can be undone.
   const [followablePostId, setFollowablePostId] = useState(author.isFollowing ? null : post.id);
   if (!author.isFollowing && followablePostId !== post.id) setFollowablePostId(post.id);
-  const hasFollowButton =
-    followablePostId === post.id && width / fontScale >= FOLLOW_BUTTON_BREAKPOINT;
+  // An enlarged Follow button would hide the handle. The options sheet has the same action.
+  const hasFollowButton = followablePostId === post.id && !isTextEnlarged;
 
   return (
     <View style={styles.row}>

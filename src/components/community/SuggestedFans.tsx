@@ -48,5 +48,5 @@ export function SuggestedFans({ onShowPosts }: { onShowPosts: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.sm },
+  card: { marginTop: spacing.xs, paddingVertical: spacing.sm },
 });

@@ -27,7 +27,7 @@ export function ProfileMenuButton({ profile, variant }: ProfileMenuButtonProps) 
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
-        title={`@${profile.handle}`}
+        title="Profile options"
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         actions={[

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { ProfileOutput } from '../../services/api/generated';
 import { useCurrentUserId } from '../../stores/sessionStore';
-import { radii, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { ArtistChips } from '../catalog/ArtistChips';
 import { HashtagText } from '../content/HashtagText';
 import { MessageUserButton } from '../messages/MessageUserButton';
@@ -19,6 +19,7 @@ import { FollowButton } from './FollowButton';
 import { UnblockButton } from './UnblockButton';
 
 export const PROFILE_AVATAR_SIZE = 96;
+const LONG_HANDLE_LENGTH = 17;
 
 function ProfileActions({ profile }: { profile: ProfileOutput }) {
   const { navigate } = useNavigation();
@@ -66,7 +67,12 @@ export function ProfileSummary({ profile }: { profile: ProfileOutput }) {
         </View>
       </View>
       <View style={styles.nameRow}>
-        <Text role="heading" variant="title" style={styles.handle}>
+        <Text
+          role="heading"
+          variant={profile.handle.length < LONG_HANDLE_LENGTH ? 'title' : 'heading'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.handle}
+        >
           @{profile.handle}
         </Text>
         {profile.role === 'editor' && <StatusTag label="Editor" icon={BadgeCheck} color="link" />}
@@ -92,6 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingTop: spacing.md,

@@ -1,6 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { useOpenProfile } from '../../hooks/profile/useOpenProfile';
 import type { UserSummary } from '../../services/api/generated';
 import { spacing } from '../../theme';
@@ -33,18 +34,20 @@ export function UserRow({
   style,
 }: UserRowProps) {
   const openProfile = useOpenProfile();
+  const isTextEnlarged = useIsTextEnlarged();
   const name = formatUserName(user);
   const actionRole = onPress ? 'button' : 'link';
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, isTextEnlarged && styles.wrappingRow, style]}>
       <Pressable
         role={isChecked === undefined ? actionRole : 'checkbox'}
         aria-label={name}
+        accessibilityHint={description}
         aria-checked={isChecked}
         disabled={disabled || user.deleted}
         onPress={onPress ?? (() => openProfile(user.id))}
-        style={[styles.row, styles.pressable]}
+        style={[styles.row, styles.pressable, isTextEnlarged && styles.widePressable]}
       >
         <Avatar user={user} size={48} />
         <View style={styles.text}>
@@ -70,6 +73,14 @@ export function UserRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   pressable: { flex: 1, paddingVertical: spacing.sm },
+  // A wide accessory wraps below the name instead of truncating it.
+  wrappingRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingBottom: spacing.sm,
+  },
+  widePressable: { minWidth: '75%' },
   text: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },

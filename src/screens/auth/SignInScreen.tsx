@@ -4,7 +4,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import Heart from 'lucide-react-native/icons/heart';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConcertIllustration } from '../../components/account/ConcertIllustration';
 import { GoogleSignInButton } from '../../components/account/GoogleSignInButton';
@@ -21,6 +21,8 @@ import { useSessionStore } from '../../stores/sessionStore';
 import { COMPACT_FONT_SCALE, mediaColors, radii, spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
+const WORDMARK_HEIGHT = 62;
+
 const BENEFITS = [
   { icon: Heart, text: 'Like, comment and post' },
   { icon: MessagesSquare, text: 'Chat with fans of your artists' },
@@ -30,6 +32,8 @@ const BENEFITS = [
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The lightsticks scale with the width, and must stay below the wordmark.
+  const minimumHeroHeight = insets.top + WORDMARK_HEIGHT + useWindowDimensions().width * 0.4;
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const hasSessionExpired = useSessionStore(state => state.hasExpired);
@@ -43,14 +47,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     <View style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <View style={styles.hero}>
+        <View style={[styles.hero, { minHeight: minimumHeroHeight }]}>
           <ConcertIllustration />
           <View style={[styles.brand, { marginTop: insets.top }]}>
             <Wordmark variant="display" style={styles.wordmark} />
           </View>
         </View>
         <View style={styles.panel}>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text role="heading" variant="display">
             {hasSessionExpired ? 'Sign in again' : 'Sign in to join in'}
           </Text>
           <Text color="textMuted" style={styles.subtitle}>
@@ -75,7 +79,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           disabled={!isOnline}
           onPress={() => signIn.mutate()}
         />
-        <Text variant="caption" color="textMuted" align="center" aria-live="polite">
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {isOnline ? 'Fans see your handle, never your name.' : 'Offline – reconnect to sign in'}
         </Text>
       </View>
@@ -92,7 +102,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 210, backgroundColor: mediaColors.letterbox },
+  hero: { flexGrow: 1, backgroundColor: mediaColors.letterbox },
   brand: { alignItems: 'center', paddingTop: 10 },
   wordmark: { color: mediaColors.text },
   closeButton: { position: 'absolute', left: spacing.lg },

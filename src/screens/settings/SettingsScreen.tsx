@@ -23,7 +23,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const artistIds = useFollowedArtistIds();
 
   return (
-    <Screen title="Settings" offlineMessage="Offline – some settings need a connection">
+    <Screen title="Settings" offlineMessage="Offline – some settings are unavailable">
       <ScreenScrollView>
         <ListGroup>
           {isSignedIn ? (
