@@ -49,6 +49,14 @@ async def test_comment_with_blocked_term_is_rejected(session, fan_client, clock,
     assert response.json()["code"] == "blocked_term"
 
 
+async def test_rejected_comment_is_not_stored(session, fan_client, clock, item):
+    await create_blocked_term(session, "flop", now=clock.now)
+
+    await send_comment(fan_client, item, "What a flop")
+
+    assert await count_rows(session, Comment) == 0
+
+
 async def test_reply_to_a_reply_attaches_to_the_root(fan_client, item):
     root = await create_comment(fan_client, item)
     reply = await create_comment(fan_client, item, parentId=root["id"])

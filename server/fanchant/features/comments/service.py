@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.blocks import require_no_block
@@ -20,12 +20,10 @@ from fanchant.features.targets.service import Target, get_visible_target
 from fanchant.models.comments import Comment
 from fanchant.statements import VIEWER_ID, run_statement
 
-HAS_CLIENT_ID = (col(Comment.author_id) == VIEWER_ID) & (
-    col(Comment.client_comment_id) == bindparam("client_comment_id")
+STORED_COMMENT_STATEMENT = COMMENTS_STATEMENT.where(
+    col(Comment.author_id) == VIEWER_ID,
+    col(Comment.client_comment_id) == bindparam("client_comment_id"),
 )
-STORED_ID_STATEMENT = select(Comment.id).where(HAS_CLIENT_ID)
-STORED_COMMENT_STATEMENT = COMMENTS_STATEMENT.where(HAS_CLIENT_ID)
-# A concurrent request may have the same client_comment_id.
 INSERT_STATEMENT = insert(Comment).on_conflict_do_nothing().returning(col(Comment.id))
 
 
@@ -46,16 +44,12 @@ def get_addressee_ids(target: Target, parent: CommentContext | None) -> set[UUID
     return {user_id for user_id in user_ids if user_id}
 
 
-async def insert_comment(
+async def create_comment(
     session: AsyncSession, body: CreateCommentInput, *, author_id: UUID, now: datetime
-) -> None:
+) -> CommentOutput:
+    """Create a comment, or return the one that already has body.client_comment_id."""
     target = await get_visible_target(session, body, viewer_id=author_id)
     parent = await get_parent(session, body, author_id=author_id)
-    addressee_ids = get_addressee_ids(target, parent)
-    for user_id in filter(None, {target.author_id, *addressee_ids}):
-        await require_no_block(session, author_id, user_id)
-    await reject_blocked_terms(session, body.text)
-
     result = await run_statement(
         session,
         INSERT_STATEMENT,
@@ -67,17 +61,14 @@ async def insert_comment(
         **target.foreign_keys,
     )
     if comment_id := result.scalar():
+        addressee_ids = get_addressee_ids(target, parent)
+        # Only a new comment is checked. An error rolls its row back.
+        for user_id in filter(None, {target.author_id, *addressee_ids}):
+            await require_no_block(session, author_id, user_id)
+        await reject_blocked_terms(session, body.text)
         await change_counter(session, target, "comment_count", 1)
         await notify_comment(
             session, target, addressee_ids, actor_id=author_id, comment_id=comment_id, now=now
         )
-
-
-async def create_comment(
-    session: AsyncSession, body: CreateCommentInput, *, author_id: UUID, now: datetime
-) -> CommentOutput:
-    """Create a comment, or return the one that already has body.client_comment_id."""
     params = {"viewer_id": author_id, "client_comment_id": body.client_comment_id}
-    if (await run_statement(session, STORED_ID_STATEMENT, **params)).first() is None:
-        await insert_comment(session, body, author_id=author_id, now=now)
     return build_comment((await session.exec(STORED_COMMENT_STATEMENT, params=params)).one())

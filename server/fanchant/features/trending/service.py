@@ -5,9 +5,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.api.pagination import Page
 from fanchant.features.content.schemas import ContentItemOutput
-from fanchant.features.trending.queries import (
-    TRENDING_STATEMENT,
-)
+from fanchant.features.trending.queries import TRENDING_STATEMENT
 
 TRENDING_WINDOW = timedelta(hours=72)
 
