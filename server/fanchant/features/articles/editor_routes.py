@@ -12,7 +12,7 @@ from fanchant.features.articles.schemas import (
     EditorArticleOutput,
     EditorArticleSummary,
 )
-from fanchant.features.audit.recorder import AuditRecorder
+from fanchant.features.audit.recorder import AuditFunction, AuditRecorder
 from fanchant.models.articles import Article
 
 router = APIRouter(tags=["editor"])
@@ -26,10 +26,11 @@ class ArticleForm:
     session: DatabaseSession
     runtime: AppRuntime
     viewer: ActiveViewer
-    record_audit: AuditRecorder
     now: Now
 
-    async def save_article(self, article: Article) -> EditorArticleOutput:
+    async def save_article(
+        self, article: Article, record_audit: AuditFunction
+    ) -> EditorArticleOutput:
         await editing.save_article(
             self.session,
             article,
@@ -38,7 +39,7 @@ class ArticleForm:
             public_url=self.runtime.settings.public_url,
             now=self.now,
         )
-        self.record_audit(article.id, article.title)
+        record_audit(article.id, article.title)
         return EditorArticleOutput.model_validate(article)
 
 
@@ -55,14 +56,20 @@ async def get_editor_article(id: UUID, session: DatabaseSession) -> EditorArticl
 
 
 @router.post("/articles", status_code=201)
-async def create_article(form: Annotated[ArticleForm, Depends()]) -> EditorArticleOutput:
-    return await form.save_article(Article(title=form.body.title, updated_at=form.now))
+async def create_article(
+    form: Annotated[ArticleForm, Depends()], record_audit: AuditRecorder
+) -> EditorArticleOutput:
+    return await form.save_article(
+        Article(title=form.body.title, updated_at=form.now), record_audit
+    )
 
 
 @router.put("/articles/{id}")
-async def update_article(id: UUID, form: Annotated[ArticleForm, Depends()]) -> EditorArticleOutput:
+async def update_article(
+    id: UUID, form: Annotated[ArticleForm, Depends()], record_audit: AuditRecorder
+) -> EditorArticleOutput:
     article = await editing.get_article(form.session, id, with_for_update=True)
-    return await form.save_article(article)
+    return await form.save_article(article, record_audit)
 
 
 @router.delete("/articles/{id}", status_code=204)
