@@ -1,4 +1,3 @@
-
 import pytest
 
 from fanchant.features.ingestion.errors import NotAFeedError

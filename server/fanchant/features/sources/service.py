@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy import case, func
+from sqlalchemy import bindparam, case, func
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.api.pagination import Page, SortOrder, fetch_page
@@ -50,6 +50,10 @@ SOURCE_STATEMENT = select_columns(
     Source.failure_count,
 ).where(~col(Source.is_deleted))
 
+HAS_SOURCE_ID = col(Source.id) == bindparam("source_id")
+SOURCE_BY_ID_STATEMENT = SOURCE_STATEMENT.where(HAS_SOURCE_ID)
+LOCK_STATEMENT = select(Source).where(HAS_SOURCE_ID, ~col(Source.is_deleted)).with_for_update()
+
 
 async def list_sources(
     session: AsyncSession, *, status: SourceStatus | None, query: str, cursor: str | None
@@ -70,15 +74,15 @@ async def list_sources(
 
 
 async def get_source(session: AsyncSession, source_id: UUID) -> SourceOutput:
-    row = (await session.exec(SOURCE_STATEMENT.where(col(Source.id) == source_id))).first()
+    row = (await session.exec(SOURCE_BY_ID_STATEMENT, params={"source_id": source_id})).first()
     if row is None:
         raise NotFoundError(f"source_id={source_id} does not exist")
     return SourceOutput.model_validate(row)
 
 
 async def lock_source(session: AsyncSession, source_id: UUID) -> Source:
-    source = await session.get(Source, source_id, with_for_update=True)
-    if source is None or source.is_deleted:
+    source = await session.scalar(LOCK_STATEMENT, {"source_id": source_id})
+    if source is None:
         raise NotFoundError(f"source_id={source_id} does not exist")
     return source
 
