@@ -32,7 +32,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 14,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
