@@ -1,6 +1,3 @@
-// Reassure warns about Node flags that steady its timings; the tests use only its render counts.
-process.env.REASSURE_SILENT = 'true';
-
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
