@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { brandColors, radii, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';
@@ -12,6 +13,7 @@ import { Text } from './Text';
 export interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   label: string;
   description?: string;
+  /** Omitted with enlarged text, so that the label has its width. */
   icon?: LucideIcon;
   /** A picture in place of the icon. */
   leading?: ReactNode;
@@ -31,10 +33,11 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const styles = useStyles();
+  const isTextEnlarged = useIsTextEnlarged();
   const content = (
     <View style={styles.row}>
       {leading}
-      {Glyph && (
+      {Glyph && !isTextEnlarged && (
         <LinearGradient
           colors={
             isDestructive ? [brandColors.badge, brandColors.badge] : brandColors.iconTileGradient
