@@ -9,6 +9,5 @@ export function normalizePhoneNumber(text: string): string {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[\s/]+/g, ' ')
     .trim()
-    .replace(/^\+ /, '+')
-    .replace(/^(\+?)\((\+?\d+)\) ?/, '$1$2 ');
+    .replace(/^\+ /, '+');
 }
