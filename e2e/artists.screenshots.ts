@@ -11,10 +11,16 @@ test('artists tab', async ({ page, capture, captureStates }) => {
   await expect(page.getByRole('link', { name: 'Number 1,' }).first()).toBeVisible();
   await capture('artists');
 
+  await captureStates('artists', ['listArtists']);
+});
+
+test('artists tab sections', async ({ page, captureStates }) => {
+  await openAsGuest(page, '/artists');
+  await expect(page.getByText('Pinned').first()).toBeVisible();
+
   await captureStates('artists-sections', ['listSongs', 'listEvents', 'listPinnedAnnouncements'], {
     emptyText: 'The chart is warming up',
   });
-  await captureStates('artists', ['listArtists']);
 });
 
 test('calendar', async ({ page, capture, captureStates }) => {

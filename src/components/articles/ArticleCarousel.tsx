@@ -85,7 +85,7 @@ export function ArticleCarouselSkeleton() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   carousel: { marginHorizontal: -spacing.lg },
-  skeleton: { overflow: 'hidden' },
+  skeleton: { flexDirection: 'row', overflow: 'hidden' },
   row: { gap: spacing.md, paddingHorizontal: spacing.lg },
   cover: { justifyContent: 'flex-end', overflow: 'hidden', borderRadius: radii.xl },
   fade: { height: 64 },

@@ -16,7 +16,7 @@ export function HashtagItemList({ hashtag }: { hashtag: string }) {
         <StatusMessage
           icon={Hash}
           title="Nothing here yet"
-          message={`No news, photos or videos have #${hashtag}. Try Fan posts, or search for it.`}
+          message={`No news, photos or videos have #${hashtag}. Try Fan posts or Search.`}
           action={{
             label: 'Search',
             onPress: () => navigation.navigate('Search', { initialText: hashtag }),

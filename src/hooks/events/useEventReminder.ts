@@ -32,7 +32,7 @@ export function useEventReminder(event: EventOutput) {
       showErrorToast(`You can keep ${MAXIMUM_REMINDER_COUNT} reminders. Turn one off first.`);
     } else if (await reminderScheduler.requestPermission()) {
       addReminder(event);
-      showToast(`Reminder set for ${format(getReminderTime(event), 'MMM d, h:mm a')}`);
+      showToast(`Reminder set for ${format(getReminderTime(event), 'MMM\u00A0d, h:mm\u00A0a')}`);
     } else {
       await offerSystemSettings();
     }

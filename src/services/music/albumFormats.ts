@@ -13,7 +13,8 @@ export const ALBUM_KIND_LABELS: Record<AlbumKind, string> = {
 
 /** Formats "EP · 2024 · 6 tracks". */
 export function formatAlbumDetails({ kind, releaseDate, trackCount }: AlbumSummary): string {
-  return [ALBUM_KIND_LABELS[kind], releaseDate.slice(0, 4), formatQuantity(trackCount, 'track')]
+  const trackCountText = formatQuantity(trackCount, 'track').replace(' ', '\u00A0');
+  return [ALBUM_KIND_LABELS[kind], releaseDate.slice(0, 4), trackCountText]
     .filter(Boolean)
     .join(' · ');
 }
