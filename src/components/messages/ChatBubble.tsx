@@ -59,7 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: BUBBLE_RADIUS,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
   },
   ownBubble: { borderColor: colors.primary, backgroundColor: colors.primary },
   time: { marginTop: -3 },

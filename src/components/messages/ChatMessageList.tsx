@@ -47,7 +47,9 @@ function EarlierMessagesStatus({ history }: Pick<ChatMessageListProps, 'history'
   const retryLoad = hasHistory ? history.loadNextPage : history.refresh;
   if (status === 'loaded') return null;
   const content = {
-    loading: <ActivityIndicator aria-label="Loading earlier messages" color={colors.textMuted} />,
+    loading: (
+      <ActivityIndicator accessibilityLabel="Loading earlier messages" color={colors.textMuted} />
+    ),
     offline: (
       <Text variant="caption" color="textMuted">
         Earlier messages load when you’re online

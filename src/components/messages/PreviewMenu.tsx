@@ -84,6 +84,7 @@ export function PreviewMenu({
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={onClose}
       style={[

@@ -65,7 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
   },
   dot: { width: 6, height: 6, borderRadius: radii.pill, backgroundColor: colors.textMuted },
   label: { flex: 1 },

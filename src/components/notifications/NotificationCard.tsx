@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 import { PUSH_TYPES } from './pushTypes';
 
 const IMAGE_SIZES = { regular: 48, compact: 38 };
-/** Below this window width, in text-scaled dp, regular images would break a long handle. */
+/** Below this window width, in text-scaled dp, regular images leave the text too narrow. */
 const REGULAR_MINIMUM_WIDTH = 360;
 
 interface NotificationCardProps {
@@ -86,7 +86,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  unreadCard: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  unreadCard: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card },
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { getErrorCode } from '../../services/api/errors';
+import { isMissingResource } from '../../services/api/errors';
 import type { ConversationOutput, InboxCounts, InboxSection } from '../../services/api/generated';
 import {
   getConversationOptions,
@@ -50,12 +50,12 @@ export function useConversation(conversationId: string) {
     initialData: () => findSavedChat(conversationId)?.conversation,
     initialDataUpdatedAt: 0,
   });
-  const isGone = getErrorCode(query.error) === 'not_found';
+  const isMissing = isMissingResource(query.error);
 
   // A member who was removed while offline has missed conversation:removed.
   useEffect(() => {
-    if (isGone) eraseCachedHistory(conversationId);
-  }, [isGone, conversationId]);
+    if (isMissing) eraseCachedHistory(conversationId);
+  }, [isMissing, conversationId]);
 
   return query;
 }

@@ -10,7 +10,7 @@ import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
 import { StatusMessage } from '../../components/ui/StatusMessage';
 import { findInboxConversation } from '../../hooks/messages/chatCache';
 import { useConversation } from '../../hooks/messages/useConversations';
-import { getErrorCode } from '../../services/api/errors';
+import { isMissingResource } from '../../services/api/errors';
 import type { ConversationDetail } from '../../services/api/generated';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -26,7 +26,7 @@ export function ChatRoomScreen({ route, navigation }: ScreenProps<'ChatRoom'>) {
   const { conversationId } = route.params;
   const query = useConversation(conversationId);
 
-  if (getErrorCode(query.error) === 'not_found') {
+  if (isMissingResource(query.error)) {
     return (
       <Screen title="Chat">
         <ScreenScrollView>
