@@ -1,6 +1,5 @@
 """Engines and migrations."""
 
-from collections.abc import Mapping
 from typing import Any, TypeAlias
 
 from alembic import command
@@ -9,7 +8,6 @@ from sqlalchemy import URL, Engine, NullPool, create_engine, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import ArgumentError, OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
-from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 ColumnSelect: TypeAlias = Select[*tuple[Any, ...]]
@@ -31,18 +29,6 @@ PLANNER_SETTINGS = "SET jit = off; SET random_page_cost = 1.1"
 def select_columns(*columns: Any) -> ColumnSelect:
     """Select any number of columns; the overloads of sqlmodel.select end at four."""
     return Select(*columns)
-
-
-async def fetch_dicts(
-    session: AsyncSession, statement: ColumnSelect, params: Mapping[str, Any]
-) -> list[dict[str, Any]]:
-    """Run a select of plain columns without the ORM's autoflush and row loading.
-
-    This is for the hottest reads. Pydantic also validates a dict twice as fast as a row.
-    """
-    result = await session.run_sync(lambda sync: sync.connection().execute(statement, params))
-    column_names = list(result.keys())
-    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def build_psycopg_url(database_url: str) -> URL:

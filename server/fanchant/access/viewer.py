@@ -12,9 +12,10 @@ from sqlalchemy import SQLColumnExpression, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.database import fetch_dicts, select_columns
+from fanchant.database import select_columns
 from fanchant.errors import AccountSuspendedError, HandleRequiredError, UnauthenticatedError
 from fanchant.models.users import User, UserRole, UserSession
+from fanchant.statements import fetch_dicts
 
 # A value, a column or a bind parameter. None is a guest, who matches no row.
 UserIdExpression: TypeAlias = UUID | SQLColumnExpression[UUID] | None
@@ -78,7 +79,7 @@ def decode_session_id(token: str, secret: SecretStr) -> UUID:
 
 
 async def get_viewer(session: AsyncSession, *, session_id: UUID, now: datetime) -> Viewer:
-    rows = await fetch_dicts(session, VIEWER_STATEMENT, {"session_id": session_id, "now": now})
+    rows = await fetch_dicts(session, VIEWER_STATEMENT, session_id=session_id, now=now)
     if not rows:
         raise UnauthenticatedError(f"session_id={session_id} is expired or revoked")
     return Viewer(**rows[0])

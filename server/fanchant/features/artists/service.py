@@ -4,13 +4,14 @@ from sqlalchemy import any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.database import fetch_dicts, select_columns
+from fanchant.database import select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.artists.schemas import ArtistDetail, ArtistMemberSummary, ArtistSummary
 from fanchant.models.artists import Artist, ArtistMember
 from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.content import ContentArtistLink, ContentItem, MediaKind
 from fanchant.models.sources import SourceType
+from fanchant.statements import fetch_dicts
 
 BANNER_CANDIDATE_COUNT = 50
 
@@ -27,7 +28,7 @@ ARTIST_LIST_STATEMENT = (
 
 
 async def list_artists(session: AsyncSession) -> list[ArtistSummary]:
-    rows = await fetch_dicts(session, ARTIST_LIST_STATEMENT, {})
+    rows = await fetch_dicts(session, ARTIST_LIST_STATEMENT)
     return [ArtistSummary.model_validate(row) for row in rows]
 
 

@@ -6,11 +6,12 @@ from sqlmodel import col, delete, insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
-from fanchant.database import fetch_dicts, select_columns
+from fanchant.database import select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.content.queries import select_content_items
 from fanchant.features.content.schemas import ContentItemOutput
 from fanchant.models.content import ContentArtistLink, ContentItem
+from fanchant.statements import fetch_dicts
 
 BATCH_SIZE = 500
 
@@ -55,7 +56,7 @@ async def get_content_items(
 ) -> dict[UUID, ContentItemOutput]:
     """Map each visible item of item_ids to its output."""
     params = {"viewer_id": viewer_id, "item_ids": list(item_ids)}
-    rows = await fetch_dicts(session, ITEMS_STATEMENT, params)
+    rows = await fetch_dicts(session, ITEMS_STATEMENT, **params)
     return {item.id: item for item in map(ContentItemOutput.model_validate, rows)}
 
 

@@ -12,7 +12,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.viewer import SESSION_USER_ID, Viewer
-from fanchant.database import ColumnSelect, fetch_dicts, select_columns
+from fanchant.database import ColumnSelect, select_columns
 from fanchant.features.content.queries import LATEST_TREND_SCORE
 from fanchant.features.content.service import get_content_items
 from fanchant.features.feed.queries import FEED_ARTISTS, NOW, FeedScope
@@ -20,6 +20,7 @@ from fanchant.features.feed.schemas import DigestSection
 from fanchant.features.feed_controls.conditions import is_allowed_for_artist, is_unmuted
 from fanchant.models.content import ContentArtistLink, ContentItem
 from fanchant.models.sources import SourceType
+from fanchant.statements import fetch_dicts
 
 ITEMS_PER_ARTIST = 3
 # More than ITEMS_PER_ARTIST, because stories that an earlier artist shows are dropped afterwards.
@@ -103,7 +104,7 @@ async def get_digest_sections(
     session_id, viewer_id = (viewer.session_id, viewer.user_id) if viewer else (None, None)
     scope = FeedScope(session_id=session_id, artist_ids=artist_ids, now=now)
     bounded_since = min(max(since, now - MAXIMUM_PERIOD), now)
-    candidates = await fetch_dicts(session, CANDIDATES_STATEMENT, {**scope, "since": bounded_since})
+    candidates = await fetch_dicts(session, CANDIDATES_STATEMENT, **scope, since=bounded_since)
     chosen_by_artist_id = choose_candidates(candidates)
     item_ids = [row["id"] for rows in chosen_by_artist_id.values() for row in rows]
     items = await get_content_items(session, item_ids, viewer_id=viewer_id)

@@ -8,7 +8,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.viewer import get_viewer
 from fanchant.api.pagination import CursorCodec, Page, build_page
-from fanchant.database import fetch_dicts
 from fanchant.features.content.schemas import ContentItemOutput
 from fanchant.features.feed.errors import CursorExpiredError
 from fanchant.features.feed.queries import (
@@ -21,6 +20,7 @@ from fanchant.features.feed.queries import (
 )
 from fanchant.models.content import MediaKind
 from fanchant.models.scores import ScoreGeneration
+from fanchant.statements import fetch_dicts
 
 RECENT_CURSOR = CursorCodec(tuple[AwareDatetime, UUID])
 POPULAR_CURSOR = CursorCodec(tuple[int, float, UUID])
@@ -34,9 +34,9 @@ async def fetch_rows(
     session: AsyncSession, statements: FeedStatements, scope: FeedScope, **page_params: object
 ) -> list[dict[str, Any]]:
     params = {**scope, **page_params}
-    rows = await fetch_dicts(session, statements.bounded, params)
+    rows = await fetch_dicts(session, statements.bounded, **params)
     if len(rows) < ROW_COUNT:
-        rows = await fetch_dicts(session, statements.exhaustive, params)
+        rows = await fetch_dicts(session, statements.exhaustive, **params)
     if scope["session_id"] and not any(row["has_viewer"] for row in rows):
         # Either the page is empty, or this raises UnauthenticatedError.
         await get_viewer(session, session_id=scope["session_id"], now=scope["now"])

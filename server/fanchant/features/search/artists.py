@@ -3,7 +3,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.database import ColumnSelect, fetch_dicts, select_columns
+from fanchant.database import ColumnSelect, select_columns
 from fanchant.features.artists.service import ARTIST_SUMMARY_COLUMNS, IS_ARTIST_LISTED
 from fanchant.features.search.keys import (
     build_search_key,
@@ -15,6 +15,7 @@ from fanchant.features.search.schemas import ArtistMatch
 from fanchant.models.artists import Artist
 from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.search import ArtistSearchKey
+from fanchant.statements import fetch_dicts
 
 MAXIMUM_ARTIST_COUNT = 6
 MINIMUM_TYPO_KEY_LENGTH = 4
@@ -65,12 +66,12 @@ async def search_artists(session: AsyncSession, query: str) -> list[ArtistMatch]
     key = build_search_key(words)
     if not key:
         return []
-    rows = await fetch_dicts(session, NAME_STATEMENT, {"key": key})
+    rows = await fetch_dicts(session, NAME_STATEMENT, key=key)
     if not rows and len(key) >= MINIMUM_TYPO_KEY_LENGTH:
         params = {"key": key, "variants": list_typo_variants(key)}
-        rows = await fetch_dicts(session, TYPO_STATEMENT, params)
+        rows = await fetch_dicts(session, TYPO_STATEMENT, **params)
     if not rows and len(words) > 1:
         # The first words of "twice comeback" or "stray kids felix" are a name.
         keys = [build_search_key(words[:word_count]) for word_count in range(1, len(words))]
-        rows = await fetch_dicts(session, WHOLE_NAME_STATEMENT, {"key": key, "keys": keys})
+        rows = await fetch_dicts(session, WHOLE_NAME_STATEMENT, key=key, keys=keys)
     return [ArtistMatch.model_validate(row) for row in rows]

@@ -5,10 +5,11 @@ from sqlalchemy import String, bindparam, func, union
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.database import ColumnSelect, fetch_dicts, select_columns
+from fanchant.database import ColumnSelect, select_columns
 from fanchant.features.profiles.queries import FAN_SUMMARY_COLUMNS, IS_FAN_LISTED
 from fanchant.features.profiles.schemas import FanSummary
 from fanchant.models.users import User
+from fanchant.statements import fetch_dicts
 
 MAXIMUM_FAN_COUNT = 5
 # More than MAXIMUM_FAN_COUNT, because blocked and deleted accounts are removed afterwards.
@@ -45,5 +46,5 @@ async def search_fans(session: AsyncSession, query: str, *, viewer_id: UUID) -> 
     if not HANDLE_FRAGMENT_PATTERN.fullmatch(fragment):
         return []
     statement = SUBSTRING_STATEMENT if TRIGRAM_PATTERN.search(fragment) else PREFIX_STATEMENT
-    rows = await fetch_dicts(session, statement, {"fragment": fragment, "viewer_id": viewer_id})
+    rows = await fetch_dicts(session, statement, fragment=fragment, viewer_id=viewer_id)
     return [FanSummary.model_validate(row) for row in rows]

@@ -5,11 +5,12 @@ from sqlmodel import col, delete, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
-from fanchant.database import fetch_dicts, select_columns
+from fanchant.database import select_columns
 from fanchant.features.search.keys import has_prefix
 from fanchant.features.search.schemas import HashtagMatch
 from fanchant.models.content import ContentItem
 from fanchant.models.search import HashtagCount
+from fanchant.statements import fetch_dicts
 from fanchant.text.hashtags import normalize_hashtag
 
 COUNT_WINDOW = timedelta(days=30)
@@ -40,7 +41,7 @@ async def search_hashtags(session: AsyncSession, query: str) -> list[HashtagMatc
     prefix = normalize_hashtag(query)
     if not prefix:
         return []
-    rows = await fetch_dicts(session, MATCH_STATEMENT, {"prefix": prefix})
+    rows = await fetch_dicts(session, MATCH_STATEMENT, prefix=prefix)
     return [HashtagMatch.model_validate(row) for row in rows]
 
 

@@ -21,12 +21,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
 from fanchant.api.pagination import PAGE_SIZE, CursorCodec, Page, build_page
-from fanchant.database import ColumnSelect, fetch_dicts, select_columns
+from fanchant.database import ColumnSelect, select_columns
 from fanchant.features.content.queries import select_content_items
 from fanchant.features.content.schemas import ContentItemOutput
 from fanchant.features.search.keys import split_search_words
 from fanchant.models.content import ContentItem
 from fanchant.models.search import TITLE_WORDS
+from fanchant.statements import fetch_dicts
 
 SCANNED_ITEM_COUNT = 4_000
 
@@ -111,9 +112,9 @@ async def search_headlines(
         "viewer_id": viewer_id,
     }
     scan_statement = WORD_SCAN_STATEMENT if words else SYMBOL_SCAN_STATEMENT
-    rows = await fetch_dicts(session, scan_statement, params)
+    rows = await fetch_dicts(session, scan_statement, **params)
     if words and len(rows) <= page_size:
-        rows = await fetch_dicts(session, INDEX_STATEMENT, params)
+        rows = await fetch_dicts(session, INDEX_STATEMENT, **params)
     return build_page(
         rows,
         build_item=ContentItemOutput.model_validate,

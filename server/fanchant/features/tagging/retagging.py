@@ -7,12 +7,13 @@ from uuid import UUID
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from fanchant.database import ColumnSelect, fetch_dicts, select_columns
+from fanchant.database import ColumnSelect, select_columns
 from fanchant.features.content.service import IS_IN_ITEM_IDS, rebuild_artist_links
 from fanchant.features.tagging.retagger import Retagger, StoredItem, TagUpdate
 from fanchant.models.artists import Artist
 from fanchant.models.content import ContentItem
 from fanchant.models.sources import Source
+from fanchant.statements import fetch_dicts
 
 RETAG_WINDOW = timedelta(days=30)
 
@@ -47,7 +48,7 @@ async def list_affected_item_ids(
 async def compute_updates(
     session: AsyncSession, statement: ColumnSelect, retagger: Retagger, item_ids: Sequence[UUID]
 ) -> dict[UUID, TagUpdate]:
-    rows = await fetch_dicts(session, statement, {"item_ids": item_ids})
+    rows = await fetch_dicts(session, statement, item_ids=item_ids)
     updates = filter(None, (retagger.compute_update(StoredItem(**row)) for row in rows))
     return {tag_update.id: tag_update for tag_update in updates}
 
