@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { apiMock } from '../../../test/apiMock';
 import { renderScreen } from '../../../test/renderScreen';
 import { signInAsFan } from '../../../test/session';
@@ -14,7 +14,8 @@ async function renderSettings() {
 
 /** Presses the last button of that name, which is the dialog's while one is open. */
 function pressButton(name: string) {
-  return fireEventAsync.press(screen.getAllByRole('button', { name }).at(-1));
+  // fireEventAsync would await the handler, which resolves only when its dialog is answered.
+  return act(async () => void fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 }
 
 test('a guest has no account rows', async () => {
