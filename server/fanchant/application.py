@@ -77,6 +77,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
 
 def tune_garbage_collector() -> None:
-    """Keep full collections out of a chat fan-out, which allocates per listener."""
+    """Keep long collections out of a chat fan-out, which allocates per listener."""
     gc.freeze()
-    gc.set_threshold(50_000, 20, 20)
+    gc.set_threshold(50_000, 2, 200)

@@ -14,6 +14,9 @@ from fanchant.realtime.events import BatchedBroadcast
 from fanchant.realtime.rooms import NAMESPACE, get_socket_ids
 
 BATCH_INTERVAL_SECONDS = 0.05
+# Each partition of a room gets the events that exist at its turn, so an event waits for one fan-out
+# and not for two.
+PARTITION_COUNT = 16
 # A fan-out yields after this many listeners, so that sends and requests proceed during it.
 LISTENERS_PER_ITERATION = 20
 
@@ -40,7 +43,7 @@ async def send_frame(
         if len(visible_payloads) == 1
         else [broadcast.batch_event_name, visible_payloads]
     )
-    event = socketio_packet.Packet(socketio_packet.EVENT, arguments, NAMESPACE)
+    event = socketio_packet.Packet(socketio_packet.EVENT, arguments, NAMESPACE, binary=False)
     frame = engineio_packet.Packet(engineio_packet.MESSAGE, event.encode())
     for sent_count, connection_id in enumerate(connection_ids, start=1):
         await server.eio.send_packet(connection_id, frame)
@@ -49,9 +52,9 @@ async def send_frame(
 
 
 def group_connections(
-    server: AsyncServer, batch: Sequence[BatchedBroadcast]
+    server: AsyncServer, batch: Sequence[BatchedBroadcast], partition_index: int
 ) -> dict[OverrideIndexes, list[str]]:
-    """Group the room's connections by the overrides that match them. A group shares a frame."""
+    """Group a partition's connections by the overrides that match them, to share frames."""
     indexes_by_socket_id: dict[str, OverrideIndexes] = defaultdict(tuple)
     for broadcast_index, broadcast in enumerate(batch):
         for override_index, override in enumerate(broadcast.overrides):
@@ -59,12 +62,16 @@ def group_connections(
                 indexes_by_socket_id[socket_id] += ((broadcast_index, override_index),)
     groups = defaultdict(list)
     for socket_id, connection_id in server.manager.get_participants(NAMESPACE, batch[0].room):
-        groups[indexes_by_socket_id[socket_id]].append(connection_id)
+        if hash(socket_id) % PARTITION_COUNT == partition_index:
+            groups[indexes_by_socket_id[socket_id]].append(connection_id)
     return groups
 
 
-async def send_batch(server: AsyncServer, batch: Sequence[BatchedBroadcast]) -> None:
-    for override_indexes, connection_ids in group_connections(server, batch).items():
+async def send_batch(
+    server: AsyncServer, batch: Sequence[BatchedBroadcast], partition_index: int
+) -> None:
+    groups = group_connections(server, batch, partition_index)
+    for override_indexes, connection_ids in groups.items():
         payloads: Payloads = [broadcast.payload for broadcast in batch]
         for broadcast_index, override_index in override_indexes:
             payloads[broadcast_index] = batch[broadcast_index].overrides[override_index].payload
@@ -80,22 +87,30 @@ class RoomBatcher:
     def __init__(self, server: AsyncServer, task_group: asyncio.TaskGroup) -> None:
         self.server = server
         self.task_group = task_group
-        # A room has an entry while its drain_room task runs.
-        self.pending_by_room: dict[str, list[BatchedBroadcast]] = {}
+        # The unsent broadcasts of each partition. A room has an entry while its drain_room runs.
+        self.batches_by_room: dict[str, list[list[BatchedBroadcast]]] = {}
 
     def add_broadcast(self, broadcast: BatchedBroadcast) -> None:
-        if broadcast.room not in self.pending_by_room:
-            self.pending_by_room[broadcast.room] = []
+        if broadcast.room not in self.batches_by_room:
+            self.batches_by_room[broadcast.room] = [[] for _ in range(PARTITION_COUNT)]
             self.task_group.create_task(self.drain_room(broadcast.room))
-        self.pending_by_room[broadcast.room].append(broadcast)
+        for batch in self.batches_by_room[broadcast.room]:
+            batch.append(broadcast)
 
     async def drain_room(self, room: str) -> None:
-        while batch := self.pending_by_room[room]:
-            self.pending_by_room[room] = []
-            try:
-                await send_batch(self.server, batch)
-            except Exception:
-                # The next batch shows a gap to the listeners, who then refetch.
-                logger.exception("batch_delivery_failed", room=room)
+        while any(self.batches_by_room[room]):
+            for partition_index in range(PARTITION_COUNT):
+                await self.flush_partition(room, partition_index)
             await asyncio.sleep(BATCH_INTERVAL_SECONDS)
-        del self.pending_by_room[room]
+        del self.batches_by_room[room]
+
+    async def flush_partition(self, room: str, partition_index: int) -> None:
+        batch = self.batches_by_room[room][partition_index]
+        if not batch:
+            return
+        self.batches_by_room[room][partition_index] = []
+        try:
+            await send_batch(self.server, batch, partition_index)
+        except Exception:
+            # The next batch shows a gap to the listeners, who then refetch.
+            logger.exception("batch_delivery_failed", room=room)
