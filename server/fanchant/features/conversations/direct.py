@@ -1,12 +1,24 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.features.conversations.invitations import Invitee, get_invitees, require_follow
 from fanchant.models.messages import Conversation, ConversationKind, ConversationMember
+from fanchant.statements import VIEWER_ID, run_statement
+
+INSERT_STATEMENT = insert(Conversation).on_conflict_do_nothing().returning(col(Conversation.id))
+OWN_MEMBER_STATEMENT = (
+    select(ConversationMember)
+    .join(Conversation)
+    .where(
+        col(Conversation.pair_key) == bindparam("pair_key"),
+        col(ConversationMember.user_id) == VIEWER_ID,
+    )
+)
 
 
 def build_pair_key(first_user_id: UUID, second_user_id: UUID) -> str:
@@ -16,12 +28,11 @@ def build_pair_key(first_user_id: UUID, second_user_id: UUID) -> str:
 async def create_missing_dm(
     session: AsyncSession, peer: Invitee, *, user_id: UUID, now: datetime
 ) -> None:
-    conversation_id = await session.scalar(
-        insert(Conversation)
-        .values(kind=ConversationKind.DM, pair_key=build_pair_key(user_id, peer.user_id))
-        .on_conflict_do_nothing()
-        .returning(col(Conversation.id))
+    pair_key = build_pair_key(user_id, peer.user_id)
+    result = await run_statement(
+        session, INSERT_STATEMENT, kind=ConversationKind.DM, pair_key=pair_key
     )
+    conversation_id = result.scalar()
     if conversation_id is None:
         return
     own_member = ConversationMember(
@@ -41,15 +52,8 @@ async def open_dm(session: AsyncSession, *, user_id: UUID, peer_id: UUID, now: d
     """Return the id of the pair's DM. The peer's inbox lists it from its first message."""
     [peer] = await get_invitees(session, [peer_id], inviter_id=user_id)
     await create_missing_dm(session, peer, user_id=user_id, now=now)
-    result = await session.exec(
-        select(ConversationMember)
-        .join(Conversation)
-        .where(
-            Conversation.pair_key == build_pair_key(user_id, peer_id),
-            ConversationMember.user_id == user_id,
-        )
-    )
-    member = result.one()
+    params = {"pair_key": build_pair_key(user_id, peer_id), "viewer_id": user_id}
+    member = (await session.exec(OWN_MEMBER_STATEMENT, params=params)).one()
     # A DM that is already in the user's inbox needs no follow.
     if member.last_message_at is None:
         require_follow(peer)

@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fanchant.features.conversations.inbox import get_member_ids
 from fanchant.features.conversations.schemas import ConversationEvent
 from fanchant.models.messages import ConversationMember
 from fanchant.realtime.events import get_user_room, queue_socket_event
@@ -10,11 +10,7 @@ from fanchant.realtime.events import get_user_room, queue_socket_event
 
 async def queue_update_event(session: AsyncSession, conversation_id: UUID) -> None:
     """Tell every member to refetch the conversation."""
-    user_ids = await session.exec(
-        select(ConversationMember.user_id).where(
-            ConversationMember.conversation_id == conversation_id
-        )
-    )
+    user_ids = await get_member_ids(session, conversation_id)
     queue_socket_event(
         session,
         "conversation:updated",

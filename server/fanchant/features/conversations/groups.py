@@ -2,13 +2,13 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.api.input_limits import LIMITS
 from fanchant.features.blocked_terms.service import reject_blocked_terms
 from fanchant.features.conversations.errors import GroupAdminRequiredError, GroupFullError
 from fanchant.features.conversations.events import queue_update_event
+from fanchant.features.conversations.inbox import get_member_ids
 from fanchant.features.conversations.invitations import get_invitees, require_follow
 from fanchant.features.conversations.membership import leave_conversation, lock_membership
 from fanchant.models.messages import Conversation, ConversationKind, ConversationMember
@@ -35,11 +35,7 @@ async def add_members(
 ) -> None:
     """Add the users who are not members yet. They see the messages sent from now on."""
     group = await lock_own_group(session, conversation_id, admin_id)
-    member_ids = set(
-        await session.exec(
-            select(ConversationMember.user_id).where(ConversationMember.conversation_id == group.id)
-        )
-    )
+    member_ids = set(await get_member_ids(session, group.id))
     new_user_ids = set(user_ids) - member_ids
     if len(member_ids) + len(new_user_ids) > LIMITS.group_member_count:
         raise GroupFullError(

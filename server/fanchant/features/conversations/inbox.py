@@ -14,6 +14,7 @@ from fanchant.features.conversations.schemas import (
     InboxSection,
 )
 from fanchant.features.messages.excerpts import build_excerpt
+from fanchant.statements import run_statement
 
 CURSOR_CODEC = CursorCodec(tuple[datetime, UUID])
 
@@ -52,6 +53,12 @@ async def get_conversation(
     return ConversationDetail.model_validate(
         get_conversation_fields(row) | {"members": members.all()}
     )
+
+
+async def get_member_ids(session: AsyncSession, conversation_id: UUID) -> list[UUID]:
+    statement = queries.MEMBER_IDS_STATEMENT
+    result = await run_statement(session, statement, conversation_id=conversation_id)
+    return list(result.scalars())
 
 
 async def get_inbox_counts(session: AsyncSession, *, viewer_id: UUID) -> InboxCounts:

@@ -4,6 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,6 +14,16 @@ from fanchant.access.users import IS_USER_VISIBLE
 from fanchant.errors import NotFoundError, UserBlockedError
 from fanchant.features.conversations.errors import FollowRequiredError
 from fanchant.models.users import User
+from fanchant.statements import VIEWER_ID, run_statement
+
+INVITEE_ID = col(User.id)
+# One column per field of Invitee.
+INVITEES_STATEMENT = select(
+    INVITEE_ID,
+    has_block_between(VIEWER_ID, INVITEE_ID),
+    is_following(VIEWER_ID, INVITEE_ID),
+    is_following(INVITEE_ID, VIEWER_ID),
+).where(col(User.id) == any_(bindparam("user_ids", type_=ARRAY(Uuid))), IS_USER_VISIBLE)
 
 
 @dataclass(frozen=True)
@@ -27,14 +38,8 @@ async def get_invitees(
     session: AsyncSession, user_ids: Collection[UUID], *, inviter_id: UUID
 ) -> list[Invitee]:
     """Raise when one of user_ids does not exist, or a block separates it from inviter_id."""
-    user_id = col(User.id)
-    rows = await session.exec(
-        select(
-            user_id,
-            has_block_between(inviter_id, user_id),
-            is_following(inviter_id, user_id),
-            is_following(user_id, inviter_id),
-        ).where(user_id.in_(user_ids), IS_USER_VISIBLE)
+    rows = await run_statement(
+        session, INVITEES_STATEMENT, viewer_id=inviter_id, user_ids=list(user_ids)
     )
     invitees = [Invitee(*row) for row in rows]
     if missing_ids := set(user_ids) - {invitee.user_id for invitee in invitees}:

@@ -8,16 +8,24 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fanchant.access.users import IS_USER_VISIBLE
 from fanchant.errors import NotFoundError
 from fanchant.features.conversations.events import queue_removal_event, queue_update_event
+from fanchant.features.messages.history import CONVERSATION_ID
 from fanchant.models.messages import Conversation, ConversationKind, ConversationMember
 from fanchant.models.users import User
+from fanchant.statements import VIEWER_ID
+
+LOCK_STATEMENT = select(Conversation).filter_by(id=CONVERSATION_ID).with_for_update()
+OWN_MEMBER_STATEMENT = select(ConversationMember).filter_by(
+    conversation_id=CONVERSATION_ID, user_id=VIEWER_ID
+)
 
 
 async def lock_membership(
     session: AsyncSession, conversation_id: UUID, user_id: UUID
 ) -> tuple[Conversation, ConversationMember]:
     """Lock the conversation against sends and membership changes, then read the member."""
-    conversation = await session.get(Conversation, conversation_id, with_for_update=True)
-    member = await session.get(ConversationMember, (conversation_id, user_id))
+    params = {"conversation_id": conversation_id, "viewer_id": user_id}
+    conversation = await session.scalar(LOCK_STATEMENT, params)
+    member = await session.scalar(OWN_MEMBER_STATEMENT, params)
     if conversation is None or member is None:
         raise NotFoundError(f"user_id={user_id} is not in conversation_id={conversation_id}")
     return conversation, member

@@ -1,6 +1,6 @@
 """The inbox statements. Each reads the viewer's ConversationMember rows."""
 
-from sqlalchemy import ScalarSelect, Uuid, bindparam, func, true, tuple_
+from sqlalchemy import ScalarSelect, bindparam, func, true, tuple_
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 
@@ -13,12 +13,12 @@ from fanchant.features.messages.excerpts import bundle_excerpt
 from fanchant.features.user_summaries.queries import bundle_user_summary
 from fanchant.models.messages import Conversation, ConversationMember, Message
 from fanchant.models.users import User
+from fanchant.statements import VIEWER_ID
 
 # The app shows "99+", so counting further would only cost time.
 MAXIMUM_BADGE_COUNT = 100
 GROUP_AVATAR_COUNT = 2
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 
 Peer = aliased(User, name="peer")
 Sender = aliased(User, name="sender")
@@ -114,6 +114,10 @@ NEXT_PAGE_STATEMENT = FIRST_PAGE_STATEMENT.where(
 )
 
 DETAIL_STATEMENT = OWN_CONVERSATIONS.where(
+    col(ConversationMember.conversation_id) == bindparam("conversation_id")
+)
+
+MEMBER_IDS_STATEMENT = select(ConversationMember.user_id).where(
     col(ConversationMember.conversation_id) == bindparam("conversation_id")
 )
 

@@ -20,11 +20,11 @@ from fanchant.features.user_summaries.queries import bundle_user_summary
 from fanchant.models.media import Media, MediaStatus
 from fanchant.models.messages import Conversation, ConversationKind, ConversationMember, Message
 from fanchant.models.users import User
+from fanchant.statements import VIEWER_ID
 
 MESSAGE_PAGE_SIZE = 30
 CURSOR_CODEC = CursorCodec(tuple[int])
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 CONVERSATION_ID = bindparam("conversation_id", type_=Uuid())
 HISTORY_START = bindparam("history_start", type_=Integer())
 

@@ -26,7 +26,7 @@ from fanchant.features.messages.errors import (
     TextOnlyError,
 )
 from fanchant.features.messages.excerpts import MessageExcerpt, build_excerpt, bundle_excerpt
-from fanchant.features.messages.history import CONVERSATION_ID, IS_VIEWER_MEMBER, VIEWER_ID
+from fanchant.features.messages.history import CONVERSATION_ID, IS_VIEWER_MEMBER
 from fanchant.features.messages.schemas import MessageOutput, SendMessageInput
 from fanchant.features.targets.service import get_target_previews, get_visible_target
 from fanchant.features.user_summaries.queries import bundle_user_summary
@@ -34,6 +34,7 @@ from fanchant.features.user_summaries.schemas import UserSummary
 from fanchant.models.media import MediaPurpose
 from fanchant.models.messages import Conversation, ConversationKind, ConversationMember, Message
 from fanchant.models.users import User
+from fanchant.statements import VIEWER_ID, run_statement
 
 MESSAGE_RATE_LIMIT = RateLimitItemPerSecond(1)
 
@@ -184,9 +185,8 @@ async def create_message(
         post_id=target.post_id if target else None,
         sent_at=now,
     ).model_dump(exclude={"sequence_number"})
-    sequence_number = await session.scalar(
-        INSERT_STATEMENT, {f"new_{name}": value for name, value in fields.items()}
-    )
+    params = {f"new_{name}": value for name, value in fields.items()}
+    sequence_number = (await run_statement(session, INSERT_STATEMENT, **params)).scalar()
     if sequence_number is None:
         # A concurrent repetition of this send has committed first.
         return await get_stored_message(session, storage, context)
