@@ -26,6 +26,7 @@ class InputLimits(ApiOutput):
     search_query_length: int = 100
     artist_alias_count: int = 30
     artist_member_count: int = 50
+    album_track_count: int = 200
     item_artist_count: int = 20
     post_image_count: int = 10
     post_artist_count: int = 5
@@ -35,6 +36,8 @@ class InputLimits(ApiOutput):
     image_bytes: int = 30 * 1024 * 1024
     group_member_count: int = 100
     followed_artist_count: int = 500
+    minimum_year: int = 1990
+    maximum_year: int = 2100
 
 
 LIMITS = InputLimits()

@@ -5,6 +5,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 
 from fanchant.api.input_limits import LIMITS
 from fanchant.api.schemas import ApiInput, ApiOutput, ArtistId, limit_text
+from fanchant.api.timestamps import BoundedDate
 from fanchant.models.events import EventKind
 
 # A UUID for an editor's event, and "<recurrence key>.<year>" for a recurring one.
@@ -30,7 +31,7 @@ class EventInput(ApiInput):
     artist_id: ArtistId
     kind: EventKind
     title: Annotated[str, limit_text(LIMITS.title_length)]
-    date: datetime.date = Field(ge=datetime.date(1990, 1, 1), le=datetime.date(2100, 12, 31))
+    date: BoundedDate
     time: Annotated[datetime.time, AfterValidator(reject_time_zone)] | None = Field(
         default=None, description="In KST."
     )

@@ -9,7 +9,6 @@ from fanchant.api.schemas import ApiInput, ApiOutput, ArtistId, limit_text
 from fanchant.features.media.schemas import MediaKey
 from fanchant.models.music import AlbumKind
 
-MAXIMUM_TRACK_COUNT = 200
 MAXIMUM_TRACK_SECONDS = 60_000
 
 
@@ -59,7 +58,7 @@ class AlbumInput(ApiInput):
     cover_key: MediaKey | None = Field(
         default=None, description="Omit it to keep the cover; null removes the cover."
     )
-    tracks: list[TrackInput] = Field(min_length=1, max_length=MAXIMUM_TRACK_COUNT)
+    tracks: list[TrackInput] = Field(min_length=1, max_length=LIMITS.album_track_count)
 
 
 class CreateAlbumInput(AlbumInput):
