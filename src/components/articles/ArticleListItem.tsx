@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import type { ArticleSummary } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
 import { formatAge } from '../../utils/dates';

@@ -1,7 +1,7 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { StyleSheet, View } from 'react-native';
 import { useArtists } from '../../hooks/catalog/useArtistCatalog';
-import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import type { AnnouncementOutput } from '../../services/api/generated';
 import { COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { getArtistTint } from '../../theme/artistColors';

@@ -1,5 +1,6 @@
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useIsLayoutNarrow } from '../../hooks/useTextBreakpoints';
 import { spacing } from '../../theme';
 import type { ArtistTab } from '../../types/navigation/artistRoutes';
 import type { Option, SelectionProps } from '../../types/options';
@@ -14,8 +15,6 @@ const TAB_OPTIONS: Option<ArtistTab>[] = [
   { value: 'chat', label: 'Open Chat' },
 ];
 
-/** Below this window width, divided by fontScale, the full labels overflow. */
-const FULL_LABELS_MINIMUM_WIDTH = 360;
 const NARROW_TAB_OPTIONS = TAB_OPTIONS.map(option =>
   option.value === 'videos' ? { ...option, label: 'Videos' } : option,
 );
@@ -30,9 +29,7 @@ type ArtistTabsProps = Omit<SelectionProps<ArtistTab>, 'options'> & Pick<ViewPro
 /** The offline banner moves with the tabs, so that it never covers a row. */
 export function ArtistTabs({ onLayout, ...props }: ArtistTabsProps) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < FULL_LABELS_MINIMUM_WIDTH;
-  const options = isNarrow ? NARROW_TAB_OPTIONS : TAB_OPTIONS;
+  const options = useIsLayoutNarrow() ? NARROW_TAB_OPTIONS : TAB_OPTIONS;
 
   return (
     <View onLayout={onLayout} style={styles.bar}>

@@ -1,8 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { useOpenProfile } from '../../hooks/profile/useOpenProfile';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import type { PostOutput } from '../../services/api/generated';
 import { openPostOptions } from '../../stores/postOptionsStore';
 import { spacing, TOUCH_TARGET_SIZE } from '../../theme';

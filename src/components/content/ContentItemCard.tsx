@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useImageFallback } from '../../hooks/content/useImageFallback';
-import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { useOpenContentItem } from '../../hooks/content/useOpenContentItem';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import type { ContentItemOutput } from '../../services/api/generated';
 import { openMuteSourceSheet } from '../../stores/muteSourceStore';
 import { EngagementBar } from '../engagement/EngagementBar';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useImageFallback } from '../../hooks/content/useImageFallback';
-import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { useOpenContentItem } from '../../hooks/content/useOpenContentItem';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import type { ContentItemOutput } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
 import { Pressable } from '../ui/Pressable';

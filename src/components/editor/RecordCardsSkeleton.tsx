@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../theme';
 import { Card } from '../ui/Card';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonRow } from '../ui/Skeleton';
 import { RECORD_THUMBNAIL_SIZE } from './RecordThumbnail';
 
 const LAYOUTS = {
@@ -20,13 +20,7 @@ export function RecordCardsSkeleton({ layout }: { layout: SkeletonLayout }) {
     <Skeleton style={styles.list}>
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} style={styles.card}>
-          <View style={styles.row}>
-            <SkeletonBlock width={size} height={size} radius={radius} />
-            <View style={styles.lines}>
-              <SkeletonBlock width="70%" />
-              <SkeletonBlock width="45%" height={12} />
-            </View>
-          </View>
+          <SkeletonRow imageSize={size} imageRadius={radius} />
           {bodyHeight > 0 && <SkeletonBlock height={bodyHeight} radius={radii.lg} />}
         </Card>
       ))}
@@ -37,6 +31,4 @@ export function RecordCardsSkeleton({ layout }: { layout: SkeletonLayout }) {
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
   card: { gap: spacing.md, padding: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  lines: { flex: 1, gap: spacing.sm },
 });

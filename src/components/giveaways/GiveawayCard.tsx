@@ -5,8 +5,8 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
-import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { useNow } from '../../hooks/useNow';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import type { GiveawayOutput } from '../../services/api/generated';
 import {
   formatEntryCount,

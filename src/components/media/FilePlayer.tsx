@@ -2,7 +2,7 @@ import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppStateEvent } from '../../hooks/media/useAppStateEvent';
+import { useAppStateChange } from '../../hooks/useAppStateChange';
 
 interface FilePlayerProps {
   url: string;
@@ -25,8 +25,8 @@ export function FilePlayer({ url, isAnimation = false, onError }: FilePlayerProp
     player.play();
   }, [player]);
   // expo-video pauses in the background, and an animation has no play control.
-  useAppStateEvent('active', () => {
-    if (isAnimation) player.play();
+  useAppStateChange(appState => {
+    if (appState === 'active' && isAnimation) player.play();
   });
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();

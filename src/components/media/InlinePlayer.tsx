@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext';
-import { useAppStateEvent } from '../../hooks/media/useAppStateEvent';
+import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { openInAppBrowser } from '../../services/links';
 import { mediaColors, spacing } from '../../theme';
 import { Button } from '../ui/Button';
@@ -48,8 +48,8 @@ export function InlinePlayer({
   // Playback stops when another screen covers this one.
   useFocusEffect(useCallback(() => () => setState('poster'), []));
   // Android's WebView keeps playing in the background; FilePlayer pauses natively.
-  useAppStateEvent('background', () => {
-    if (!mediaUrl) setState('poster');
+  useAppStateChange(appState => {
+    if (appState === 'background' && !mediaUrl) setState('poster');
   });
 
   function renderContent() {

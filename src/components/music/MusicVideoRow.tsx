@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
-import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import type { MusicVideoOutput } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
 import { PlayBadge } from '../ui/MediaBadge';

@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { getNotificationText } from '../../hooks/notifications/notificationContent';
 import { useOpenNotification } from '../../hooks/notifications/useNotifications';
+import { useIsLayoutNarrow } from '../../hooks/useTextBreakpoints';
 import type { NotificationOutput } from '../../services/api/generated';
 import { brandColors, radii, spacing } from '../../theme';
 import { formatAge } from '../../utils/dates';
@@ -14,8 +15,6 @@ import { Text } from '../ui/Text';
 import { PUSH_TYPES } from './pushTypes';
 
 const IMAGE_SIZES = { regular: 48, compact: 38 };
-/** Below this window width, in text-scaled dp, regular images leave the text too narrow. */
-const REGULAR_MINIMUM_WIDTH = 360;
 
 interface NotificationCardProps {
   notification: NotificationOutput;
@@ -41,8 +40,7 @@ export const NotificationCard = memo(function NotificationCard({
 }: NotificationCardProps) {
   const styles = useStyles();
   const openNotification = useOpenNotification();
-  const { width, fontScale } = useWindowDimensions();
-  const imageSize = IMAGE_SIZES[width / fontScale < REGULAR_MINIMUM_WIDTH ? 'compact' : 'regular'];
+  const imageSize = useIsLayoutNarrow() ? IMAGE_SIZES.compact : IMAGE_SIZES.regular;
   const { subject, predicate, excerpt } = getNotificationText(notification);
 
   return (

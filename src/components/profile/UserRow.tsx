@@ -1,8 +1,8 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
 import { useOpenProfile } from '../../hooks/profile/useOpenProfile';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import type { UserSummary } from '../../services/api/generated';
 import { spacing } from '../../theme';
 import { formatUserName } from '../../utils/userNames';

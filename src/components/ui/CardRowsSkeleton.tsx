@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme';
-import { Skeleton, SkeletonBlock } from './Skeleton';
+import { Skeleton, SkeletonRow } from './Skeleton';
 
 const ROW_COUNT = 7;
 
@@ -12,13 +11,7 @@ export function CardRowsSkeleton() {
   return (
     <Skeleton style={styles.list}>
       {Array.from({ length: ROW_COUNT }, (_, index) => (
-        <View key={index} style={styles.card}>
-          <SkeletonBlock width={48} height={48} radius={radii.pill} />
-          <View style={styles.lines}>
-            <SkeletonBlock width="45%" />
-            <SkeletonBlock width="80%" height={12} />
-          </View>
-        </View>
+        <SkeletonRow key={index} style={styles.card} />
       ))}
     </Skeleton>
   );
@@ -27,14 +20,10 @@ export function CardRowsSkeleton() {
 const useStyles = createThemedStyles(({ colors }) => ({
   list: { gap: spacing.sm },
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  lines: { flex: 1, gap: spacing.sm },
 }));

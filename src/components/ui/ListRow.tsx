@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import { brandColors, radii, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';

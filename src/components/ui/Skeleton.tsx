@@ -48,24 +48,38 @@ export function SkeletonBlock({
   return <View style={{ width, height, aspectRatio, borderRadius: radius, backgroundColor }} />;
 }
 
-/** The loading state of a list of rows that have a picture and two lines. */
+interface SkeletonRowProps {
+  imageSize?: number;
+  imageRadius?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The blocks of a picture beside two lines. */
+export function SkeletonRow({ imageSize = 48, imageRadius = radii.pill, style }: SkeletonRowProps) {
+  return (
+    <View style={[styles.row, style]}>
+      <SkeletonBlock width={imageSize} height={imageSize} radius={imageRadius} />
+      <View style={styles.lines}>
+        <SkeletonBlock width="45%" />
+        <SkeletonBlock width="80%" height={12} />
+      </View>
+    </View>
+  );
+}
+
+/** The loading state of a plain list of rows. */
 export function RowsSkeleton({ rowCount = 7 }: { rowCount?: number }) {
   return (
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
-          <SkeletonBlock width={48} height={48} radius={radii.pill} />
-          <View style={styles.lines}>
-            <SkeletonBlock width="45%" />
-            <SkeletonBlock width="80%" height={12} />
-          </View>
-        </View>
+        <SkeletonRow key={index} style={styles.listRow} />
       ))}
     </Skeleton>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  listRow: { paddingVertical: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 });

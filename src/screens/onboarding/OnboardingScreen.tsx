@@ -10,7 +10,7 @@ import { Text } from '../../components/ui/Text';
 import { Wordmark } from '../../components/ui/Wordmark';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { useArtistFollows } from '../../hooks/account/useArtistFollow';
-import { useIsTextEnlarged } from '../../hooks/content/useIsTextEnlarged';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import { completeOnboarding } from '../../stores/guestStore';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';

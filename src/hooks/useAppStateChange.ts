@@ -1,0 +1,12 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+/** Calls listener each time the app enters or leaves the foreground. */
+export function useAppStateChange(listener: (state: AppStateStatus) => void): void {
+  const handleChange = useEffectEvent(listener);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => handleChange(state));
+    return () => subscription.remove();
+  }, []);
+}
