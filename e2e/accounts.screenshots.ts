@@ -153,9 +153,18 @@ test('suspension', async ({ page, capture }) => {
   const fan = await createFan();
   const suspensionReason = 'Repeated ticket resale posts in Community.';
   await replyToRequests(page, /^\/me$/, { ...fan, suspensionReason });
-  await openAsFan(page, fan);
+  await openAsFan(page, fan, '/artists/twice?tab=chat');
   await expect(page.getByText(suspensionReason)).toBeVisible();
   await capture('suspension');
+
+  await pressButton(page, 'Back');
+  await expect(page.getByText('You can read, but you can’t write.')).toBeVisible();
+  await capture('open-chat-suspended');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Create post');
+  await expect(page.getByText('You can post again')).toBeVisible();
+  await capture('composer-suspended');
 });
 
 test.describe('in a browser', () => {

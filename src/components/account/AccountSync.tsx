@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useCurrentUser } from '../../hooks/account/useCurrentUser';
+import { useCurrentUser, useIsSuspended } from '../../hooks/account/useCurrentUser';
 import { useSocketResync } from '../../hooks/useSocketEvent';
 import { matchOperation } from '../../services/api/queryCache';
 import { queryClient } from '../../services/api/queryClient';
@@ -25,10 +25,9 @@ function subscribeToSessionEnd(): () => void {
 /** Opens SignIn, Suspension or ChooseHandle when the account's state requires it. */
 export function AccountSync() {
   const navigation = useNavigation();
-  const user = useCurrentUser();
   const hasSessionExpired = useSessionStore(state => state.hasExpired);
-  const needsHandle = user?.handle === null;
-  const isSuspended = Boolean(user?.suspensionReason);
+  const needsHandle = useCurrentUser()?.handle === null;
+  const isSuspended = useIsSuspended();
 
   useEffect(() => {
     if (hasSessionExpired) navigation.navigate('SignIn');

@@ -9,7 +9,7 @@ interface ChatNoticeProps extends PropsWithChildren {
   message?: string;
 }
 
-/** Replaces the composer when the user cannot write. children are its buttons. */
+/** A card below the messages. children are its buttons. */
 export function ChatNotice({ title, message, children }: ChatNoticeProps) {
   return (
     <Card style={styles.card}>

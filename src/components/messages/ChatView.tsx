@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../context/AdaptersContext';
+import { useIsSuspended } from '../../hooks/account/useCurrentUser';
 import { buildExcerpt } from '../../hooks/messages/labels';
 import { useChatHistory } from '../../hooks/messages/useChatHistory';
 import { useMessageInteractions } from '../../hooks/messages/useMessageInteractions';
@@ -12,13 +12,11 @@ import { useTimeline } from '../../hooks/messages/useTimeline';
 import type { ConversationDetail } from '../../services/api/generated';
 import { useCurrentUserId } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
-import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { ChatComposer } from './ChatComposer';
 import { ChatMessageList } from './ChatMessageList';
 import { ChatMessageMenu } from './ChatMessageMenu';
-import { ChatNotice } from './ChatNotice';
-import { RequestActions } from './RequestActions';
+import { ReadOnlyFooter } from './ReadOnlyFooter';
 import { TypingStatus } from './TypingStatus';
 
 interface ChatViewProps {
@@ -33,16 +31,17 @@ interface ChatViewProps {
  * message menu covers the parent.
  */
 export function ChatView({ conversationId, conversation, emptyState }: ChatViewProps) {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { ImageViewer } = useAdapters();
   const userId = useCurrentUserId();
+  const isSuspended = useIsSuspended();
   const history = useChatHistory(conversationId);
   const rows = useTimeline(conversationId, conversation, history.items);
   const { menuRow, viewedImageUrl, ...interactions } = useMessageInteractions(rows);
   const [replyToId, setReplyToId] = useState<string | null>(null);
   const replyTo = history.items.find(message => message.id === replyToId);
-  const canWrite = userId !== null && !conversation?.isRequest && !conversation?.isFrozen;
+  const canWrite =
+    userId !== null && !isSuspended && !conversation?.isRequest && !conversation?.isFrozen;
   const startReply = canWrite ? setReplyToId : undefined;
 
   useReadReceipts(conversationId, conversation, history.items[0]?.sequenceNumber ?? 0);
@@ -67,21 +66,12 @@ export function ChatView({ conversationId, conversation, emptyState }: ChatViewP
           />
           <View style={{ paddingBottom: insets.bottom }}>
             {conversation && <TypingStatus conversation={conversation} />}
-            {conversation?.isFrozen && (
-              <ChatNotice
-                title="This chat is closed"
-                message="You can read it, but no one can write."
-              />
-            )}
-            {conversation?.isRequest && !conversation.isFrozen && (
-              <RequestActions conversation={conversation} />
-            )}
             {canWrite && conversation?.isPending && (
               <Text variant="caption" color="textMuted" align="center" style={styles.hint}>
                 This goes to their Requests. It’s text only until they accept.
               </Text>
             )}
-            {canWrite && (
+            {canWrite ? (
               <ChatComposer
                 conversationId={conversationId}
                 senderId={userId}
@@ -90,13 +80,8 @@ export function ChatView({ conversationId, conversation, emptyState }: ChatViewP
                 replyTo={replyTo ? buildExcerpt(replyTo) : null}
                 onClearReply={() => setReplyToId(null)}
               />
-            )}
-            {userId === null && (
-              <Button
-                label="Sign in to join the chat"
-                onPress={() => navigation.navigate('SignIn')}
-                style={styles.signInButton}
-              />
+            ) : (
+              <ReadOnlyFooter conversation={conversation} />
             )}
           </View>
         </KeyboardAvoidingView>
@@ -125,5 +110,4 @@ const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   content: { flex: 1 },
   hint: { paddingHorizontal: spacing.lg },
-  signInButton: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });

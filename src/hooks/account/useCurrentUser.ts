@@ -19,3 +19,7 @@ export function useCurrentUser(): CurrentUserOutput | undefined {
   const { data: user } = useCurrentUserQuery();
   return user?.id === userId ? user : undefined;
 }
+
+export function useIsSuspended(): boolean {
+  return Boolean(useCurrentUser()?.suspensionReason);
+}

@@ -129,3 +129,12 @@ test('the hashtag parameter is added to those of the draft', async () => {
 
   expect(screen.getByLabelText('Hashtags')).toHaveDisplayValue('#encore #fancam');
 });
+
+test('a suspension replaces the form', async () => {
+  signInAsFan({ suspensionReason: 'Spam' });
+
+  await renderScreen(ComposerScreen);
+
+  expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Caption')).not.toBeOnTheScreen();
+});

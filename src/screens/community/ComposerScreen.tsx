@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { StyleSheet } from 'react-native';
 import { GuestScreen } from '../../components/account/GuestScreen';
 import { DraftArtistsField } from '../../components/composer/DraftArtistsField';
@@ -7,6 +9,8 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
+import { StatusMessage } from '../../components/ui/StatusMessage';
+import { useIsSuspended } from '../../hooks/account/useCurrentUser';
 import { useComposerForm } from '../../hooks/community/useComposerForm';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { LIMITS } from '../../services/api/limits';
@@ -56,9 +60,27 @@ function ComposerForm({ userId, hashtag }: { userId: string; hashtag?: string })
   );
 }
 
+function SuspendedComposer() {
+  const navigation = useNavigation();
+  return (
+    <Screen title={TITLE}>
+      <ScreenScrollView>
+        <StatusMessage
+          icon={ShieldAlert}
+          title="Your account is suspended"
+          message="You can post again once the suspension is lifted."
+          action={{ label: 'See why', onPress: () => navigation.navigate('Suspension') }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
 export function ComposerScreen({ route }: ScreenProps<'Composer'>) {
   const userId = useCurrentUserId();
+  const isSuspended = useIsSuspended();
 
+  if (isSuspended) return <SuspendedComposer />;
   if (userId) return <ComposerForm key={userId} userId={userId} hashtag={route.params?.hashtag} />;
   return (
     <GuestScreen
