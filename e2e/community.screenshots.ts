@@ -92,6 +92,21 @@ test('composer when empty, with a video, offline and invalid', async ({ page, ca
   await capture('composer-invalid');
 });
 
+test('composer without photo access, then signed out', async ({ page, capture }) => {
+  const fan = await createFan();
+  await openAsFan(page, fan, '/community');
+  await pressButton(page, 'Create post');
+  await page.evaluate(() => globalThis.previewControls.denyPhotoAccess());
+  await page.getByRole('button', { name: 'Add photos' }).click();
+  await expect(page.getByText('Allow photo access in Settings')).toBeVisible();
+  await capture('composer-access-denied');
+
+  await callApi(fan, 'DELETE', '/auth/session');
+  await pressButton(page, 'Close');
+  await expect(page.getByText('Sign in to post')).toBeVisible();
+  await capture('composer-guest');
+});
+
 test('post detail', async ({ page, capture, captureStates }) => {
   const fan = await createFan();
   const { items } = await callApi(fan, 'GET', `/posts?hashtag=${encodeURIComponent('보라해')}`);
