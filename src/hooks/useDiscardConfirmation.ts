@@ -1,14 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { requestConfirmation } from '../stores/confirmationStore';
 
+const DEFAULT_WORDING = { title: 'Discard changes?', message: 'What you entered won’t be saved.' };
+
 /** Asks before the back button or gesture closes a screen that has unsaved input. */
-export function useDiscardConfirmation(hasUnsavedInput: boolean): void {
+export function useDiscardConfirmation(hasUnsavedInput: boolean, wording = DEFAULT_WORDING): void {
   const navigation = useNavigation();
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     const isConfirmed = await requestConfirmation({
-      title: 'Discard changes?',
-      message: 'What you entered won’t be saved.',
+      ...wording,
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       isDestructive: true,

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { apiMock } from '../../../test/apiMock';
 import { renderRoom, sendText } from '../../../test/chatRoom';
+import { buildLocalFile, buildMedia } from '../../../test/factories/posts';
 import { signInAsFan } from '../../../test/session';
 import { ChatMessageContent } from './ChatMessageContent';
 
@@ -7,6 +9,16 @@ import { ChatMessageContent } from './ChatMessageContent';
 jest.mock('./ChatMessageContent', () => ({
   ChatMessageContent: jest.fn(jest.requireActual('./ChatMessageContent').ChatMessageContent),
 }));
+
+async function attachPhoto(mediaFiles) {
+  const media = buildMedia();
+  apiMock.onPost('/media/uploads').reply(201, { key: media.key, uploadUrl: media.url });
+  apiMock.onPost(/confirm$/).reply(200, media);
+  mediaFiles.pickFiles.mockResolvedValue([buildLocalFile('stage.jpg')]);
+  mediaFiles.putFile.mockResolvedValue(200);
+  fireEvent.press(screen.getByRole('button', { name: 'Add a photo' }));
+  await screen.findByRole('button', { name: 'Remove photo' });
+}
 
 beforeEach(() => {
   signInAsFan();
@@ -46,4 +58,13 @@ test('Edit returns a text with a blocked term to the composer', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
+});
+
+test('leaving with an unsent photo asks for confirmation', async () => {
+  const { adapters } = await renderRoom();
+  await attachPhoto(adapters.mediaFiles);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText('Discard this photo?')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useImageUpload } from '../../hooks/media/useImageUpload';
 import { getExcerptText, getSenderName } from '../../hooks/messages/labels';
 import { useAnnounceTyping } from '../../hooks/messages/useTyping';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { MediaOutput, MessageExcerpt } from '../../services/api/generated';
 import { LIMITS } from '../../services/api/limits';
@@ -47,6 +48,11 @@ export function ChatComposer({
     (textLength > 0 || image !== null) && textLength <= LIMITS.messageLength && !isUploading;
   const replyToId = replyTo?.id;
 
+  // The draft keeps the text, but not the image.
+  useDiscardConfirmation(image !== null || isUploading, {
+    title: 'Discard this photo?',
+    message: 'You haven’t sent it yet.',
+  });
   useEffect(() => {
     if (replyToId) inputRef.current?.focus();
   }, [replyToId]);
