@@ -22,6 +22,7 @@ import { OfflineCard, RetryCard } from '../ui/RetryCard';
 import { Text } from '../ui/Text';
 import { ChatMessageRow, type ChatMessageRowProps } from './ChatMessageRow';
 import { ChatSkeleton } from './ChatSkeleton';
+import { MessageSearchProgress } from './MessageSearchProgress';
 
 const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
 // Autoscroll would return to the bottom when a jump measures the rows that it passes.
@@ -64,7 +65,7 @@ export function ChatMessageList({ history, rows, emptyState, ...handlers }: Chat
   const styles = useStyles();
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const { targetId, jumpToMessage } = useMessageJump(history, rows, index =>
+  const { targetId, isSearching, jumpToMessage } = useMessageJump(history, rows, index =>
     listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.5 }),
   );
   // New data also makes FlashList run its pending autoscroll, before the jump instead of during it.
@@ -116,6 +117,7 @@ export function ChatMessageList({ history, rows, emptyState, ...handlers }: Chat
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      {isSearching && <MessageSearchProgress />}
       {isScrolledUp && (
         <IconButton
           icon={ChevronDown}

@@ -24,6 +24,15 @@ test('a press on a quote highlights the quoted message', async () => {
   expect(screen.getByTestId('message-highlight')).toBeOnTheScreen();
 });
 
+test('progress is shown while the page of the quoted message loads', async () => {
+  apiMock.onGet(HISTORY_PATH, { params: { cursor: 'earlier' } }).reply(() => new Promise(() => {}));
+  await renderRoom([reply], { nextCursor: 'earlier' });
+
+  pressQuote();
+
+  expect(screen.getByText('Finding that message…')).toBeOnTheScreen();
+});
+
 test('a quoted message outside the history is reported', async () => {
   await renderRoom([reply]);
 

@@ -18,11 +18,19 @@ const FAILURE_TEXTS = {
 
 type SearchStatus = 'found' | 'loading' | keyof typeof FAILURE_TEXTS;
 
+interface MessageJump {
+  targetId: string | null;
+  /** True while earlier pages load. */
+  isSearching: boolean;
+  jumpToMessage: (messageId: string) => void;
+}
+
 function getSearchStatus(history: PagedQuery<MessageOutput>, targetIndex: number): SearchStatus {
   const { items, nextPageStatus } = history;
   if (targetIndex !== -1) return 'found';
-  if (nextPageStatus === 'loaded' || items.length >= MAXIMUM_SEARCHED_MESSAGE_COUNT)
+  if (nextPageStatus === 'loaded' || items.length >= MAXIMUM_SEARCHED_MESSAGE_COUNT) {
     return 'absent';
+  }
   return nextPageStatus;
 }
 
@@ -31,7 +39,7 @@ export function useMessageJump(
   history: PagedQuery<MessageOutput>,
   rows: TimelineRow[],
   scrollToRow: (index: number) => void,
-): { targetId: string | null; jumpToMessage: (messageId: string) => void } {
+): MessageJump {
   const [targetId, setTargetId] = useState<string | null>(null);
   const targetIndex = rows.findIndex(row => hasMessageId(row.message, targetId));
   const status = targetId === null ? null : getSearchStatus(history, targetIndex);
@@ -56,5 +64,5 @@ export function useMessageJump(
     return () => clearTimeout(timer);
   }, [status, targetId]);
 
-  return { targetId, jumpToMessage: setTargetId };
+  return { targetId, isSearching: status === 'loading', jumpToMessage: setTargetId };
 }
