@@ -28,7 +28,7 @@ test('acceptance 5: a like notifies the author, and an unlike drops the count', 
   await otherPage.getByRole('button', { name: 'Like, 0 likes' }).click();
 
   await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
-  await page.getByText(`@${reader.handle} liked your post`).click();
+  await page.getByRole('link', { name: `@${reader.handle} liked your post` }).click();
   await expect(page.getByRole('button', { name: 'Like, 1 like' })).toBeVisible();
 
   await otherPage.getByRole('button', { name: 'Unlike, 1 like' }).click();

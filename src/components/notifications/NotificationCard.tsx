@@ -41,7 +41,7 @@ export const NotificationCard = memo(function NotificationCard({
   const styles = useStyles();
   const openNotification = useOpenNotification();
   const imageSize = useIsLayoutNarrow() ? IMAGE_SIZES.compact : IMAGE_SIZES.regular;
-  const { subject, predicate, excerpt } = getNotificationText(notification);
+  const { subject, description, excerpt } = getNotificationText(notification);
 
   return (
     <Pressable
@@ -51,12 +51,12 @@ export const NotificationCard = memo(function NotificationCard({
     >
       <ActorAvatar notification={notification} size={imageSize} />
       <View style={styles.body}>
-        <Text style={styles.sentence}>
-          <Text variant="bodyStrong" style={styles.sentence}>
+        <View style={styles.sentence}>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.sentencePart}>
             {subject}
           </Text>
-          {` ${predicate}`}
-        </Text>
+          <Text style={styles.sentencePart}>{description}</Text>
+        </View>
         {excerpt !== '' && (
           <Text variant="caption" color="textMuted" numberOfLines={notification.comment ? 2 : 1}>
             {excerpt}
@@ -104,7 +104,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderColor: colors.surface,
   },
   body: { flex: 1, gap: 2 },
-  sentence: { fontSize: 14, lineHeight: 20 },
+  // Separate texts let a long handle truncate, where a nested one would break mid-word.
+  sentence: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  sentencePart: { maxWidth: '100%', fontSize: 14, lineHeight: 20 },
   metadata: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   unreadDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.link },
 }));

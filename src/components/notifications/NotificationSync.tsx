@@ -24,10 +24,10 @@ const REFETCH_INTERVAL_MS = 1_000;
 const MESSAGE_ID_PREFIX = 'notification:';
 
 function buildPushMessage(notification: NotificationOutput): PushMessage {
-  const { subject, predicate, excerpt } = getNotificationText(notification);
+  const { subject, description, excerpt } = getNotificationText(notification);
   return {
     id: MESSAGE_ID_PREFIX + notification.id,
-    title: `${subject} ${predicate}`,
+    title: `${subject} ${description}`,
     body: excerpt,
     path: getNotificationPath(notification),
   };

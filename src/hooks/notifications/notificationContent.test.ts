@@ -14,9 +14,9 @@ test.each([
   ['@nova_jay recommended a post', { type: 'recommend' }],
   ['You won! See how to claim your prize', { type: 'giveaway', actor: null }],
 ])('reads "%s"', (expectedText, fields) => {
-  const { subject, predicate } = getNotificationText(buildNotification(fields));
+  const { subject, description } = getNotificationText(buildNotification(fields));
 
-  expect(`${subject} ${predicate}`).toBe(expectedText);
+  expect(`${subject} ${description}`).toBe(expectedText);
 });
 
 test.each([

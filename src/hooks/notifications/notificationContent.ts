@@ -2,21 +2,15 @@ import type { NotificationOutput } from '../../services/api/generated';
 import { formatQuantity } from '../../utils/numbers';
 
 interface NotificationText {
-  /** Who acted, such as "@nova_jay and 2 others". */
+  /** The emphasized start of the sentence, such as "@nova_jay". */
   subject: string;
-  /** What they did, such as "liked your post". */
-  predicate: string;
+  /** The rest of the sentence, such as "and 2 others liked your post". */
+  description: string;
   /** The comment, headline, caption or giveaway title; empty when there is none. */
   excerpt: string;
 }
 
-function getSubject({ actor, otherActorCount }: NotificationOutput): string {
-  if (!actor) return 'You won!';
-  if (otherActorCount === 0) return `@${actor.handle}`;
-  return `@${actor.handle} and ${formatQuantity(otherActorCount, 'other')}`;
-}
-
-function getPredicate({ type, targetType, comment }: NotificationOutput): string {
+function getActionText({ type, targetType, comment }: NotificationOutput): string {
   switch (type) {
     case 'like':
       return 'liked your post';
@@ -32,10 +26,11 @@ function getPredicate({ type, targetType, comment }: NotificationOutput): string
 }
 
 export function getNotificationText(notification: NotificationOutput): NotificationText {
-  const { comment, giveawayTitle, target } = notification;
+  const { actor, otherActorCount, comment, giveawayTitle, target } = notification;
+  const otherActors = otherActorCount > 0 ? `and ${formatQuantity(otherActorCount, 'other')} ` : '';
   return {
-    subject: getSubject(notification),
-    predicate: getPredicate(notification),
+    subject: actor ? `@${actor.handle}` : 'You won!',
+    description: `${otherActors}${getActionText(notification)}`,
     excerpt: comment?.text ?? giveawayTitle ?? target?.title ?? '',
   };
 }
