@@ -45,7 +45,7 @@ const schema = z.object({
     .string()
     .overwrite(normalizeReleaseDate)
     .refine(isReleaseDate, 'Write it like 2024-05-27, 2024-05 or 2024'),
-  tracks: z.array(trackSchema),
+  tracks: z.array(trackSchema).max(LIMITS.albumTrackCount),
 });
 
 export type AlbumValues = z.infer<typeof schema>;

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { addWeeks } from 'date-fns/addWeeks';
-import { isFuture } from 'date-fns/isFuture';
 import { startOfHour } from 'date-fns/startOfHour';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -14,12 +13,13 @@ import {
 } from '../../services/api/generated';
 import { LIMITS } from '../../services/api/limits';
 import { createTextSchema } from '../../utils/textLength';
+import { futureTimestampSchema } from './dateSchemas';
 import { invalidateAndNotify } from './mutationSuccess';
 
 const schema = z.object({
   artistId: z.string().min(1, 'Choose an artist'),
   text: createTextSchema(LIMITS.noteLength, 'Write the announcement'),
-  pinnedUntil: z.string().refine(isFuture, 'Choose a time in the future'),
+  pinnedUntil: futureTimestampSchema,
 });
 
 function handleAnnouncementChange(message: string) {

@@ -12,6 +12,7 @@ import { zEventKind } from '../../services/api/generated/zod.gen';
 import { LIMITS } from '../../services/api/limits';
 import { convertToKst } from '../../utils/koreanTime';
 import { createTextSchema } from '../../utils/textLength';
+import { dateSchema } from './dateSchemas';
 import { invalidateAndNotify } from './mutationSuccess';
 
 const DEFAULT_EVENT_TIME = '18:00';
@@ -20,7 +21,7 @@ const schema = z.object({
   artistId: z.string().min(1, 'Choose an artist'),
   kind: zEventKind,
   title: createTextSchema(LIMITS.titleLength, 'Give the event a title'),
-  date: z.string(),
+  date: dateSchema,
   isAllDay: z.boolean(),
   time: z.string(),
 });

@@ -3,10 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import { type Control, useFieldArray } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type AlbumValues, EMPTY_TRACK } from '../../../hooks/editor/useAlbumForm';
+import { LIMITS } from '../../../services/api/limits';
 import { MAX_FONT_SCALE, spacing } from '../../../theme';
+import { FormError } from '../../forms/FormError';
 import { FormTextField } from '../../forms/FormTextField';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
 
 const DURATION_TEXT_WIDTH = 44;
 const INPUT_INSET = 36;
@@ -16,9 +19,13 @@ const REMOVE_BUTTON_OFFSET = 28;
 export function TrackListField({ control }: { control: Control<AlbumValues> }) {
   const { fields, append, remove } = useFieldArray({ control, name: 'tracks' });
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  // An imported album may exceed the limit.
+  const excessCount = fields.length - LIMITS.albumTrackCount;
+  const limitMessage = `An album holds up to ${LIMITS.albumTrackCount} tracks.`;
 
   return (
     <>
+      {excessCount > 0 && <FormError message={`${limitMessage} Remove ${excessCount} to save.`} />}
       {fields.map((field, index) => (
         <View key={field.id} style={styles.row}>
           <View style={styles.title}>
@@ -52,7 +59,18 @@ export function TrackListField({ control }: { control: Control<AlbumValues> }) {
           )}
         </View>
       ))}
-      <Button variant="outline" icon={Plus} label="Add track" onPress={() => append(EMPTY_TRACK)} />
+      {fields.length < LIMITS.albumTrackCount ? (
+        <Button
+          variant="outline"
+          icon={Plus}
+          label="Add track"
+          onPress={() => append(EMPTY_TRACK)}
+        />
+      ) : (
+        <Text variant="caption" color="textMuted" align="center">
+          {limitMessage}
+        </Text>
+      )}
     </>
   );
 }

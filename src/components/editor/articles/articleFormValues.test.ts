@@ -21,6 +21,10 @@ test('a schedule needs a future time', () => {
   expect(getInvalidFields(values)).toContain('publishedAt');
 });
 
+test('a draft sends no publication time', () => {
+  expect(buildArticleInput(draft).publishedAt).toBeNull();
+});
+
 test.each([
   ['stored', { key: null, url }, undefined],
   ['new', { key: 'upload', url }, 'upload'],

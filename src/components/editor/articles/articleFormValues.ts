@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
-import { isFuture } from 'date-fns/isFuture';
 import { startOfHour } from 'date-fns/startOfHour';
 import { z } from 'zod';
+import { futureTimestampSchema } from '../../../hooks/editor/dateSchemas';
 import type { ArticleInput, EditorArticleOutput } from '../../../services/api/generated';
 import { zArticleStatus } from '../../../services/api/generated/zod.gen';
 import { LIMITS } from '../../../services/api/limits';
@@ -26,9 +26,11 @@ export const articleFormSchema = z
     path: ['body'],
     error: 'Write the story before you publish',
   })
-  .refine(({ status, publishedAt }) => status !== 'scheduled' || isFuture(publishedAt), {
-    path: ['publishedAt'],
-    error: 'Choose a time that is still to come',
+  .superRefine(({ status, publishedAt }, context) => {
+    const message = futureTimestampSchema.safeParse(publishedAt).error?.issues[0]?.message;
+    if (status === 'scheduled' && message) {
+      context.addIssue({ code: 'custom', path: ['publishedAt'], message });
+    }
   });
 
 export type ArticleFormValues = z.infer<typeof articleFormSchema>;
@@ -46,6 +48,10 @@ export function getArticleFormValues(article?: EditorArticleOutput): ArticleForm
 }
 
 export function buildArticleInput({ cover, ...fields }: ArticleFormValues): ArticleInput {
-  // An omitted key keeps the stored cover.
-  return { ...fields, coverKey: getImageKey(cover) };
+  return {
+    ...fields,
+    // An omitted key keeps the stored cover.
+    coverKey: getImageKey(cover),
+    publishedAt: fields.status === 'scheduled' ? fields.publishedAt : null,
+  };
 }

@@ -1,7 +1,7 @@
 import { addWeeks } from 'date-fns/addWeeks';
-import { isFuture } from 'date-fns/isFuture';
 import { startOfHour } from 'date-fns/startOfHour';
 import { z } from 'zod';
+import { futureTimestampSchema } from '../../../hooks/editor/dateSchemas';
 import type { GiveawayInput, GiveawayOutput } from '../../../services/api/generated';
 import { zGiveawayInput } from '../../../services/api/generated/zod.gen';
 import { LIMITS } from '../../../services/api/limits';
@@ -29,7 +29,7 @@ export const giveawayFormSchema = z.object({
 });
 
 export const draftGiveawayFormSchema = giveawayFormSchema.extend({
-  endsAt: z.string().refine(isFuture, 'Choose a time that is still to come'),
+  endsAt: futureTimestampSchema,
 });
 
 export type GiveawayFormValues = z.infer<typeof giveawayFormSchema>;

@@ -3,6 +3,7 @@ import { apiMock } from '../../../../test/apiMock';
 import { buildAlbum } from '../../../../test/factories/music';
 import { getCurrentRoute, renderScreen } from '../../../../test/renderScreen';
 import { signInAsFan } from '../../../../test/session';
+import { LIMITS } from '../../../services/api/limits';
 import { EditorAlbumFormScreen } from './EditorAlbumFormScreen';
 
 const album = buildAlbum({ coverUrl: 'https://covers.example/front.jpg' });
@@ -61,4 +62,28 @@ test('a track length accepts a period as its separator', async () => {
   fireEvent.changeText(screen.getByLabelText('Length of track 1'), '3.25');
 
   expect((await submitForm()).tracks[0].durationSeconds).toBe(205);
+});
+
+describe('with a lower albumTrackCount', () => {
+  const { albumTrackCount } = LIMITS;
+
+  afterEach(() => {
+    LIMITS.albumTrackCount = albumTrackCount;
+  });
+
+  test('a full album offers no further track', async () => {
+    LIMITS.albumTrackCount = album.tracks.length;
+
+    await renderForm();
+
+    expect(screen.queryByRole('button', { name: 'Add track' })).toBeNull();
+  });
+
+  test('an album above the limit says how many tracks to remove', async () => {
+    LIMITS.albumTrackCount = album.tracks.length - 1;
+
+    await renderForm();
+
+    expect(screen.getByText(/Remove 1 to save/)).toBeOnTheScreen();
+  });
 });
