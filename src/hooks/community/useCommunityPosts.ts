@@ -4,6 +4,7 @@ import {
   listPostsInfiniteOptions,
   listPostsInfiniteQueryKey,
 } from '../../services/api/generated/@tanstack/react-query.gen';
+import { isQueryInvalidated } from '../../services/api/queryCache';
 import { queryClient } from '../../services/api/queryClient';
 import { ALL_TAB, FOLLOWING_TAB } from '../../stores/communityTabStore';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
@@ -27,8 +28,7 @@ function refetchInvalidatedPosts(): void {
     queryKey: getFollowingQueryKey(),
     type: 'active',
     fetchStatus: 'idle',
-    // updateCachedEntity replaces isInvalidated with a dataUpdatedAt of 0.
-    predicate: ({ state }) => state.isInvalidated || state.dataUpdatedAt === 0,
+    predicate: isQueryInvalidated,
   });
 }
 

@@ -9,7 +9,7 @@ import {
   getConversationQueryKey,
   listMessagesInfiniteQueryKey,
 } from '../../services/api/generated/@tanstack/react-query.gen';
-import { matchOperation } from '../../services/api/queryCache';
+import { matchOperation, setDataKeepingStaleness } from '../../services/api/queryCache';
 import { queryClient } from '../../services/api/queryClient';
 
 export type Pages<Item> = InfiniteData<{ items: Item[]; nextCursor: string | null }, string>;
@@ -56,10 +56,8 @@ export function applyLiveUpdate<Data>(filters: QueryFilters, update: (data: Data
     const applyUpdate = () => {
       const data = queryClient.getQueryData<Data>(query.queryKey);
       const updatedData = data && update(data);
-      const updatedAt = query.state.isInvalidated ? 0 : query.state.dataUpdatedAt;
       // Setting unchanged data would clear the query's error.
-      if (updatedData === data) return;
-      queryClient.setQueryData(query.queryKey, updatedData, { updatedAt });
+      if (updatedData !== data) setDataKeepingStaleness(query, updatedData);
     };
     applyUpdate();
     // A failed or cancelled request replaces no data.

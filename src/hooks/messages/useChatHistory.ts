@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import type { MessageOutput } from '../../services/api/generated';
 import { listMessagesInfiniteOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { isQueryInvalidated } from '../../services/api/queryCache';
 import { findSavedChat, saveChat } from '../../stores/savedChatStore';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 import { buildSinglePage, getCachedConversation, getCachedMessages } from './chatCache';
@@ -18,10 +19,8 @@ function saveCachedChat(conversationId: string): void {
 }
 
 /** Repeats a reload until it succeeds, because the history on screen may lack messages. */
-function getRefetchInterval({ state }: { state: QueryState<unknown, unknown> }): number | false {
-  // A live update clears isInvalidated, and sets dataUpdatedAt to 0 instead.
-  const isOutdated = state.isInvalidated || state.dataUpdatedAt === 0;
-  return state.data !== undefined && isOutdated && RELOAD_RETRY_INTERVAL_MS;
+function getRefetchInterval(query: { state: QueryState<unknown, unknown> }): number | false {
+  return query.state.data !== undefined && isQueryInvalidated(query) && RELOAD_RETRY_INTERVAL_MS;
 }
 
 /** A conversation's live messages, newest first. It starts from the offline copy, and updates it. */

@@ -1,4 +1,4 @@
-import type { QueryFilters } from '@tanstack/react-query';
+import type { Query, QueryFilters, QueryState } from '@tanstack/react-query';
 import type * as operations from './generated/sdk.gen';
 import { queryClient } from './queryClient';
 
@@ -12,6 +12,17 @@ export function matchOperation(name: OperationName): QueryFilters {
 
 export async function invalidateOperations(...names: OperationName[]): Promise<void> {
   await Promise.all(names.map(name => queryClient.invalidateQueries(matchOperation(name))));
+}
+
+/** setQueryData clears isInvalidated, so a dataUpdatedAt of 0 records the invalidation instead. */
+export function setDataKeepingStaleness({ queryKey, state }: Query, data: unknown): void {
+  const updatedAt = state.isInvalidated ? 0 : state.dataUpdatedAt;
+  queryClient.setQueryData(queryKey, data, { updatedAt });
+}
+
+/** Includes an invalidation that setDataKeepingStaleness has recorded. */
+export function isQueryInvalidated({ state }: { state: QueryState<unknown, unknown> }): boolean {
+  return state.isInvalidated || state.dataUpdatedAt === 0;
 }
 
 /** Matches the objects that have this id and a field that tells their type apart. */
@@ -66,13 +77,9 @@ export function updateCachedEntity<T extends object>(
   isMatch: EntityMatcher<T>,
   update: (entity: T) => T,
 ): void {
-  for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
-    if (findEntity(state.data, isMatch)) {
-      // setQueryData clears isInvalidated, so updatedAt carries the staleness instead.
-      const updatedAt = state.isInvalidated ? 0 : state.dataUpdatedAt;
-      queryClient.setQueryData(queryKey, replaceEntities(state.data, isMatch, update), {
-        updatedAt,
-      });
+  for (const query of queryClient.getQueryCache().getAll()) {
+    if (findEntity(query.state.data, isMatch)) {
+      setDataKeepingStaleness(query, replaceEntities(query.state.data, isMatch, update));
     }
   }
 }
