@@ -7,7 +7,7 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/api/errors';
 import { spacing } from '../../theme';
-import { Button } from '../ui/Button';
+import { HeaderButton } from '../ui/HeaderButton';
 import { Screen } from '../ui/Screen';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
 import { FormError } from './FormError';
@@ -62,13 +62,11 @@ export function FormScreen<Values extends FieldValues, Output>({
       title={title}
       offlineMessage="Offline – reconnect to finish"
       actions={
-        <Button
+        <HeaderButton
           label={submitLabel}
-          size="small"
           isLoading={isSubmitting}
           disabled={!isOnline || isUploadingImage || !canSubmit}
           onPress={() => submitForm()}
-          style={styles.submitButton}
         />
       }
     >
@@ -83,6 +81,5 @@ export function FormScreen<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  submitButton: { marginRight: spacing.sm },
   error: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -1,12 +1,12 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import {
   useMarkAllNotificationsRead,
   useUnreadNotificationCount,
 } from '../../hooks/notifications/useNotifications';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { COMPACT_FONT_SCALE, spacing } from '../../theme';
-import { Button } from '../ui/Button';
+import { COMPACT_FONT_SCALE } from '../../theme';
+import { HeaderButton } from '../ui/HeaderButton';
 import { IconButton } from '../ui/IconButton';
 
 export function MarkAllReadButton() {
@@ -19,11 +19,5 @@ export function MarkAllReadButton() {
   if (unreadCount === 0) return null;
   // A larger label leaves no room for the screen's title.
   if (fontScale > COMPACT_FONT_SCALE) return <IconButton icon={CheckCheck} {...props} />;
-  return (
-    <Button variant="plain" size="small" isLoading={isPending} {...props} style={styles.button} />
-  );
+  return <HeaderButton variant="plain" isLoading={isPending} {...props} />;
 }
-
-const styles = StyleSheet.create({
-  button: { marginRight: spacing.sm },
-});

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { StyleSheet } from 'react-native';
 import { GuestScreen } from '../../components/account/GuestScreen';
 import { DraftArtistsField } from '../../components/composer/DraftArtistsField';
 import { DraftMediaField } from '../../components/composer/DraftMediaField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Button } from '../../components/ui/Button';
+import { HeaderButton } from '../../components/ui/HeaderButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
 import { StatusMessage } from '../../components/ui/StatusMessage';
@@ -15,7 +15,6 @@ import { useComposerForm } from '../../hooks/community/useComposerForm';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { LIMITS } from '../../services/api/limits';
 import { useCurrentUserId } from '../../stores/sessionStore';
-import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
 const TITLE = 'New post';
@@ -29,9 +28,7 @@ function ComposerForm({ userId, hashtag }: { userId: string; hashtag?: string })
     <Screen
       title={TITLE}
       offlineMessage="Offline – your draft is saved"
-      actions={
-        <Button label="Post" size="small" style={styles.postButton} {...guardWrite(submitDraft)} />
-      }
+      actions={<HeaderButton label="Post" {...guardWrite(submitDraft)} />}
     >
       <ScreenScrollView>
         <DraftMediaField form={form} />
@@ -91,7 +88,3 @@ export function ComposerScreen({ route }: ScreenProps<'Composer'>) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  postButton: { marginRight: spacing.sm },
-});

@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { GroupMemberPicker } from '../../components/messages/GroupMemberPicker';
-import { Button } from '../../components/ui/Button';
+import { HeaderButton } from '../../components/ui/HeaderButton';
 import { Screen } from '../../components/ui/Screen';
 import { useAddGroupMembers } from '../../hooks/messages/useConversationMutations';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { FanSummary } from '../../services/api/generated';
-import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
 export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGroupMembers'>) {
@@ -27,13 +25,11 @@ export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGro
       title="Add members"
       offlineMessage="Offline – reconnect to finish"
       actions={
-        <Button
+        <HeaderButton
           label="Add"
-          size="small"
           isLoading={addMutation.isPending}
           disabled={!isOnline || selectedFans.length === 0}
           onPress={addMembers}
-          style={styles.submitButton}
         />
       }
     >
@@ -45,7 +41,3 @@ export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGro
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  submitButton: { marginRight: spacing.sm },
-});

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { FormError } from '../../components/forms/FormError';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { GroupMemberPicker } from '../../components/messages/GroupMemberPicker';
-import { Button } from '../../components/ui/Button';
+import { HeaderButton } from '../../components/ui/HeaderButton';
 import { Screen } from '../../components/ui/Screen';
 import { useCreateConversation } from '../../hooks/messages/useConversationMutations';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
@@ -53,12 +53,10 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
       title="New group"
       offlineMessage="Offline – reconnect to finish"
       actions={
-        <Button
+        <HeaderButton
           label="Create"
-          size="small"
           isLoading={createMutation.isPending}
           {...guardWrite(createGroup)}
-          style={styles.submitButton}
         />
       }
     >
@@ -82,6 +80,5 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
 }
 
 const styles = StyleSheet.create({
-  submitButton: { marginRight: spacing.sm },
   fields: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
