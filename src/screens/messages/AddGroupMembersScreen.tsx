@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { GroupMemberPicker } from '../../components/messages/GroupMemberPicker';
 import { HeaderButton } from '../../components/ui/HeaderButton';
 import { Screen } from '../../components/ui/Screen';
 import { useAddGroupMembers } from '../../hooks/messages/useConversationMutations';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { FanSummary } from '../../services/api/generated';
 import type { ScreenProps } from '../../types/navigation';
@@ -11,13 +12,15 @@ export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGro
   const { conversationId, memberIds } = route.params;
   const isOnline = useIsOnline();
   const [selectedFans, setSelectedFans] = useState<FanSummary[]>([]);
-  const addMutation = useAddGroupMembers();
+  const { mutate, isPending, isSuccess } = useAddGroupMembers();
+
+  useDiscardConfirmation(selectedFans.length > 0 && !isSuccess);
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
 
   function addMembers() {
-    addMutation.mutate(
-      { path: { id: conversationId }, body: { memberIds: selectedFans.map(fan => fan.id) } },
-      { onSuccess: () => navigation.goBack() },
-    );
+    mutate({ path: { id: conversationId }, body: { memberIds: selectedFans.map(fan => fan.id) } });
   }
 
   return (
@@ -27,7 +30,7 @@ export function AddGroupMembersScreen({ route, navigation }: ScreenProps<'AddGro
       actions={
         <HeaderButton
           label="Add"
-          isLoading={addMutation.isPending}
+          isLoading={isPending}
           disabled={!isOnline || selectedFans.length === 0}
           onPress={addMembers}
         />
