@@ -78,7 +78,7 @@ export function ChatComposer({
     <View style={styles.composer}>
       {replyTo && (
         <ComposerAttachment
-          title={`Replying to ${getSenderName(replyTo.sender)}`}
+          title={`Replying to ${replyTo.sender.id === senderId ? 'yourself' : getSenderName(replyTo.sender)}`}
           description={getExcerptText(replyTo)}
           removal={{ label: 'Cancel reply', onPress: onClearReply }}
         />

@@ -3,6 +3,7 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { getExcerptText, getSenderName } from '../../hooks/messages/labels';
 import type { TimelineRow } from '../../hooks/messages/timeline';
 import { type ChatMessage, isAcknowledged } from '../../stores/outboxStore';
+import { useCurrentUserId } from '../../stores/sessionStore';
 import { brandColors, fonts, radii, spacing } from '../../theme';
 import { TargetThumbnail } from '../engagement/TargetThumbnail';
 import { Pressable } from '../ui/Pressable';
@@ -27,6 +28,7 @@ export interface ChatMessageContentProps {
 /** The quote, attachment and text inside a bubble. */
 export function ChatMessageContent({ row, onPressQuote, onLongPress }: ChatMessageContentProps) {
   const styles = useStyles();
+  const viewerId = useCurrentUserId();
   const attachmentWidth = Math.min(useWindowDimensions().width * 0.62, 320);
   const { message, isOwn, linksUrls } = row;
   const { replyTo, image, text } = message;
@@ -48,7 +50,7 @@ export function ChatMessageContent({ row, onPressQuote, onLongPress }: ChatMessa
           {tint}
           <Text variant="caption" color={color} numberOfLines={2}>
             <Text variant="label" color={color}>
-              {getSenderName(replyTo.sender)}
+              {replyTo.sender.id === viewerId ? 'You' : getSenderName(replyTo.sender)}
             </Text>
             {` · ${getExcerptText(replyTo)}`}
           </Text>
