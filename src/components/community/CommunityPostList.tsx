@@ -55,6 +55,7 @@ export function CommunityPostList({ tab, ...scrollProps }: TabScrollProps & { ta
         <PostUploadCard key={upload.clientPostId} upload={upload} />
       ))}
       skeleton={<PostsSkeleton />}
+      failureTitle="Couldn’t load posts"
       emptyState={
         tab === FOLLOWING_TAB ? <SuggestedFans onShowPosts={posts.refresh} /> : <NoPostsMessage />
       }

@@ -29,7 +29,11 @@ export function SuggestedFans({ onShowPosts }: { onShowPosts: () => void }) {
             : { label: 'Browse all posts', onPress: () => selectCommunityTab(ALL_TAB) }
         }
       />
-      <QueryView query={query} skeleton={<RowsSkeleton rowCount={4} />}>
+      <QueryView
+        query={query}
+        skeleton={<RowsSkeleton rowCount={4} />}
+        failureTitle="Couldn’t load suggestions"
+      >
         {fans =>
           fans.length > 0 && (
             <>

@@ -48,7 +48,12 @@ function PostWithComments({ postId, mediaIndex, commentId }: RootRoutes['PostDet
   }
 
   return (
-    <QueryView query={query} skeleton={<PostsSkeleton postCount={1} />} statusStyle={styles.status}>
+    <QueryView
+      query={query}
+      skeleton={<PostsSkeleton postCount={1} />}
+      failureTitle="Couldn’t load the post"
+      statusStyle={styles.status}
+    >
       {renderPost}
     </QueryView>
   );

@@ -22,7 +22,7 @@ export function FollowedArtistsScreen() {
     >
       {!isGuest && getLoadStatus(userQuery) === 'failed' ? (
         <ScreenScrollView>
-          <RetryCard onRetry={userQuery.refetch} />
+          <RetryCard title="Couldn’t load your artists" onRetry={userQuery.refetch} />
         </ScreenScrollView>
       ) : (
         <>

@@ -61,6 +61,7 @@ export function ProfileFollowsScreen({ navigation, route }: ScreenProps<'Profile
         rowGap={0}
         renderItem={({ item }) => <UserRow user={item} accessory={<FollowButton user={item} />} />}
         skeleton={<RowsSkeleton />}
+        failureTitle="Couldn’t load fans"
         emptyState={emptyState}
       />
     </Screen>

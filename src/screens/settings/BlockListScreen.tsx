@@ -30,6 +30,7 @@ export function BlockListScreen() {
           )
         }
         skeleton={<RowsSkeleton rowCount={4} />}
+        failureTitle="Couldn’t load blocked users"
         emptyState={
           <StatusMessage
             icon={ShieldCheck}
