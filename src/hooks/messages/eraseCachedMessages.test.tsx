@@ -40,3 +40,15 @@ test('a block erases the post that someone else shared from the offline copy', (
 
   expect(getSavedChats().chats[0].messages).toMatchObject([{ sharedTarget: null }]);
 });
+
+test('a message that arrives after its removal is neither shown nor quoted', async () => {
+  const removedMessage = buildMessage(2);
+  const reply = buildMessage(3, { replyTo: buildExcerpt(removedMessage) });
+  const { socket } = await renderRoom();
+  await socket.receive('message:removed', { ...ROOM_PARAMS, messageId: removedMessage.id });
+
+  await socket.receive('message:batch', [removedMessage, reply]);
+
+  expect(await screen.findByText('Message 3')).toBeOnTheScreen();
+  expect(screen.queryByText(/Message 2/)).not.toBeOnTheScreen();
+});

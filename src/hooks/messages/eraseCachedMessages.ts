@@ -16,6 +16,12 @@ import {
   reloadInbox,
 } from './chatCache';
 
+type MessageMatcher = (message: Pick<MessageExcerpt, 'id' | 'sender'>) => boolean;
+
+// In a busy open chat, a removal can arrive before the batch that holds its message.
+const removedMessageIds = new Set<string>();
+const isRemoved: MessageMatcher = message => removedMessageIds.has(message.id);
+
 function mapPages<Item>(update: (items: Item[]) => Item[]) {
   return (data: Pages<Item>): Pages<Item> => ({
     ...data,
@@ -23,22 +29,33 @@ function mapPages<Item>(update: (items: Item[]) => Item[]) {
   });
 }
 
+function clearQuote<T extends ChatMessage>(message: T, isErased: MessageMatcher): T {
+  return message.replyTo && isErased(message.replyTo) ? { ...message, replyTo: null } : message;
+}
+
+function omitMessages(messages: MessageOutput[], isErased: MessageMatcher): MessageOutput[] {
+  return messages
+    .filter(message => !isErased(message))
+    .map(message => clearQuote(message, isErased));
+}
+
+export function omitRemovedMessages(messages: MessageOutput[]): MessageOutput[] {
+  return omitMessages(messages, isRemoved);
+}
+
 /** Erases the matching messages, with their previews and quotes, from memory and storage. */
-function eraseMessages(isErased: (message: Pick<MessageExcerpt, 'id' | 'sender'>) => boolean) {
-  const clearQuote = <T extends ChatMessage>(message: T): T =>
-    message.replyTo && isErased(message.replyTo) ? { ...message, replyTo: null } : message;
+function eraseMessages(isErased: MessageMatcher) {
   const clearPreview = <T extends ConversationOutput>(conversation: T): T =>
     conversation.lastMessage && isErased(conversation.lastMessage)
       ? { ...conversation, lastMessage: null }
       : conversation;
-  const clearHistory = (messages: MessageOutput[]) =>
-    messages.filter(message => !isErased(message)).map(clearQuote);
+  const clearHistory = (messages: MessageOutput[]) => omitMessages(messages, isErased);
   const clearInbox = (conversations: ConversationOutput[]) => conversations.map(clearPreview);
 
   applyLiveUpdate(matchOperation('listMessages'), mapPages(clearHistory));
   applyLiveUpdate(matchOperation('listConversations'), mapPages(clearInbox));
   applyLiveUpdate<ConversationDetail>(matchOperation('getConversation'), clearPreview);
-  updateOutbox(entries => entries.map(clearQuote));
+  updateOutbox(entries => entries.map(entry => clearQuote(entry, isErased)));
   updateSavedChats(({ inbox, chats }) => ({
     inbox: inbox && clearInbox(inbox),
     chats: chats.map(chat => ({
@@ -50,7 +67,8 @@ function eraseMessages(isErased: (message: Pick<MessageExcerpt, 'id' | 'sender'>
 }
 
 export function eraseCachedMessage(messageId: string): void {
-  eraseMessages(message => message.id === messageId);
+  removedMessageIds.add(messageId);
+  eraseMessages(isRemoved);
 }
 
 function eraseSharedPosts(authorId: string): void {

@@ -10,6 +10,7 @@ import {
   getHistoryKey,
   type Pages,
 } from './chatCache';
+import { omitRemovedMessages } from './eraseCachedMessages';
 
 const OPEN_CHAT_HISTORY_LENGTH = 500;
 // Concurrent messages may arrive out of order, which closes a gap without a request.
@@ -38,7 +39,7 @@ function limitOpenChat(history: Pages<MessageOutput>): Pages<MessageOutput> {
 
 function addToHistory(conversationId: string, messages: MessageOutput[]): void {
   applyLiveUpdate<Pages<MessageOutput>>({ queryKey: getHistoryKey(conversationId) }, history =>
-    limitOpenChat(mergeMessages(history, messages)),
+    limitOpenChat(mergeMessages(history, omitRemovedMessages(messages))),
   );
 }
 
