@@ -1,8 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet } from 'react-native';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { spacing } from '../../theme';
-import { Button } from '../ui/Button';
+import { HeaderButton } from '../ui/HeaderButton';
 import { PagedList, type PagedListProps } from '../ui/PagedList';
 import { StatusMessage, type StatusMessageProps } from '../ui/StatusMessage';
 import { EditorScreen } from './EditorScreen';
@@ -33,17 +32,7 @@ export function EditorListScreen<Item extends { id: string }, Tab extends string
   return (
     <EditorScreen
       title={title}
-      actions={
-        action && (
-          <Button
-            {...action}
-            aria-label={action.label}
-            label="New"
-            size="small"
-            style={styles.newButton}
-          />
-        )
-      }
+      actions={action && <HeaderButton {...action} aria-label={action.label} label="New" />}
     >
       <EditorToolbar tabs={tabs} search={search} />
       <PagedList
@@ -57,7 +46,3 @@ export function EditorListScreen<Item extends { id: string }, Tab extends string
     </EditorScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  newButton: { marginRight: spacing.sm, paddingLeft: spacing.md },
-});

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import { spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
@@ -11,7 +12,7 @@ interface EditorRecordCardProps extends PropsWithChildren {
   /** A line above the title. */
   overline?: string;
   detail: string;
-  /** A picture of RECORD_THUMBNAIL_SIZE. */
+  /** A picture of RECORD_THUMBNAIL_SIZE, omitted with enlarged text. */
   thumbnail: ReactNode;
   /** Follows overline when there is one, and otherwise precedes detail. */
   status?: StatusTagProps;
@@ -28,13 +29,14 @@ export function EditorRecordCard({
   onPress,
   children,
 }: EditorRecordCardProps) {
+  const isTextEnlarged = useIsTextEnlarged();
   const statusTag = status && <StatusTag {...status} />;
 
   return (
     <Pressable onPress={onPress}>
       <Card style={styles.card}>
         <View style={styles.row}>
-          {thumbnail}
+          {!isTextEnlarged && thumbnail}
           <View style={styles.text}>
             {overline ? (
               <View style={styles.line}>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
-import { type ColorName, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { type ColorName, MAX_FONT_SCALE, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { Icon } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';
 import { Text } from './Text';
@@ -19,6 +19,7 @@ export interface ButtonProps extends Omit<PressableProps, 'children'> {
   size?: 'small' | 'medium' | 'large';
   icon?: LucideIcon;
   isLoading?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -27,6 +28,7 @@ export function Button({
   size = 'medium',
   icon,
   isLoading = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   disabled,
   style,
   ...props
@@ -50,6 +52,7 @@ export function Button({
         variant={size === 'small' ? 'labelStrong' : 'bodyStrong'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

@@ -1,5 +1,6 @@
 import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import { mediaColors, spacing } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Pressable } from './Pressable';
@@ -10,9 +11,10 @@ interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'description' | 'i
   onPress: () => void;
 }
 
-/** The whole row is the touch target, and the switch alone is the screen reader's control. */
+/** The label is a touch target too, but the switch alone is the screen reader's control. */
 export function SwitchRow({ isOn, disabled, onPress, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
+  const styles = useIsTextEnlarged() ? stackedStyles : inlineStyles;
 
   return (
     <View style={styles.row}>
@@ -26,7 +28,7 @@ export function SwitchRow({ isOn, disabled, onPress, ...rowProps }: SwitchRowPro
       >
         <ListRow {...rowProps} />
       </Pressable>
-      <View>
+      <View style={styles.control}>
         <Switch
           // Switch does not translate aria-label.
           accessibilityLabel={rowProps.label}
@@ -41,7 +43,15 @@ export function SwitchRow({ isOn, disabled, onPress, ...rowProps }: SwitchRowPro
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
+const inlineStyles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1 },
+  control: { marginRight: spacing.lg },
+});
+
+// The switch moves below the label, where a long word would otherwise break.
+const stackedStyles = StyleSheet.create({
+  row: { paddingBottom: spacing.md },
+  label: { marginBottom: -spacing.xs },
+  control: { alignSelf: 'flex-start', marginLeft: spacing.lg },
 });
