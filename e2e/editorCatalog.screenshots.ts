@@ -9,7 +9,7 @@ test('artists', async ({ page, capture, captureStates }) => {
   await captureStates('editor-artists', ['listEditorArtists'], { emptyText: 'Not in the catalog' });
 });
 
-test('artist form', async ({ page, capture }) => {
+test('artist form', async ({ page, capture, captureStates }) => {
   await openEditorTool(page, 'Artists');
   await pressButton(page, 'New artist');
   await pressButton(page, 'Save');
@@ -26,6 +26,7 @@ test('artist form', async ({ page, capture }) => {
   await pressButton(page, /^Hwasa/);
   await page.getByRole('button', { name: 'Archive artist' }).scrollIntoViewIfNeeded();
   await capture('editor-artist-form-member');
+  await captureStates('editor-artist-form', ['getEditorArtist']);
 });
 
 test('albums', async ({ page, capture, captureStates }) => {
@@ -43,6 +44,7 @@ test('albums', async ({ page, capture, captureStates }) => {
   await capture('editor-album-form');
   await page.getByRole('button', { name: 'Delete album' }).scrollIntoViewIfNeeded();
   await capture('editor-album-form-tracks');
+  await captureStates('editor-album-form', ['getAlbum']);
 
   await pressButton(page, 'Back');
   await captureStates('editor-albums', ['listAlbums'], { emptyText: 'No albums yet' });

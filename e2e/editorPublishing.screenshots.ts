@@ -16,7 +16,6 @@ test('articles', async ({ page, capture, captureStates }) => {
   await capture('editor-article-form-end');
   await page.getByRole('tab', { name: 'Preview' }).click();
   await capture('editor-article-preview');
-  // Every form that edits a record has these states, from RecordLoader.
   await captureStates('editor-article-form', ['getEditorArticle']);
 
   await pressButton(page, 'Back');
@@ -60,16 +59,20 @@ test('one giveaway', async ({ page, capture, captureStates }) => {
   await expect(page.getByText('Mark as sent')).toBeVisible();
   await capture('editor-giveaway-claims');
 
-  await pressButton(page, 'Edit giveaway');
-  await expect(page.getByText('The rest is locked')).toBeVisible();
-  await capture('editor-giveaway-form-locked');
-
-  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, /^Signed vinyl/);
   await expect(page.getByText('Draw winners')).toBeVisible();
   await capture('editor-giveaway-closed');
   await captureStates('editor-giveaway', ['getEditorGiveaway']);
+});
+
+test('form of an opened giveaway', async ({ page, capture, captureStates }) => {
+  await openEditorTool(page, 'Giveaways');
+  await pressButton(page, /^Signed mini album/);
+  await pressButton(page, 'Edit giveaway');
+  await expect(page.getByText('The rest is locked')).toBeVisible();
+  await capture('editor-giveaway-form-locked');
+  await captureStates('editor-giveaway-form', ['getEditorGiveaway']);
 });
 
 test('announcements', async ({ page, capture, captureStates }) => {
@@ -80,6 +83,12 @@ test('announcements', async ({ page, capture, captureStates }) => {
   await pressButton(page, 'New announcement');
   await pressButton(page, 'Pin');
   await capture('editor-announcement-form-invalid');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /Encore shows/);
+  await expect(page.getByRole('button', { name: 'Delete announcement' })).toBeVisible();
+  await capture('editor-announcement-form');
+  await captureStates('editor-announcement-form', ['getEditorAnnouncement']);
 
   await pressButton(page, 'Back');
   await captureStates('editor-announcements', ['listEditorAnnouncements'], {
@@ -95,6 +104,7 @@ test('events', async ({ page, capture, captureStates }) => {
   await pressButton(page, /aespa comeback/);
   await expect(page.getByLabel('Title')).toBeVisible();
   await capture('editor-event-form');
+  await captureStates('editor-event-form', ['getEditorEvent']);
 
   await pressButton(page, 'Back');
   await captureStates('editor-events', ['listEditorEvents'], { emptyText: 'No upcoming events' });

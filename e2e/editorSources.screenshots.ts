@@ -17,7 +17,7 @@ test('sources', async ({ page, capture, captureStates }) => {
   await captureStates('editor-sources', ['listSources'], { emptyText: 'No sources yet' });
 });
 
-test('source form', async ({ page, capture }) => {
+test('source form', async ({ page, capture, captureStates }) => {
   await openEditorTool(page, /^Failing sources/);
   await expect(page.getByRole('button', { name: 'Hongdae Notebook' })).toBeVisible();
   await capture('editor-sources-failing');
@@ -27,6 +27,7 @@ test('source form', async ({ page, capture }) => {
   await capture('editor-source-form');
   await page.getByRole('button', { name: 'Delete source' }).scrollIntoViewIfNeeded();
   await capture('editor-source-form-end');
+  await captureStates('editor-source-form', ['getSource']);
 
   await pressButton(page, 'Back');
   await pressButton(page, 'New source');

@@ -1,6 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { FallbackProps } from 'react-error-boundary';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { StatusMessage } from '../components/ui/StatusMessage';
 import { createThemedStyles } from '../context/ThemeContext';
 
@@ -9,17 +10,20 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
   const styles = useStyles();
 
   return (
-    <View style={styles.screen}>
-      <StatusMessage
-        icon={RotateCcw}
-        title="We missed a beat"
-        message="Something went wrong on this screen. Your artists and your account are safe."
-        action={{ label: 'Restart Fanchant', onPress: () => resetErrorBoundary() }}
-      />
-    </View>
+    <SafeAreaView style={styles.screen}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <StatusMessage
+          icon={RotateCcw}
+          title="We missed a beat"
+          message="Something went wrong on this screen. Your artists and your account are safe."
+          action={{ label: 'Restart Fanchant', onPress: () => resetErrorBoundary() }}
+        />
+      </ScrollView>
+    </SafeAreaView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, justifyContent: 'center' },
 }));
