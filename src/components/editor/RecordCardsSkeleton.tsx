@@ -9,6 +9,8 @@ const LAYOUTS = {
   artist: { cardCount: 6, size: RECORD_THUMBNAIL_SIZE, radius: radii.pill, bodyHeight: 0 },
   icon: { cardCount: 6, size: 36, radius: radii.md, bodyHeight: 0 },
   userText: { cardCount: 4, size: 44, radius: radii.pill, bodyHeight: 56 },
+  hiddenItem: { cardCount: 5, size: RECORD_THUMBNAIL_SIZE, radius: radii.md, bodyHeight: 40 },
+  report: { cardCount: 2, size: 44, radius: radii.pill, bodyHeight: 190 },
 };
 
 export type SkeletonLayout = keyof typeof LAYOUTS;

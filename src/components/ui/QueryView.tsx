@@ -54,5 +54,6 @@ export function QueryView<Data>({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
-  status: { padding: spacing.lg },
+  // Matches the padding of ScreenScrollView and PagedList, so that loaded content does not jump.
+  status: { padding: spacing.lg, paddingTop: spacing.sm },
 });

@@ -11,6 +11,7 @@ export function EditorHiddenItemsScreen() {
     <EditorListScreen
       title="Hidden items"
       query={query}
+      skeletonLayout="hiddenItem"
       emptyState={{
         icon: Eye,
         title: 'Nothing is hidden',

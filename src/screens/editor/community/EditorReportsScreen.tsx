@@ -21,7 +21,7 @@ export function EditorReportsScreen() {
       title="Reports"
       tabs={{ options: STATUS_OPTIONS, value: status, onChange: setStatus }}
       query={groups}
-      skeletonLayout="userText"
+      skeletonLayout="report"
       renderItem={({ item }) => <ReportGroupCard group={item} />}
       emptyState={{
         icon: ShieldCheck,

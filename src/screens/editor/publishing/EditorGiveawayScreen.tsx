@@ -2,11 +2,11 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { ContentCardsSkeleton } from '../../../components/content/ContentCardsSkeleton';
 import { DeleteRecordButton } from '../../../components/editor/DeleteRecordButton';
 import { EditorScreen } from '../../../components/editor/EditorScreen';
 import { AwardCard } from '../../../components/editor/giveaways/AwardCard';
 import { GiveawayRules } from '../../../components/giveaways/GiveawayRules';
+import { GiveawayDetailSkeleton } from '../../../components/giveaways/GiveawaySkeletons';
 import { GiveawaySummary } from '../../../components/giveaways/GiveawaySummary';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -87,7 +87,7 @@ export function EditorGiveawayScreen({ navigation, route }: ScreenProps<'EditorG
         )
       }
     >
-      <QueryView query={query} skeleton={<ContentCardsSkeleton cardCount={1} />}>
+      <QueryView query={query} skeleton={<GiveawayDetailSkeleton />}>
         {giveaway => <GiveawayManagement giveaway={giveaway} />}
       </QueryView>
     </EditorScreen>

@@ -33,7 +33,7 @@ export function EditorGiveawaysScreen({ navigation }: ScreenProps<'EditorGiveawa
       emptyState={{
         icon: Gift,
         title: 'No giveaways yet',
-        message: 'Start with a draft. Fans see it once you open it.',
+        message: 'Start with a draft. Fans won’t see it until you open it for entries.',
       }}
       renderItem={({ item }) => (
         <EditorRecordCard
