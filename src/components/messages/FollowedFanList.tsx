@@ -3,9 +3,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFollowedFans } from '../../hooks/messages/useFollowedFans';
+import { useFollowList } from '../../hooks/profile/useFollowList';
 import type { FanSummary } from '../../services/api/generated';
 import { LIMITS } from '../../services/api/limits';
+import { useCurrentUserId } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 import { PagedList } from '../ui/PagedList';
 import { SearchField } from '../ui/SearchField';
@@ -21,7 +22,7 @@ interface FollowedFanListProps {
 export function FollowedFanList({ header, renderFan }: FollowedFanListProps) {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
-  const fans = useFollowedFans(searchText);
+  const fans = useFollowList(useCurrentUserId() ?? '', 'following', searchText);
   const isSearching = searchText.trim() !== '';
   const followsNobody = fans.status === 'loaded' && fans.items.length === 0 && !isSearching;
 

@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 import type { FanSummary } from '../../services/api/generated';
 import {
@@ -20,10 +21,12 @@ export function useFollowList(
   const followers = usePagedQuery({
     ...listFollowersInfiniteOptions(request),
     enabled: kind === 'followers',
+    placeholderData: keepPreviousData,
   });
   const following = usePagedQuery({
     ...listFollowingInfiniteOptions(request),
     enabled: kind === 'following',
+    placeholderData: keepPreviousData,
   });
   return kind === 'followers' ? followers : following;
 }
