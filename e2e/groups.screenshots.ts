@@ -12,14 +12,14 @@ test('new group', async ({ page, capture, captureStates }) => {
   await openAsFan(page, await signInThroughApi('fan1'), '/messages');
   await pressButton(page, 'New message');
   await page.getByText('New group').click();
+  for (const name of ['@nova_jay', '@my_winter', '@candy_bong']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
   await pressButton(page, 'Create');
   await expect(page.getByText('Give the group a name')).toBeVisible();
   await capture('group-new-invalid');
 
   await page.getByRole('textbox', { name: 'Group name' }).fill('Encore club');
-  for (const name of ['@nova_jay', '@my_winter', '@candy_bong']) {
-    await page.getByRole('checkbox', { name }).click();
-  }
   await capture('group-new');
   await captureStates('group-new', ['listFollowing']);
 });

@@ -10,7 +10,7 @@ import { HeaderButton } from '../../components/ui/HeaderButton';
 import { Screen } from '../../components/ui/Screen';
 import { useCreateConversation } from '../../hooks/messages/useConversationMutations';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../services/api/errors';
 import { zFanSummary } from '../../services/api/generated/zod.gen';
 import { LIMITS } from '../../services/api/limits';
@@ -19,14 +19,11 @@ import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { groupNameSchema } from './groupNameSchema';
 
-const groupSchema = z.object({
-  name: groupNameSchema,
-  members: z.array(zFanSummary).min(1, 'Pick at least one fan'),
-});
+const groupSchema = z.object({ name: groupNameSchema, members: z.array(zFanSummary) });
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
   const userId = useCurrentUserId();
-  const guardWrite = useWriteGuard();
+  const isOnline = useIsOnline();
   const createMutation = useCreateConversation();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(groupSchema),
@@ -34,9 +31,6 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
   });
   const members = useController({ control, name: 'members' });
   const conversationId = createMutation.data?.id;
-  const errorMessage =
-    members.fieldState.error?.message ??
-    (createMutation.error && getErrorMessage(createMutation.error));
   const createGroup = handleSubmit(values =>
     createMutation.mutate({
       body: { kind: 'group', name: values.name, memberIds: values.members.map(fan => fan.id) },
@@ -56,7 +50,8 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
         <HeaderButton
           label="Create"
           isLoading={createMutation.isPending}
-          {...guardWrite(createGroup)}
+          disabled={!isOnline || members.field.value.length === 0}
+          onPress={() => createGroup()}
         />
       }
     >
@@ -68,7 +63,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
           maximumLength={LIMITS.nameLength}
           enterKeyHint="done"
         />
-        {errorMessage && <FormError message={errorMessage} />}
+        {createMutation.isError && <FormError message={getErrorMessage(createMutation.error)} />}
       </View>
       <GroupMemberPicker
         memberIds={userId ? [userId] : []}
