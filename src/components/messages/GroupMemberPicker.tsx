@@ -76,7 +76,7 @@ export function GroupMemberPicker({ memberIds, selectedFans, onChange }: GroupMe
 
 const styles = StyleSheet.create({
   // Cancels the list's side padding, so that the chips scroll to the screen's edges.
-  selection: { marginHorizontal: -spacing.lg },
+  selection: { marginHorizontal: -spacing.lg, marginBottom: spacing.sm },
   selectionContent: {
     minHeight: TOUCH_TARGET_SIZE,
     alignItems: 'center',

@@ -36,5 +36,5 @@ export function NewConversationScreen({ navigation }: ScreenProps<'NewConversati
 }
 
 const styles = StyleSheet.create({
-  groupCard: { marginBottom: spacing.sm },
+  groupCard: { marginBottom: spacing.md },
 });
