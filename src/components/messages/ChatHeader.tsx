@@ -91,7 +91,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderBottomRightRadius: 32,
     borderBottomWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.card,
   },
   summary: {

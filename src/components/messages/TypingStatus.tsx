@@ -18,11 +18,11 @@ const DOT_DELAYS_MS = [0, 100, 200];
 
 function AnimatedDot({ delayMs }: { delayMs: number }) {
   const styles = useStyles();
-  const offset = useSharedValue(2);
+  const offset = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => {
-    offset.set(withDelay(delayMs, withRepeat(withTiming(-2, { duration: 300 }), -1, true)));
+    offset.set(withDelay(delayMs, withRepeat(withTiming(-3, { duration: 300 }), -1, true)));
   }, [offset, delayMs]);
 
   return <Animated.View style={[styles.dot, animatedStyle]} />;
