@@ -14,7 +14,7 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { PUSH_TYPES } from './pushTypes';
 
-const IMAGE_SIZES = { regular: 48, compact: 38 };
+const IMAGE_SIZES = { regular: 48, compact: 40 };
 
 interface NotificationCardProps {
   notification: NotificationOutput;
@@ -28,8 +28,8 @@ function ActorAvatar({ notification, size }: NotificationCardProps & { size: num
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
       {actor ? <Avatar user={actor} size={size} /> : <BrandStar size={26} />}
-      <View style={[styles.typeBadge, { backgroundColor: color }]}>
-        <Glyph size={12} strokeWidth={2.75} color={brandColors.onBadge} />
+      <View style={[styles.typeBadge, { width: size / 2, backgroundColor: color }]}>
+        <Glyph size={size / 4} strokeWidth={2.75} color={brandColors.onBadge} />
       </View>
     </View>
   );
@@ -95,8 +95,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     position: 'absolute',
     right: -spacing.xs,
     bottom: -spacing.xs,
-    width: 24,
-    height: 24,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
