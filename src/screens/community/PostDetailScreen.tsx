@@ -1,5 +1,4 @@
 import Images from 'lucide-react-native/icons/images';
-import { StyleSheet } from 'react-native';
 import { GuestScreen } from '../../components/account/GuestScreen';
 import { CommentThreads } from '../../components/comments/CommentThreads';
 import { ImagePager } from '../../components/community/ImagePager';
@@ -14,7 +13,6 @@ import { useOpenCommunity } from '../../hooks/community/useOpenCommunity';
 import { usePost } from '../../hooks/community/usePost';
 import type { PostOutput } from '../../services/api/generated';
 import { useCurrentUserId } from '../../stores/sessionStore';
-import { spacing } from '../../theme';
 import type { RootRoutes, ScreenProps } from '../../types/navigation';
 
 function PostWithComments({ postId, mediaIndex, commentId }: RootRoutes['PostDetail']) {
@@ -52,7 +50,6 @@ function PostWithComments({ postId, mediaIndex, commentId }: RootRoutes['PostDet
       query={query}
       skeleton={<PostsSkeleton postCount={1} />}
       failureTitle="Couldn’t load the post"
-      statusStyle={styles.status}
     >
       {renderPost}
     </QueryView>
@@ -78,7 +75,3 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-});
