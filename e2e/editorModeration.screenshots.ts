@@ -19,7 +19,11 @@ test('reports', async ({ page, capture, captureStates }) => {
   await openEditorTool(page, 'Reports');
   await expect(page.getByText('@cheap_tix_4u').first()).toBeVisible();
   await capture('editor-reports');
+  await captureStates('editor-reports', ['listReportGroups'], { emptyText: 'No open reports' });
+});
 
+test('a reported post', async ({ page, capture }) => {
+  await openEditorTool(page, 'Reports');
   await page
     .getByRole('button', { name: /reported (image|video)$/ })
     .first()
@@ -28,9 +32,6 @@ test('reports', async ({ page, capture, captureStates }) => {
 
   await page.getByRole('button', { name: 'Suspend', exact: true }).first().click();
   await capture('editor-suspension-form');
-
-  await pressButton(page, 'Back');
-  await captureStates('editor-reports', ['listReportGroups'], { emptyText: 'No open reports' });
 });
 
 test('suspended fans', async ({ page, capture, captureStates }) => {

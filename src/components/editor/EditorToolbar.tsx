@@ -22,5 +22,5 @@ export function EditorToolbar<Tab extends string>({ tabs, search }: EditorToolba
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

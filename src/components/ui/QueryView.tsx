@@ -12,7 +12,10 @@ interface QueryViewProps<Data> {
   query: UseQueryResult<Data, unknown>;
   skeleton: ReactNode;
   failureTitle?: string;
-  /** Replaces the padding around the skeleton and the failure cards. */
+  /**
+   * Replaces the padding around the skeleton and the failure cards. Pass null inside a parent that
+   * pads and scrolls them.
+   */
   statusStyle?: StyleProp<ViewStyle>;
   children: (data: Data) => ReactNode;
 }
@@ -28,6 +31,22 @@ export function QueryView<Data>({
   const status = isMissingResource(query.error) ? 'missing' : getLoadStatus(query);
 
   if (query.data !== undefined && status !== 'missing') return children(query.data);
+
+  const statusView = (
+    <View style={statusStyle}>
+      {status === 'loading' && skeleton}
+      {status === 'offline' && <OfflineCard />}
+      {status === 'failed' && <RetryCard title={failureTitle} onRetry={query.refetch} />}
+      {status === 'missing' && (
+        <StatusMessage
+          icon={SearchX}
+          title="No longer available"
+          message="It may have been removed. Go back to keep browsing."
+        />
+      )}
+    </View>
+  );
+  if (statusStyle === null) return statusView;
   return (
     // With large text on a small phone, a card is taller than the screen.
     <ScrollView
@@ -36,18 +55,7 @@ export function QueryView<Data>({
       scrollsToTop={false}
       style={styles.scrollView}
     >
-      <View style={statusStyle}>
-        {status === 'loading' && skeleton}
-        {status === 'offline' && <OfflineCard />}
-        {status === 'failed' && <RetryCard title={failureTitle} onRetry={query.refetch} />}
-        {status === 'missing' && (
-          <StatusMessage
-            icon={SearchX}
-            title="No longer available"
-            message="It may have been removed. Go back to keep browsing."
-          />
-        )}
-      </View>
+      {statusView}
     </ScrollView>
   );
 }

@@ -56,7 +56,7 @@ function AlbumForm({ artistId, album }: { artistId: string; album?: AlbumDetail 
         name="releaseDate"
         label="Release date"
         placeholder="YYYY-MM-DD"
-        hint="Leave out the day or the month if you don’t know it."
+        hint="The day and the month are optional."
         keyboardType="numbers-and-punctuation"
       />
       <SectionTitle title="Tracks" />

@@ -29,7 +29,7 @@ export function EditorArticlesScreen({ navigation }: ScreenProps<'EditorArticles
       emptyState={{
         icon: Feather,
         title: 'No articles yet',
-        message: 'Published articles lead the Featured tab.',
+        message: 'Write the first one. Published articles lead the Featured tab.',
       }}
       renderItem={({ item }) => (
         <EditorRecordCard
