@@ -48,15 +48,20 @@ export function FormImageField<Values extends FieldValues, Output>({
           {...guardWrite(chooseImage)}
           style={[styles.frame, !image && styles.emptyFrame]}
         >
-          {isUploading ? (
-            <ActivityIndicator aria-hidden color={colors.link} />
+          {image ? (
+            <RemoteImage url={image.url} style={StyleSheet.absoluteFill} />
           ) : (
-            <Icon icon={ImagePlus} size={26} color="link" />
+            <>
+              {isUploading ? (
+                <ActivityIndicator aria-hidden color={colors.link} />
+              ) : (
+                <Icon icon={ImagePlus} size={26} color="link" />
+              )}
+              <Text variant="labelStrong" color="link" align="center">
+                {isUploading ? `Uploading ${Math.round(progress * 100)}%` : `Add ${lowercaseLabel}`}
+              </Text>
+            </>
           )}
-          <Text variant="labelStrong" color="link" align="center">
-            {isUploading ? `Uploading ${Math.round(progress * 100)}%` : `Add ${lowercaseLabel}`}
-          </Text>
-          {image && <RemoteImage url={image.url} style={StyleSheet.absoluteFill} />}
         </Pressable>
         {image && (
           <IconButton
