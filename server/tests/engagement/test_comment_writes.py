@@ -57,6 +57,18 @@ async def test_rejected_comment_is_not_stored(session, fan_client, clock, item):
     assert await count_rows(session, Comment) == 0
 
 
+async def test_repeated_reply_is_returned_after_its_parent_is_deleted(fan_client, item):
+    root = await create_comment(fan_client, item)
+    parent = await create_comment(fan_client, item, parentId=root["id"])
+    fields = {"parentId": parent["id"], "clientCommentId": "draft-1"}
+    reply = await create_comment(fan_client, item, **fields)
+    await fan_client.delete(f"/comments/{parent['id']}")
+
+    response = await send_comment(fan_client, item, **fields)
+
+    assert response.json() == reply
+
+
 async def test_reply_to_a_reply_attaches_to_the_root(fan_client, item):
     root = await create_comment(fan_client, item)
     reply = await create_comment(fan_client, item, parentId=root["id"])

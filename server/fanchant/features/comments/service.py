@@ -9,7 +9,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.blocks import require_no_block
-from fanchant.errors import InvalidInputError
+from fanchant.errors import InvalidInputError, NotFoundError
 from fanchant.features.blocked_terms.service import reject_blocked_terms
 from fanchant.features.comments.queries import COMMENTS_STATEMENT, build_comment
 from fanchant.features.comments.schemas import CommentContext, CommentOutput, CreateCommentInput
@@ -44,10 +44,9 @@ def get_addressee_ids(target: Target, parent: CommentContext | None) -> set[UUID
     return {user_id for user_id in user_ids if user_id}
 
 
-async def create_comment(
+async def insert_missing_comment(
     session: AsyncSession, body: CreateCommentInput, *, author_id: UUID, now: datetime
-) -> CommentOutput:
-    """Create a comment, or return the one that already has body.client_comment_id."""
+) -> None:
     target = await get_visible_target(session, body, viewer_id=author_id)
     parent = await get_parent(session, body, author_id=author_id)
     result = await run_statement(
@@ -70,5 +69,17 @@ async def create_comment(
         await notify_comment(
             session, target, addressee_ids, actor_id=author_id, comment_id=comment_id, now=now
         )
+
+
+async def create_comment(
+    session: AsyncSession, body: CreateCommentInput, *, author_id: UUID, now: datetime
+) -> CommentOutput:
+    """Create a comment, or return the one that already has body.client_comment_id."""
     params = {"viewer_id": author_id, "client_comment_id": body.client_comment_id}
+    try:
+        await insert_missing_comment(session, body, author_id=author_id, now=now)
+    except NotFoundError:
+        # The target or the parent may have been removed since the first request.
+        if (await session.exec(STORED_COMMENT_STATEMENT, params=params)).first() is None:
+            raise
     return build_comment((await session.exec(STORED_COMMENT_STATEMENT, params=params)).one())
