@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam
-from sqlmodel import update
+from sqlmodel import delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.features.audit.recorder import AuditFunction
@@ -14,7 +14,6 @@ from fanchant.features.media.service import release_image_url
 from fanchant.features.messages.removal import remove_message
 from fanchant.features.moderation.errors import ArticleRemovalError, ReportsResolvedError
 from fanchant.features.posts.states import remove_post
-from fanchant.features.reports.purge import delete_decided_reports
 from fanchant.models.articles import Article
 from fanchant.models.content import ContentStatus
 from fanchant.models.reports import Report, ReportStatus, ReportTargetType
@@ -43,7 +42,7 @@ async def record_decision(
 ) -> None:
     """Log a fan's content under its author's id, so that the account's purge erases the handle.
 
-    The reports about a deleted account were kept only for this decision, so they are deleted.
+    The target's reports are deleted when its author's account is, because the purge may have run.
     """
     if report.target_author_id is None:
         headline, _, _summary = report.snapshot_text.partition("\n")
@@ -55,7 +54,7 @@ async def record_decision(
     author_name = "a deleted user" if author.deleted_at else f"@{author.handle}"
     record_audit(author.id, f"{prefix} {author_name}")
     if author.deleted_at:
-        await delete_decided_reports(session, author.id)
+        await session.exec(delete(Report).filter_by(target_id=report.target_id))
 
 
 async def clear_profile(session: AsyncSession, user_id: UUID) -> None:
