@@ -160,6 +160,17 @@ async def test_story_is_split_when_only_some_of_its_items_gain_the_artist(
     assert [item.additional_source_count for item in items] == [1, 1, 0]
 
 
+async def test_story_that_an_interrupted_run_retagged_is_split(session, runtime, editor_client):
+    await add_artist(editor_client)
+    story_id = uuid4()
+    await create_item(session, artist_ids=["loossemble"], story_id=story_id)
+    item = await create_item(session, title="Idols visit Macau", story_id=story_id)
+
+    await retag_content(runtime, NOW)
+
+    assert (await session.get(ContentItem, item.id)).story_id is None
+
+
 async def test_archiving_moves_items_of_any_age_to_entertainment(session, runtime, editor_client):
     item = await create_item(
         session, artist_ids=["loossemble"], published_at=NOW - timedelta(days=400)

@@ -24,13 +24,13 @@ async def retag_content(runtime: Runtime, now: datetime) -> None:
         retagger = Retagger(await load_artist_tagger(session), artists)
         item_ids = await list_affected_item_ids(session, retagger, now=now)
 
-    retagged_item_ids = []
     for batch in split_into_batches(item_ids):
         async with runtime.begin_transaction() as session:
-            retagged_item_ids += await retag_items(session, retagger, batch)
+            await retag_items(session, retagger, batch)
 
     async with runtime.begin_transaction() as session:
-        await split_stories_by_artists(session, retagged_item_ids)
+        # A story can span batches, and an interrupted run may have retagged some of its items.
+        await split_stories_by_artists(session, item_ids)
         for artist in artists:
             await clear_retag_request(session, artist)
 
