@@ -24,13 +24,17 @@ async def retag_content(runtime: Runtime, now: datetime) -> None:
         retagger = Retagger(await load_artist_tagger(session), artists)
         item_ids = await list_affected_item_ids(session, retagger, now=now)
 
-    for batch in split_into_batches(item_ids):
+    batches = split_into_batches(item_ids)
+    for batch in batches:
         async with runtime.begin_transaction() as session:
             await retag_items(session, retagger, batch)
 
+    # A story can span batches, and an interrupted run may have retagged some of its items.
+    for batch in batches:
+        async with runtime.begin_transaction() as session:
+            await split_stories_by_artists(session, batch)
+
     async with runtime.begin_transaction() as session:
-        # A story can span batches, and an interrupted run may have retagged some of its items.
-        await split_stories_by_artists(session, item_ids)
         for artist in artists:
             await clear_retag_request(session, artist)
 
