@@ -187,3 +187,13 @@ async def test_purge_deletes_the_mutes(fan_client, fan, session):
     await purge_user_rows(session, fan.id)
 
     assert await count_rows(session, Mute) == 0
+
+
+async def test_deleted_source_cannot_be_muted(editor_client, source):
+    await editor_client.delete(f"/editor/sources/{source.id}")
+
+    response = await editor_client.post(
+        "/mutes", json={"sourceId": str(source.id), "duration": "day"}
+    )
+
+    assert response.status_code == 404

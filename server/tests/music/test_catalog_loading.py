@@ -4,8 +4,11 @@ from sqlmodel import select
 from fanchant.catalog.music import read_catalog_albums, read_catalog_music_videos
 from fanchant.features.catalog.service import load_catalog
 from fanchant.features.music.catalog_loading import load_catalog_music
+from fanchant.features.music.discography_import import is_refresh_due
 from fanchant.models.artists import Artist
+from fanchant.models.music import Album
 from tests.factories import create_artist
+from tests.fixtures.application import NOW
 from tests.music.requests import ALBUM_FIELDS, list_albums, list_music_videos
 
 
@@ -27,6 +30,12 @@ def test_album_catalog_ids_are_unique():
     albums = read_catalog_albums()
 
     assert len({album.music_catalog_id for album in albums}) == len(albums)
+
+
+async def test_loaded_albums_are_due_for_a_refresh(session, loaded_music):
+    albums = await session.exec(select(Album))
+
+    assert {is_refresh_due(album, NOW) for album in albums} == {True}
 
 
 async def test_reload_keeps_an_edited_album(editor_client, session, loaded_music):

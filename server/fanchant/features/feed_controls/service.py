@@ -53,7 +53,7 @@ async def mute_source(
     session: AsyncSession, user_id: UUID, request: MuteSourceInput, *, now: datetime
 ) -> None:
     source = await session.get(Source, request.source_id)
-    if source is None:
+    if source is None or source.is_deleted:
         raise NotFoundError(f"source_id={request.source_id} does not exist")
     mute = Mute(user_id=user_id, label=source.name, source_id=source.id, created_at=now)
     await store_mute(session, mute, request.duration, target_column="source_id")

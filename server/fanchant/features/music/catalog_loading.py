@@ -12,6 +12,8 @@ from fanchant.models.music import Album, MusicVideo, Track
 
 # The catalog has only dates. Noon in UTC falls on the same date in nearly every time zone.
 PUBLICATION_TIME = time(12, tzinfo=UTC)
+# The packaged albums are copies from the music catalog, so the first import refreshes them.
+UNKNOWN_IMPORT_TIME = datetime.fromtimestamp(0, UTC)
 
 
 async def load_catalog_albums(session: AsyncSession, artist_ids: Container[str]) -> None:
@@ -24,7 +26,10 @@ async def load_catalog_albums(session: AsyncSession, artist_ids: Container[str])
         .returning(col(Album.music_catalog_id), col(Album.id)),
         params=[
             album.model_dump(exclude={"tracks"})
-            | {"cover_url": build_cover_url(album.music_catalog_id)}
+            | {
+                "cover_url": build_cover_url(album.music_catalog_id),
+                "imported_at": UNKNOWN_IMPORT_TIME,
+            }
             for album in albums
         ],
     )
