@@ -36,16 +36,19 @@ def build_psycopg_url(database_url: str) -> URL:
     return url.set(drivername="postgresql+psycopg", query={**CONNECTION_DEFAULTS, **url.query})
 
 
-def create_configured_engine(database_url: str, setup_sql: str, **pool_options: Any) -> AsyncEngine:
-    def configure_connection(connection: DBAPIConnection, _pool_entry: object) -> None:
+def configure_connections(engine: Engine, setup_sql: str) -> None:
+    @event.listens_for(engine, "connect")
+    def run_setup_sql(connection: DBAPIConnection, _pool_entry: object) -> None:
         connection.cursor().execute(setup_sql)
         connection.commit()
 
+
+def create_configured_engine(database_url: str, setup_sql: str, **pool_options: Any) -> AsyncEngine:
     # Parameters contain message text, which must not reach the logs.
     engine = create_async_engine(
         build_psycopg_url(database_url), hide_parameters=True, **pool_options
     )
-    event.listen(engine.sync_engine, "connect", configure_connection)
+    configure_connections(engine.sync_engine, setup_sql)
     return engine
 
 
