@@ -13,10 +13,12 @@ from fanchant.models.bookmarks import Bookmark
 from fanchant.models.comments import Comment
 from fanchant.models.content import ContentStatus
 from fanchant.models.events import Event, EventKind
+from fanchant.models.feed_controls import Mute
 from fanchant.models.feedback import Feedback
 from fanchant.models.giveaways import Giveaway
 from fanchant.models.messages import Conversation, ConversationKind, Message
 from fanchant.models.music import Song
+from fanchant.models.relationships import ArtistFollow
 from fanchant.models.reports import Report, ReportReason, ReportTargetType
 from fanchant.models.search import HashtagCount
 from fanchant.models.sources import Source, SourceType
@@ -32,6 +34,7 @@ from tests.factories import (
 from tests.fixtures.application import NOW
 from tests.music.factories import create_music_video
 from tests.rankings.factories import create_scored_item
+from tests.requests import get_json
 
 ITEM_ID, COMMENT_ID, OPEN_CHAT_ID = (UUID(int=number) for number in range(101, 104))
 EVENT_IDS_QUERY = "&".join(f"ids={UUID(int=number)}" for number in range(1, 21))
@@ -39,7 +42,9 @@ EVENT_IDS_QUERY = "&".join(f"ids={UUID(int=number)}" for number in range(1, 21))
 
 @pytest.fixture(autouse=True)
 async def parent_rows(session, editor):
-    await create_content_item(session, id=ITEM_ID, artist_ids=["ive"], title="Encore")
+    await create_content_item(
+        session, id=ITEM_ID, artist_ids=["ive"], title="Encore", story_id=ITEM_ID
+    )
     await create_artist(session, "twice")
     await insert_row(session, build_comment(editor, id=COMMENT_ID))
     open_chat = Conversation(id=OPEN_CHAT_ID, kind=ConversationKind.ARTIST_OPEN, artist_id="ive")
@@ -54,6 +59,23 @@ def build_comment(author, **fields):
 async def add_item(session, editor, number):
     await create_scored_item(session, number, hashtags=["tour"], editor_note="Note")
     await insert_row(session, HashtagCount(hashtag=f"tour{number}", item_count=1))
+
+
+async def add_item_of_new_artist(session, editor, number):
+    artist = await create_artist(session, f"unit-{number}")
+    await insert_row(session, ArtistFollow(user_id=editor.id, artist_id=artist.id, created_at=NOW))
+    await create_content_item(session, artist_ids=[artist.id])
+
+
+async def add_story_item(session, editor, number):
+    await create_content_item(session, story_id=ITEM_ID)
+
+
+async def add_mute(session, editor, number):
+    word = f"word{number}"
+    await insert_row(
+        session, Mute(user_id=editor.id, label=word, word_pattern=word, created_at=NOW)
+    )
 
 
 async def add_hidden_item(session, editor, number):
@@ -119,7 +141,8 @@ async def add_editor_records(session, editor, number):
 
 
 async def count_items(client, path):
-    return len((await client.get(path)).json()["items"])
+    body = await get_json(client, path)
+    return sum(len(field) for field in body.values() if isinstance(field, list))
 
 
 @pytest.mark.parametrize(
@@ -132,14 +155,19 @@ async def count_items(client, path):
         ("/blocks", add_spammer),
         ("/bookmarks", add_saved_post),
         (f"/comments/{COMMENT_ID}/replies", add_active_mutual),
+        (f"/content/{ITEM_ID}/coverage", add_story_item),
         (f"/conversations/{OPEN_CHAT_ID}/messages", add_active_mutual),
+        ("/digest?since=2027-01-01T00:00:00Z", add_item_of_new_artist),
         ("/events?from=2027-01-01&to=2027-01-31", add_editor_records),
         pytest.param(f"/events/lookup?{EVENT_IDS_QUERY}", add_editor_records, id="/events/lookup"),
         ("/feed?artists=twice", add_item),
+        ("/feed?artists=twice&kind=popular", add_item),
+        ("/feed-controls", add_mute),
         ("/hashtags/tour/items", add_item),
         ("/me/mutuals", add_active_mutual),
         ("/me/suggested-fans", add_saved_post),
         (f"/recommendations/recipients?targetType=content&targetId={ITEM_ID}", add_active_mutual),
+        ("/search?query=fan", add_active_mutual),
         ("/search/headlines?query=tour", add_item),
         ("/search/popular-hashtags", add_item),
         ("/songs", add_song),

@@ -1,4 +1,7 @@
 import asyncio
+from uuid import uuid4
+
+from sqlmodel import update
 
 from fanchant.models.notifications import Notification, NotificationAction
 from tests.engagement.requests import (
@@ -133,6 +136,20 @@ async def test_like_after_an_unlike_adds_no_action(session, other_fan_client, po
     await send_like(other_fan_client, post)
 
     assert await count_rows(session, NotificationAction) == 1
+
+
+async def test_like_after_an_unlike_counts_once_when_the_action_has_a_random_id(
+    session, fan_client, other_fan_client, post
+):
+    await send_like(other_fan_client, post)
+    # Actions that were stored at revision 0002 have random ids.
+    await session.exec(update(NotificationAction).values(id=uuid4()))
+    await send_unlike(other_fan_client, post)
+
+    await send_like(other_fan_client, post)
+
+    [notification] = await list_notifications(fan_client)
+    assert notification["otherActorCount"] == 0
 
 
 async def test_root_comment_notifies_the_posts_author(fan_client, other_fan_client, post):

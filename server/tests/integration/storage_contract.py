@@ -142,8 +142,14 @@ class StorageContract:
 
         assert (await http_client.get(storage.get_public_url(public_name))).status_code == 404
 
-    async def test_deleting_a_missing_object_succeeds(self, storage, private_name):
-        await storage.delete_objects([private_name])
+    async def test_deletion_continues_after_a_missing_object(
+        self, storage, http_client, private_name, public_name, store_content
+    ):
+        await store_content(public_name)
+
+        await storage.delete_objects([private_name, public_name])
+
+        assert (await http_client.get(storage.get_public_url(public_name))).status_code == 404
 
     async def test_downloading_a_missing_object_raises(self, storage, private_name, tmp_path):
         with pytest.raises(MissingObjectError):

@@ -71,7 +71,7 @@ def select_digest_candidates() -> ColumnSelect:
     return (
         select_columns(FEED_ARTISTS.c.id.label("artist_id"), *candidates.c)
         .join_from(FEED_ARTISTS, candidates, true())
-        # Quiet artists come first, because the feed buries them.
+        # Artists with few items come first, because the feed rarely shows them.
         .order_by(candidates.c.new_item_count, FEED_ARTISTS.c.id, candidates.c.rank)
     )
 
