@@ -30,6 +30,7 @@ test('trending notes', async ({ page, capture, captureStates }) => {
   await pressButton(page, /No\. 1\b/);
   await expect(page.getByLabel('Editor’s note')).toBeVisible();
   await capture('editor-trending-note-form');
+  await captureStates('editor-trending-note-form', ['getContentItem']);
 
   await pressButton(page, 'Back');
   await captureStates('editor-trending-notes', ['listUnfilteredTrendingItems'], {
