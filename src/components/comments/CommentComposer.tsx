@@ -16,13 +16,14 @@ export interface CommentComposerHandle {
 
 interface CommentComposerProps {
   ref: Ref<CommentComposerHandle>;
+  targetId: string;
   onSend: (draft: CommentDraft) => Promise<void>;
 }
 
-/** Holds the draft itself, so a keystroke renders no comment row. */
-export function CommentComposer({ ref, onSend }: CommentComposerProps) {
+/** Subscribes to the draft itself, so a keystroke renders no comment row. */
+export function CommentComposer({ ref, targetId, onSend }: CommentComposerProps) {
   const inputRef = useRef<TextInput>(null);
-  const draft = useCommentDraft(onSend);
+  const draft = useCommentDraft(targetId, onSend);
 
   useImperativeHandle(ref, () => ({
     startComment(parent) {

@@ -129,7 +129,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    margin: spacing.sm,
+    marginVertical: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.md,
     borderWidth: 1,

@@ -131,7 +131,7 @@ export function CommentThreads({
             onPress={() => navigation.navigate('SignIn')}
           />
         ) : (
-          <CommentComposer ref={composerRef} onSend={sendComment} />
+          <CommentComposer ref={composerRef} targetId={target.id} onSend={sendComment} />
         )}
       </View>
       {menu && (

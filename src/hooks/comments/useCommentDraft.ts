@@ -2,9 +2,13 @@ import { useState } from 'react';
 import { getErrorMessage } from '../../services/api/errors';
 import type { CommentOutput } from '../../services/api/generated';
 import { LIMITS } from '../../services/api/limits';
+import {
+  getCommentDraft,
+  saveCommentDraft,
+  useStoredCommentDraft,
+} from '../../stores/commentDraftStore';
 import { getTextLength } from '../../utils/textLength';
 import { useCurrentUser } from '../account/useCurrentUser';
-import { useDiscardConfirmation } from '../useDiscardConfirmation';
 import { useIsOnline } from '../useIsOnline';
 import type { CommentDraft } from './useCommentWrites';
 
@@ -14,38 +18,39 @@ function buildMention(parent: CommentOutput | null): string {
 }
 
 /** The comment that the fan is typing. Sending clears it, and a failure restores it. */
-export function useCommentDraft(sendComment: (draft: CommentDraft) => Promise<void>) {
+export function useCommentDraft(
+  targetId: string,
+  sendComment: (draft: CommentDraft) => Promise<void>,
+) {
   const user = useCurrentUser();
   const isOnline = useIsOnline();
-  const [text, setText] = useState('');
-  const [parent, setParent] = useState<CommentOutput | null>(null);
+  const { text, parent } = useStoredCommentDraft(targetId);
   const [isSending, setIsSending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const hasOwnText = text.replace(buildMention(parent).trim(), '').trim() !== '';
   const isValid = hasOwnText && getTextLength(text) <= LIMITS.commentLength;
 
-  useDiscardConfirmation(hasOwnText);
-
   function changeText(newText: string) {
-    setText(newText);
+    saveCommentDraft(targetId, { text: newText, parent });
     setErrorMessage(null);
   }
 
   function changeParent(newParent: CommentOutput | null) {
-    setParent(newParent);
-    if (!hasOwnText) changeText(buildMention(newParent));
+    const newText = hasOwnText ? text : buildMention(newParent);
+    saveCommentDraft(targetId, { text: newText, parent: newParent });
+    setErrorMessage(null);
   }
 
   async function sendDraft() {
     if (!user) return;
-    changeText('');
-    setParent(null);
+    saveCommentDraft(targetId, { text: '', parent: null });
+    setErrorMessage(null);
     setIsSending(true);
     try {
       await sendComment({ author: { ...user, deleted: false }, text: text.trim(), parent });
     } catch (error) {
-      setText(laterText => `${text} ${laterText}`.trim());
-      setParent(parent);
+      const laterText = getCommentDraft(targetId).text;
+      saveCommentDraft(targetId, { text: `${text} ${laterText}`.trim(), parent });
       setErrorMessage(getErrorMessage(error));
     }
     setIsSending(false);

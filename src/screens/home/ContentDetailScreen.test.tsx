@@ -6,6 +6,7 @@ import { buildComment } from '../../../test/factories/engagement';
 import { buildUserSummary } from '../../../test/factories/userSummaries';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
 import { FAN_ID, signInAsFan } from '../../../test/session';
+import { endSession, expireSession } from '../../stores/sessionStore';
 import { ContentDetailScreen } from './ContentDetailScreen';
 
 const item = buildContentItem({ commentCount: 2 });
@@ -115,6 +116,19 @@ describe('a fan', () => {
 
     await waitFor(() => expect(getPostedBodies()).toHaveLength(2));
     expect(getPostedBodies()[1]).toEqual(getPostedBodies()[0]);
+  });
+
+  test.each([
+    ['keeps a typed comment after the session expires', expireSession, 'Encore!'],
+    ['leaves no typed comment after signing out', endSession, ''],
+  ])('%s', async (_title, closeSession, expectedText) => {
+    await renderDetail();
+    fireEvent.changeText(screen.getByLabelText('Comment'), 'Encore!');
+
+    await act(async () => closeSession());
+    await act(async () => signInAsFan());
+
+    expect(await screen.findByLabelText('Comment')).toHaveDisplayValue(expectedText);
   });
 
   test('replies to a comment', async () => {
