@@ -27,6 +27,19 @@ test('an item with an editor’s note', async ({ page, capture }) => {
   await capture('content-detail-note');
 });
 
+test('a video that cannot play', async ({ page, capture, pageErrors }) => {
+  const { items } = await callApi(null, 'GET', '/feed?artists=twice&artists=bts&kind=video');
+  const { id, mediaUrl } = items.find(item => item.mediaUrl);
+  await page.route(mediaUrl, route => route.abort());
+  await openAsGuest(page, `/content/${id}`);
+  await page.getByRole('button', { name: /^Play / }).click();
+  await expect(page.getByText('This can’t play here')).toBeVisible();
+  await capture('content-detail-playback-failed');
+
+  // expo-video's web player does not handle the rejection of play().
+  expect(pageErrors.splice(0)).toEqual([expect.stringContaining('no supported source')]);
+});
+
 test('an item that does not exist', async ({ page, capture }) => {
   await openAsGuest(page, `/content/${UNKNOWN_ID}`);
   await expect(page.getByText('No longer available')).toBeVisible();

@@ -1,14 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, View } from 'react-native';
 import { renderScreen } from '../../../test/renderScreen';
+import { FilePlayer } from './FilePlayer';
 import { InlinePlayer } from './InlinePlayer';
 
 const MEDIA = { title: 'Encore', url: 'https://video.example/1', thumbUrl: null };
+const FILE = { ...MEDIA, mediaUrl: 'https://video.example/1.mp4' };
+const EMBED = { ...MEDIA, embedUrl: 'https://video.example/embed/1' };
 
-async function renderPlayer(mediaFields, props) {
-  await renderScreen(() => (
-    <InlinePlayer media={{ ...MEDIA, ...mediaFields }} startsPlaying {...props} />
-  ));
+async function startPlayer(media) {
+  await renderScreen(() => <InlinePlayer media={media} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Play Encore' }));
 }
 
 function changeAppState(state) {
@@ -17,23 +19,49 @@ function changeAppState(state) {
   });
 }
 
+function resetPlayMock() {
+  return screen.UNSAFE_getByType('VideoView').props.player.play.mockClear();
+}
+
 test('an embedded video stops in the background', async () => {
-  await renderPlayer({ embedUrl: 'https://video.example/embed/1' });
+  await startPlayer(EMBED);
 
   changeAppState('background');
 
   expect(screen.getByRole('button', { name: 'Play Encore' })).toBeOnTheScreen();
 });
 
-test.each([
-  ['an animation resumes', true, 1],
-  ['a video stays paused', false, 0],
-])('%s in the foreground', async (_title, isAnimation, expectedCallCount) => {
-  await renderPlayer({ mediaUrl: 'https://video.example/1.mp4' }, { isAnimation });
-  const { player } = screen.UNSAFE_getByType('VideoView').props;
-  player.play.mockClear();
+test('a video stops when it leaves the window', async () => {
+  await startPlayer(FILE);
+
+  View.prototype.measureInWindow.mockImplementationOnce(callback => callback(0, -300, 390, 220));
+
+  expect(await screen.findByRole('button', { name: 'Play Encore' })).toBeOnTheScreen();
+});
+
+test('Retry restarts a video that failed', async () => {
+  await startPlayer(FILE);
+  fireEvent(screen.UNSAFE_getByType(FilePlayer), 'error');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(screen.UNSAFE_getByType('VideoView')).toBeOnTheScreen();
+});
+
+test('a video stays paused in the foreground', async () => {
+  await startPlayer(FILE);
+  const playMock = resetPlayMock();
 
   changeAppState('active');
 
-  expect(player.play).toHaveBeenCalledTimes(expectedCallCount);
+  expect(playMock).not.toHaveBeenCalled();
+});
+
+test('an animation resumes in the foreground', async () => {
+  await renderScreen(() => <InlinePlayer media={FILE} isAnimation />);
+  const playMock = resetPlayMock();
+
+  changeAppState('active');
+
+  expect(playMock).toHaveBeenCalledTimes(1);
 });

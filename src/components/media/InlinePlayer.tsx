@@ -1,10 +1,12 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useAdapters } from '../../context/AdaptersContext';
+import { useExclusivePlayback } from '../../hooks/media/useExclusivePlayback';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { openInAppBrowser } from '../../services/links';
-import { mediaColors, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, mediaColors, spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { PlayBadge } from '../ui/MediaBadge';
 import { Pressable } from '../ui/Pressable';
@@ -26,53 +28,64 @@ interface InlinePlayerProps {
   };
   /** Replaces the image at thumbUrl. It must fill its parent. */
   poster?: ReactNode;
+  /** A silent loop, which starts by itself unless the system reduces motion. */
   isAnimation?: boolean;
-  startsPlaying?: boolean;
 }
 
 /** A poster as wide as the screen that turns into a file's player or a video site's. */
-export function InlinePlayer({
-  media,
-  poster,
-  isAnimation,
-  startsPlaying = isAnimation,
-}: InlinePlayerProps) {
+export function InlinePlayer({ media, poster, isAnimation }: InlinePlayerProps) {
   const { VideoEmbed } = useAdapters();
   const { width } = useWindowDimensions();
-  const [state, setState] = useState<'poster' | 'playing' | 'failed'>(
-    startsPlaying ? 'playing' : 'poster',
-  );
   const { title, url, thumbUrl, mediaUrl, embedUrl } = media;
-  const handleError = () => setState('failed');
+  const { frameRef, isPlaying, startPlayback, stopPlayback } = useExclusivePlayback(url);
+  const [hasFailed, setHasFailed] = useState(false);
+  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  const showsPlayer = isPlaying || (isAnimation && isFocused && !isMotionReduced);
+  const handleError = () => setHasFailed(true);
 
-  // Playback stops when another screen covers this one.
-  useFocusEffect(useCallback(() => () => setState('poster'), []));
   // Android's WebView keeps playing in the background; FilePlayer pauses natively.
   useAppStateChange(appState => {
-    if (appState === 'background' && !mediaUrl) setState('poster');
+    if (appState === 'background' && !mediaUrl) stopPlayback();
   });
 
+  function retryPlayback() {
+    setHasFailed(false);
+    startPlayback();
+  }
+
   function renderContent() {
-    if (state === 'playing' && mediaUrl) {
-      return <FilePlayer url={mediaUrl} isAnimation={isAnimation} onError={handleError} />;
-    }
-    if (state === 'playing' && embedUrl) {
-      return <VideoEmbed embedUrl={embedUrl} title={title} onError={handleError} />;
-    }
-    if (state === 'failed') {
+    if (hasFailed) {
       return (
         <View role="alert" style={styles.failure}>
-          <Text variant="bodyStrong" style={styles.failureText}>
+          <Text
+            variant="bodyStrong"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.failureText}
+          >
             This can’t play here
           </Text>
-          <Button label="Open in browser" variant="outline" onPress={() => openInAppBrowser(url)} />
+          <View style={styles.failureActions}>
+            <Button label="Retry" variant="outline" onPress={retryPlayback} />
+            <Button
+              label="Open in browser"
+              variant="outline"
+              onPress={() => openInAppBrowser(url)}
+            />
+          </View>
         </View>
       );
+    }
+    if (showsPlayer && mediaUrl) {
+      return <FilePlayer url={mediaUrl} isAnimation={isAnimation} onError={handleError} />;
+    }
+    if (showsPlayer && embedUrl) {
+      return <VideoEmbed embedUrl={embedUrl} title={title} onError={handleError} />;
     }
     return (
       <Pressable
         aria-label={`Play ${title}`}
-        onPress={() => (mediaUrl || embedUrl ? setState('playing') : openInAppBrowser(url))}
+        onPress={() => (mediaUrl || embedUrl ? startPlayback() : openInAppBrowser(url))}
         style={StyleSheet.absoluteFill}
       >
         {poster ?? (thumbUrl && <RemoteImage url={thumbUrl} style={StyleSheet.absoluteFill} />)}
@@ -82,11 +95,21 @@ export function InlinePlayer({
   }
 
   const height = Math.max((width * 9) / 16, MINIMUM_HEIGHT);
-  return <View style={[styles.frame, { height }]}>{renderContent()}</View>;
+  return (
+    <View ref={frameRef} style={[styles.frame, { height }]}>
+      {renderContent()}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   frame: { backgroundColor: mediaColors.letterbox },
   failure: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  failureActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
   failureText: { color: mediaColors.text },
 });
