@@ -5,6 +5,8 @@ import { setDate } from 'date-fns/setDate';
 import { apiMock, buildPage } from '../../../test/apiMock';
 import { buildEvent } from '../../../test/factories/events';
 import { renderScreen } from '../../../test/renderScreen';
+import { listEventsQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
+import { queryClient } from '../../services/api/queryClient';
 import { formatIsoDate } from '../../services/events/eventTimes';
 import { CalendarCard } from './CalendarCard';
 
@@ -63,4 +65,14 @@ test('returning to the current month selects today', async () => {
   fireEvent.press(screen.getByLabelText('Previous month'));
 
   expect(await screen.findByText(format(new Date(), 'EEEE, MMMM d'))).toBeOnTheScreen();
+});
+
+test('a month that was stored two months ago is removed', async () => {
+  const queryKey = listEventsQueryKey({ query: { from: '2020-01-01', to: '2020-01-31' } });
+  const updatedAt = addMonths(new Date(), -2).getTime();
+  queryClient.setQueryData(queryKey, buildPage([]), { updatedAt });
+
+  await renderCalendar(new Date());
+
+  expect(queryClient.getQueryData(queryKey)).toBeUndefined();
 });
