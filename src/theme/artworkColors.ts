@@ -10,26 +10,34 @@ export interface ArtworkColors {
   deep: string;
 }
 
+function deriveColor(
+  color: string,
+  hueIndex: number,
+  saturation: number,
+  lightness: number,
+): string {
+  const { h, s } = colord(color)
+    .rotate(HUE_SHIFTS[hueIndex % HUE_SHIFTS.length])
+    .toHsl();
+  // Black, white and silver have no hue to bring out.
+  return colord({ h, s: s < 10 ? s : saturation, l: lightness }).toHex();
+}
+
 /** Derives the palette of drawn art from an artist's colours. Each seed shifts the hue. */
 export function getArtworkColors(
-  artist: { primaryColor: string; secondaryColor: string },
+  { primaryColor, secondaryColor }: { primaryColor: string; secondaryColor: string },
   seed: number,
 ): ArtworkColors {
-  const hueShift = HUE_SHIFTS[seed % HUE_SHIFTS.length] ?? 0;
-
-  function deriveColor(color: string, saturation: number, lightness: number): string {
-    const { h, s } = colord(color).rotate(hueShift).toHsl();
-    // Black, white and silver have no hue to bring out.
-    return colord({ h, s: s < 10 ? s : saturation, l: lightness }).toHex();
-  }
+  // Each repetition of a hue gets another backdrop.
+  const backdropIndex = seed + Math.floor(seed / HUE_SHIFTS.length);
 
   return {
     backdrop: [
-      deriveColor(artist.primaryColor, 95, 87),
-      deriveColor(artist.secondaryColor, 90, 82),
+      deriveColor(primaryColor, backdropIndex, 95, 87),
+      deriveColor(secondaryColor, backdropIndex, 90, 82),
     ],
-    glow: deriveColor(artist.primaryColor, 100, 84),
-    vivid: deriveColor(artist.secondaryColor, 82, 58),
-    deep: deriveColor(artist.secondaryColor, 70, 11),
+    glow: deriveColor(primaryColor, seed, 100, 84),
+    vivid: deriveColor(secondaryColor, seed, 82, 58),
+    deep: deriveColor(secondaryColor, seed, 70, 11),
   };
 }

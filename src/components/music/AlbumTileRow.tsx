@@ -32,7 +32,12 @@ export function AlbumTileRow({ albums }: { albums: AlbumSummary[] }) {
             <Text variant="subheading" numberOfLines={3} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {album.title}
             </Text>
-            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.details}
+            >
               {formatAlbumDetails(album)}
             </Text>
           </View>
@@ -64,5 +69,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.lg,
   },
   tile: { width: '48%', gap: spacing.sm },
+  // Fits one line on a 320 dp phone.
+  details: { fontSize: 12 },
   cover: { borderRadius: radii.lg },
 });

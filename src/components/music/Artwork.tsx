@@ -1,5 +1,7 @@
+import type { PropsWithChildren } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useImageFallback } from '../../hooks/content/useImageFallback';
+import { useAlbumSeed } from '../../hooks/music/useAlbumSeed';
 import { getSeed } from '../../utils/seeds';
 import { RemoteImage } from '../ui/RemoteImage';
 import { SleeveArt } from './SleeveArt';
@@ -14,13 +16,7 @@ interface ArtworkProps {
   style: StyleProp<ViewStyle>;
 }
 
-function Artwork({
-  url,
-  artistId,
-  subjectId = '',
-  style,
-  Drawing,
-}: ArtworkProps & { Drawing: typeof SleeveArt }) {
+function Artwork({ url, style, children }: PropsWithChildren<Pick<ArtworkProps, 'url' | 'style'>>) {
   const image = useImageFallback(url);
 
   return (
@@ -28,18 +24,28 @@ function Artwork({
       {image.url ? (
         <RemoteImage url={image.url} onError={image.onError} style={StyleSheet.absoluteFill} />
       ) : (
-        <Drawing artistId={artistId} seed={getSeed(subjectId)} />
+        children
       )}
     </View>
   );
 }
 
-export function AlbumArtwork({ style, ...props }: ArtworkProps) {
-  return <Artwork {...props} Drawing={SleeveArt} style={[styles.square, style]} />;
+export function AlbumArtwork({ url, artistId, subjectId = '', style }: ArtworkProps) {
+  const seed = useAlbumSeed(artistId, subjectId);
+
+  return (
+    <Artwork url={url} style={[styles.square, style]}>
+      <SleeveArt artistId={artistId} seed={seed} />
+    </Artwork>
+  );
 }
 
-export function StageArtwork(props: ArtworkProps) {
-  return <Artwork {...props} Drawing={StageArt} />;
+export function StageArtwork({ url, artistId, subjectId = '', style }: ArtworkProps) {
+  return (
+    <Artwork url={url} style={style}>
+      <StageArt artistId={artistId} seed={getSeed(subjectId)} />
+    </Artwork>
+  );
 }
 
 const styles = StyleSheet.create({
