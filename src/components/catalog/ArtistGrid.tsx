@@ -1,7 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useArtistCatalog } from '../../hooks/catalog/useArtistCatalog';
+import { useIsTextEnlarged } from '../../hooks/useTextBreakpoints';
 import type { ArtistSummary } from '../../services/api/generated';
 import { spacing } from '../../theme';
 import { filterArtists } from '../../utils/artistSearch';
@@ -10,9 +11,8 @@ import { RecyclingList } from '../ui/RecyclingList';
 import { SearchField } from '../ui/SearchField';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { StatusMessage } from '../ui/StatusMessage';
-import { ArtistTile, TILE_INSET, TILE_RADIUS } from './ArtistTile';
+import { ArtistTile, TILE_INSET, TILE_RADIUS, useTileLayout } from './ArtistTile';
 
-const COLUMN_COUNT = 3;
 const GRID_PADDING = spacing.xl - TILE_INSET;
 const ENTERTAINMENT_TILE_INDEX = 8;
 
@@ -23,7 +23,7 @@ interface ArtistGridProps {
   bottomPadding?: number;
 }
 
-/** Moves Entertainment to the first screen of tiles, where fans see that it exists. */
+/** Moves Entertainment to the first rows of tiles, where fans see that it exists. */
 function orderTiles(catalog: ArtistSummary[]): ArtistSummary[] {
   const artists = catalog.filter(artist => artist.type !== 'entertainment');
   return [
@@ -37,14 +37,15 @@ function orderTiles(catalog: ArtistSummary[]): ArtistSummary[] {
 export function ArtistGrid({ selectedIds, onPressArtist, bottomPadding = 0 }: ArtistGridProps) {
   const catalog = useArtistCatalog();
   const [searchText, setSearchText] = useState('');
-  const tileSize = (useWindowDimensions().width - 2 * GRID_PADDING) / COLUMN_COUNT;
+  const { columnCount, tileSize } = useTileLayout(spacing.xl);
+  const isTextEnlarged = useIsTextEnlarged();
 
   return (
     <View style={styles.container}>
       <View style={styles.search}>
         <SearchField
           label="Search artists"
-          placeholder="Search groups, soloists, 한글…"
+          placeholder={isTextEnlarged ? 'Search artists' : 'Search groups, soloists, 한글…'}
           value={searchText}
           onChangeText={setSearchText}
         />
@@ -60,12 +61,12 @@ export function ArtistGrid({ selectedIds, onPressArtist, bottomPadding = 0 }: Ar
             // A new search starts at the top.
             key={searchText}
             data={filterArtists(orderTiles(artists), searchText)}
-            numColumns={COLUMN_COUNT}
+            numColumns={columnCount}
             keyExtractor={artist => artist.id}
             renderItem={({ item }) => (
               <ArtistTile
                 artist={item}
-                size={tileSize}
+                {...tileSize}
                 isSelected={selectedIds?.includes(item.id)}
                 onPress={onPressArtist}
               />
@@ -96,11 +97,13 @@ export function ArtistGrid({ selectedIds, onPressArtist, bottomPadding = 0 }: Ar
 }
 
 function GridSkeleton() {
+  const { tileSize } = useTileLayout(spacing.xl);
+
   return (
     <Skeleton style={styles.skeleton}>
-      {Array.from({ length: 4 * COLUMN_COUNT }, (_, index) => (
-        <View key={index} style={styles.skeletonTile}>
-          <SkeletonBlock aspectRatio={0.88} radius={TILE_RADIUS} />
+      {Array.from({ length: 12 }, (_, index) => (
+        <View key={index} style={[styles.skeletonTile, tileSize]}>
+          <SkeletonBlock height="100%" radius={TILE_RADIUS} />
         </View>
       ))}
     </Skeleton>
@@ -112,5 +115,5 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   status: { paddingHorizontal: spacing.xl },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -TILE_INSET },
-  skeletonTile: { width: '33.3%', padding: TILE_INSET },
+  skeletonTile: { padding: TILE_INSET },
 });

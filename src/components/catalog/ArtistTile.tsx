@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useImageFallback } from '../../hooks/content/useImageFallback';
+import { useIsLayoutNarrow } from '../../hooks/useTextBreakpoints';
 import type { ArtistSummary } from '../../services/api/generated';
 import { COMPACT_FONT_SCALE, fonts, mediaColors, spacing } from '../../theme';
 import { getArtistGradient } from '../../theme/artistColors';
@@ -15,32 +16,47 @@ export const TILE_RADIUS = 20;
 /** The space around the artwork, which holds the selection ring. */
 export const TILE_INSET = 5;
 const TEXT_PADDING = 9;
+const NAME_FONT_SIZE = 17;
+
+/**
+ * The grid whose artwork spans the window less sidePadding. A narrow layout has two columns,
+ * because a long name would be too small to read in three.
+ */
+export function useTileLayout(sidePadding: number) {
+  const gridWidth = useWindowDimensions().width - 2 * (sidePadding - TILE_INSET);
+  const columnCount = useIsLayoutNarrow() ? 2 : 3;
+  const tileSize = { width: Math.floor(gridWidth / columnCount), height: (gridWidth / 3) * 1.12 };
+  return { columnCount, tileSize };
+}
 
 interface ArtistTileProps {
   artist: ArtistSummary;
-  size: number;
+  width: number;
+  height: number;
   /** Undefined when the tile is a link instead of a checkbox. */
   isSelected?: boolean;
   onPress: (artistId: string) => void;
 }
 
 /** Returns the font size at which the longest word of name fits on one line. */
-function getNameFontSize(name: string, tileSize: number): number {
-  const textWidth = tileSize - 2 * (TILE_INSET + TEXT_PADDING);
+function getNameFontSize(name: string, tileWidth: number, fontScale: number): number {
+  const textWidth = tileWidth - 2 * (TILE_INSET + TEXT_PADDING);
   const longestWordLength = Math.max(...name.split(' ').map(word => word.length));
   const glyphWidthInEm = name === name.toUpperCase() ? 0.75 : 0.58;
-  return Math.min(17, Math.floor(textWidth / (longestWordLength * glyphWidthInEm)));
+  const preferredSize = NAME_FONT_SIZE * Math.min(fontScale, COMPACT_FONT_SCALE);
+  return Math.min(preferredSize, Math.floor(textWidth / (longestWordLength * glyphWidthInEm)));
 }
 
 export const ArtistTile = memo(function ArtistTile({
   artist,
-  size,
+  width,
+  height,
   isSelected,
   onPress,
 }: ArtistTileProps) {
   const styles = useStyles();
   const { url: imageUrl, onError } = useImageFallback(artist.imageUrl);
-  const fontSize = getNameFontSize(artist.name, size);
+  const fontSize = getNameFontSize(artist.name, width, useWindowDimensions().fontScale);
 
   return (
     <Pressable
@@ -48,7 +64,7 @@ export const ArtistTile = memo(function ArtistTile({
       aria-label={artist.name}
       aria-checked={isSelected}
       onPress={() => onPress(artist.id)}
-      style={[styles.tile, { width: size, height: size * 1.12 }]}
+      style={[styles.tile, { width, height }]}
     >
       {isSelected && <View style={styles.selectionRing} />}
       <View style={styles.artwork}>
