@@ -18,7 +18,7 @@ test('artists tab sections', async ({ page, captureStates }) => {
   await openAsGuest(page, '/artists');
   await expect(page.getByText('Pinned').first()).toBeVisible();
 
-  await captureStates('artists-sections', ['listSongs', 'listEvents', 'listPinnedAnnouncements'], {
+  await captureStates('artists-sections', ['listSongs', 'listEvents'], {
     emptyText: 'The chart is warming up',
   });
 });

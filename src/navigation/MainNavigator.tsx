@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useEffect } from 'react';
 import { AccountDrawer } from '../components/account/AccountDrawer';
 import { MainTabBar } from '../components/shell/MainTabBar';
 import { BarVisibilityProvider } from '../context/BarVisibilityContext';
+import { prefetchPinnedAnnouncements } from '../hooks/artists/usePinnedAnnouncements';
 import { ArtistsScreen } from '../screens/artists/ArtistsScreen';
 import { CommunityScreen } from '../screens/community/CommunityScreen';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
@@ -16,6 +18,8 @@ const Drawer = createDrawerNavigator<DrawerRoutes>();
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 function MainTabs() {
+  useEffect(prefetchPinnedAnnouncements, []);
+
   return (
     <BarVisibilityProvider>
       <Tabs.Navigator

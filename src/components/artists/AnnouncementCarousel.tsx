@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { usePinnedAnnouncements } from '../../hooks/artists/usePinnedAnnouncements';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import type { AnnouncementOutput } from '../../services/api/generated';
 import { spacing } from '../../theme';
 import { Pressable } from '../ui/Pressable';
 import { AnnouncementCard } from './AnnouncementCard';
@@ -9,9 +10,9 @@ import { AnnouncementCard } from './AnnouncementCard';
 const NEXT_CARD_VISIBLE_WIDTH = 24;
 
 /** Renders nothing while no announcement is pinned. */
-export function AnnouncementCarousel() {
+export function AnnouncementCarousel({ query }: { query: PagedQuery<AnnouncementOutput> }) {
   const navigation = useNavigation();
-  const { items, loadNextPage } = usePinnedAnnouncements();
+  const { items, loadNextPage } = query;
   const { width } = useWindowDimensions();
   const cardWidth = width - 2 * spacing.lg - (items.length > 1 ? NEXT_CARD_VISIBLE_WIDTH : 0);
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { rankHotArtists } from '../../hooks/artists/rankHotArtists';
+import { usePinnedAnnouncements } from '../../hooks/artists/usePinnedAnnouncements';
 import type { ArtistSummary } from '../../services/api/generated';
 import { radii, spacing } from '../../theme';
 import { CalendarCard } from '../events/CalendarCard';
@@ -15,9 +16,19 @@ const HOT_ARTIST_COUNT = 10;
 
 /** The sections of the Artists tab. */
 export function ArtistsOverview({ catalog }: { catalog: ArtistSummary[] }) {
+  const announcements = usePinnedAnnouncements();
+
+  // Announcements come first, so their arrival would move the controls below them.
+  if (announcements.status === 'loading') {
+    return (
+      <View style={styles.inset}>
+        <ArtistsOverviewSkeleton />
+      </View>
+    );
+  }
   return (
     <>
-      <AnnouncementCarousel />
+      <AnnouncementCarousel query={announcements} />
       <SeeAllTitle title="Hot Artists" screenName="HotArtists" />
       <HotArtistCarousel artists={rankHotArtists(catalog, HOT_ARTIST_COUNT)} />
       <SeeAllTitle title="Songs" screenName="Songs" />
@@ -27,7 +38,9 @@ export function ArtistsOverview({ catalog }: { catalog: ArtistSummary[] }) {
         <CalendarCard />
       </View>
       <SeeAllTitle title="Directory" screenName="ArtistDirectory" />
-      <DirectoryPreview catalog={catalog} />
+      <View style={styles.inset}>
+        <DirectoryPreview catalog={catalog} />
+      </View>
     </>
   );
 }

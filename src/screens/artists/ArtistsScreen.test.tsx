@@ -3,6 +3,8 @@ import { apiMock, buildPage } from '../../../test/apiMock';
 import { buildArtist } from '../../../test/factories/artists';
 import { buildSong } from '../../../test/factories/music';
 import { getCurrentRoute, renderScreen } from '../../../test/renderScreen';
+import { listArtistsOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { queryClient } from '../../services/api/queryClient';
 import { ArtistsScreen } from './ArtistsScreen';
 
 beforeEach(() => {
@@ -30,6 +32,15 @@ test('Hot Artists are ranked by hotScore, without Entertainment', async () => {
     'Number 1, BTS',
     'Number 2, TWICE',
   ]);
+});
+
+test('no section shows until the announcements above it have loaded', async () => {
+  apiMock.onGet('/announcements').reply(() => new Promise(() => {}));
+  await queryClient.fetchQuery(listArtistsOptions());
+
+  await renderScreen(ArtistsScreen);
+
+  expect(screen.queryByLabelText(/^Number 1/)).not.toBeOnTheScreen();
 });
 
 test('a song opens its video', async () => {
