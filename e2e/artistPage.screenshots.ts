@@ -1,4 +1,4 @@
-import { openAsFan, signInThroughApi } from './support/accounts';
+import { openAsFan, pressButton, signInThroughApi } from './support/accounts';
 import { expect, test } from './support/capture';
 import { lengthenResponseText } from './support/longText';
 import { failRequests, stallRequests } from './support/network';
@@ -18,6 +18,10 @@ test('artist page', async ({ page, capture }) => {
   await expect(page.getByRole('article').first()).toBeVisible();
   await capture('artist');
 
+  await pressButton(page, 'Feed controls for TWICE');
+  await capture('artist-feed-control');
+
+  await pressButton(page, 'Close');
   await page.getByRole('tab', { name: 'Open Chat' }).click();
   await expect(page.getByRole('textbox')).toBeVisible();
   await capture('artist-open-chat');

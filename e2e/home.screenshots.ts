@@ -1,16 +1,8 @@
 import { callApi, pressButton } from './support/accounts';
 import { expect, test } from './support/capture';
+import { LONG_CONTENT_ITEM_FIELDS } from './support/longText';
 import { failRequests, replyToRequests, stallRequests } from './support/network';
 import { openAsGuest } from './support/storage';
-
-const LONG_TEXT_FIELDS = {
-  title: '투모로우바이투게더, 데뷔 후 첫 스타디움 월드투어 서울 앙코르 공연 전 회차 전석 매진 기록',
-  sourceName: 'The International K-Pop Correspondents’ Daily',
-  artistIds: ['txt', 'le-sserafim', 'stray-kids', 'twice'],
-  additionalSourceCount: 12,
-  likeCount: 128_400,
-  commentCount: 20_000,
-};
 
 function getFirstHeadline(page) {
   return page.getByRole('article').getByRole('link').first();
@@ -53,7 +45,7 @@ test('the card and the detail of each media kind', async ({ page, capture }) => 
 
 test('cards with long text', async ({ page, capture }) => {
   const { items } = await callApi(null, 'GET', '/feed?artists=twice&kind=news');
-  const [first, second] = items.map(item => ({ ...item, ...LONG_TEXT_FIELDS }));
+  const [first, second] = items.map(item => ({ ...item, ...LONG_CONTENT_ITEM_FIELDS }));
   const longItems = [first, { ...second, thumbUrl: null }];
   await replyToRequests(page, /^\/feed$/, { items: longItems, nextCursor: null });
   await openAsGuest(page);

@@ -9,6 +9,15 @@ const LONG_FIELDS = {
   followerCount: 12_480_000,
 };
 
+export const LONG_CONTENT_ITEM_FIELDS = {
+  title: '투모로우바이투게더, 데뷔 후 첫 스타디움 월드투어 서울 앙코르 공연 전 회차 전석 매진 기록',
+  sourceName: 'The International K-Pop Correspondents’ Daily',
+  artistIds: ['txt', 'le-sserafim', 'stray-kids', 'twice'],
+  additionalSourceCount: 12,
+  likeCount: 128_400,
+  commentCount: 20_000,
+};
+
 /** Replaces the names, titles and counts of every API response with long ones. */
 export function lengthenResponseText(page) {
   return page.route(`${API_URL}/**`, async route => {

@@ -26,7 +26,7 @@ export function ArticleSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  blocks: { gap: spacing.lg, paddingHorizontal: spacing.xs },
+  blocks: { gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
   byline: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: spacing.sm },
   cover: { marginHorizontal: -spacing.xl, marginVertical: spacing.sm },
 });

@@ -19,7 +19,7 @@ export const BANNER_HEIGHT = 136;
 const BANNER_OVERLAP = 56;
 
 export function ArtistHero({ artist }: { artist: ArtistDetail }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const cardTop = useSafeAreaInsets().top + BANNER_HEIGHT;
   const details = [
     artist.koreanName,
@@ -31,10 +31,13 @@ export function ArtistHero({ artist }: { artist: ArtistDetail }) {
     <View style={{ paddingTop: cardTop }}>
       <View style={[styles.banner, { height: cardTop + BANNER_OVERLAP }]}>
         <StageArtwork url={artist.bannerUrl} artistId={artist.id} style={StyleSheet.absoluteFill} />
-        <LinearGradient
-          colors={[`${colors.background}00`, colors.background]}
-          style={styles.fade}
-        />
+        {/* Into a light background, the fade would turn a dark image grey. */}
+        {isDark && (
+          <LinearGradient
+            colors={[`${colors.background}00`, colors.background]}
+            style={styles.fade}
+          />
+        )}
       </View>
       <Card style={styles.card}>
         <View style={styles.row}>

@@ -27,7 +27,7 @@ export function ArtistPageSkeleton() {
 
 const styles = StyleSheet.create({
   // Puts the card where ArtistHero will show it.
-  page: { marginTop: BANNER_HEIGHT - TOP_BAR_HEIGHT - spacing.lg },
+  page: { marginTop: BANNER_HEIGHT - TOP_BAR_HEIGHT - spacing.sm },
   stack: { gap: spacing.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },

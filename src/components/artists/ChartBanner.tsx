@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../context/ThemeContext';
 import { COMPACT_FONT_SCALE, mediaColors, radii, spacing } from '../../theme';
 import { StageArt } from '../music/StageArt';
 import { Text } from '../ui/Text';
@@ -12,6 +13,7 @@ interface ChartBannerProps {
 
 /** The header of a chart, in the colours of its first artist. */
 export function ChartBanner({ description, topEntry }: ChartBannerProps) {
+  const styles = useStyles();
   const textProps = { maxFontSizeMultiplier: COMPACT_FONT_SCALE, style: styles.text };
 
   return (
@@ -42,10 +44,16 @@ export function ChartBanner({ description, topEntry }: ChartBannerProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  banner: { overflow: 'hidden', marginBottom: spacing.md, borderRadius: radii.xl },
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: {
+    overflow: 'hidden',
+    marginBottom: spacing.md,
+    borderRadius: radii.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   // The negative top moves the white stage above the text.
   art: { position: 'absolute', top: -84, right: 0, bottom: 0, left: 0 },
   caption: { minHeight: 168, justifyContent: 'flex-end', padding: spacing.lg, paddingTop: 88 },
   text: { color: mediaColors.text },
-});
+}));

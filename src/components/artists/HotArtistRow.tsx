@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { useArtistFollow } from '../../hooks/account/useArtistFollow';
 import type { ArtistSummary } from '../../services/api/generated';
-import { radii } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { ArtistAvatar } from '../catalog/ArtistAvatar';
 import { IconButton } from '../ui/IconButton';
 import { RANKED_IMAGE_SIZE, RankedRow } from './RankedRow';
@@ -40,7 +40,7 @@ export function HotArtistRow({ artist, rank }: { artist: ArtistSummary; rank: nu
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   link: { flex: 1 },
   followButton: { borderRadius: radii.pill },
 });

@@ -12,6 +12,7 @@ export function HashtagItemList({ hashtag }: { hashtag: string }) {
   return (
     <ContentItemList
       query={items}
+      failureTitle="Couldn’t load stories"
       emptyState={
         <StatusMessage
           icon={Hash}

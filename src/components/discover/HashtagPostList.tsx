@@ -8,6 +8,7 @@ import { SignInInvitation } from '../account/SignInInvitation';
 import { PostListItem } from '../community/PostListItem';
 import { PostsSkeleton } from '../community/PostsSkeleton';
 import { PagedList } from '../ui/PagedList';
+import { ScreenScrollView } from '../ui/ScreenScrollView';
 import { StatusMessage } from '../ui/StatusMessage';
 
 export function HashtagPostList({ hashtag }: { hashtag: string }) {
@@ -21,11 +22,13 @@ export function HashtagPostList({ hashtag }: { hashtag: string }) {
 
   if (isGuest) {
     return (
-      <SignInInvitation
-        icon={Images}
-        title="See what fans are posting"
-        message={`Sign in for the photos, memes and videos that fans tagged #${hashtag}.`}
-      />
+      <ScreenScrollView>
+        <SignInInvitation
+          icon={Images}
+          title="See what fans are posting"
+          message={`Sign in for the photos, memes and videos that fans tagged #${hashtag}.`}
+        />
+      </ScreenScrollView>
     );
   }
 
@@ -34,6 +37,7 @@ export function HashtagPostList({ hashtag }: { hashtag: string }) {
       query={posts}
       renderItem={({ item }) => <PostListItem post={item} />}
       skeleton={<PostsSkeleton />}
+      failureTitle="Couldn’t load posts"
       emptyState={
         <StatusMessage
           icon={Images}

@@ -9,6 +9,7 @@ import { formatQuantity } from '../../utils/numbers';
 import { EditorNote } from '../content/EditorNote';
 import { HashtagChips } from '../content/HashtagChips';
 import { SourceLine } from '../content/SourceLine';
+import { CROP_POSITION } from '../content/imageCrop';
 import { Card } from '../ui/Card';
 import { PlayBadge } from '../ui/MediaBadge';
 import { Pressable } from '../ui/Pressable';
@@ -35,6 +36,7 @@ export const TrendingCard = memo(function TrendingCard({ item, rank }: TrendingC
       <RemoteImage
         url={url}
         autoplay={false}
+        contentPosition={CROP_POSITION}
         onError={onError}
         style={isHero ? styles.heroImage : styles.thumbnail}
       />

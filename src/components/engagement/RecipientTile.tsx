@@ -1,7 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { COMPACT_FONT_SCALE, mediaColors, radii, spacing } from '../../theme';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
+import { Icon } from '../ui/Icon';
 import { Pressable, type PressableProps } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
@@ -10,22 +12,23 @@ export const RECIPIENT_AVATAR_SIZE = 56;
 interface RecipientTileProps extends PressableProps {
   name: string;
   avatar: ReactNode;
-  /** Shows a check mark, and ignores presses. */
+  /** Replaces avatar with a check mark, and ignores presses. */
   isSent: boolean;
   onSend: () => void;
 }
 
 export function RecipientTile({ name, avatar, isSent, onSend, ...props }: RecipientTileProps) {
+  const styles = useStyles();
+
   return (
     <Pressable {...props} onPress={isSent ? undefined : onSend} style={styles.tile}>
-      <View>
-        {avatar}
-        {isSent && (
-          <View style={[StyleSheet.absoluteFill, styles.sentOverlay]}>
-            <Check size={26} strokeWidth={3} color={mediaColors.text} />
-          </View>
-        )}
-      </View>
+      {isSent ? (
+        <View style={styles.sentMark}>
+          <Icon icon={Check} size={26} strokeWidth={3} color="onPrimary" />
+        </View>
+      ) : (
+        avatar
+      )}
       <Text
         variant={isSent ? 'smallStrong' : 'small'}
         color={isSent ? 'success' : 'text'}
@@ -38,12 +41,14 @@ export function RecipientTile({ name, avatar, isSent, onSend, ...props }: Recipi
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   tile: { width: 80, alignItems: 'center', gap: 5, paddingHorizontal: spacing.xs },
-  sentOverlay: {
+  sentMark: {
+    width: RECIPIENT_AVATAR_SIZE,
+    height: RECIPIENT_AVATAR_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    backgroundColor: mediaColors.scrim,
+    backgroundColor: colors.success,
   },
-});
+}));

@@ -63,7 +63,11 @@ export function DigestSections({ sections, since }: { sections: DigestSection[];
           />
         </>
       }
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: insets.bottom }}
+      contentContainerStyle={{
+        paddingTop: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingBottom: insets.bottom,
+      }}
     />
   );
 }

@@ -4,7 +4,12 @@ import { searchHeadlinesInfiniteOptions } from '../../services/api/generated/@ta
 import { ContentItemList } from '../content/ContentItemList';
 import { StatusMessage } from '../ui/StatusMessage';
 
-export function HeadlineResults({ query }: { query: string }) {
+interface HeadlineResultsProps {
+  query: string;
+  onShowTopResults: () => void;
+}
+
+export function HeadlineResults({ query, onShowTopResults }: HeadlineResultsProps) {
   const headlines = usePagedQuery(searchHeadlinesInfiniteOptions({ query: { query } }));
 
   return (
@@ -16,6 +21,7 @@ export function HeadlineResults({ query }: { query: string }) {
           icon={SearchX}
           title="No headlines"
           message="Try fewer words, or another spelling of the name."
+          action={{ label: 'See top results', variant: 'outline', onPress: onShowTopResults }}
         />
       }
     />

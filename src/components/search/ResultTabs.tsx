@@ -20,7 +20,7 @@ export const ResultTabs = memo(function ResultTabs({ query }: { query: string })
       {tab === 'top' ? (
         <TopResults query={query} onShowAllHeadlines={() => setTab('headlines')} />
       ) : (
-        <HeadlineResults key={query} query={query} />
+        <HeadlineResults key={query} query={query} onShowTopResults={() => setTab('top')} />
       )}
     </>
   );

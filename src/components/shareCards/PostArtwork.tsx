@@ -33,7 +33,13 @@ export function PostArtwork({ post }: { post: PostOutput }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  artwork: { overflow: 'hidden', borderRadius: radii.xl, backgroundColor: colors.surface },
+  artwork: {
+    overflow: 'hidden',
+    borderRadius: radii.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   image: { aspectRatio: 3 / 2 },
   body: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

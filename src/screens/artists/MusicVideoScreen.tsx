@@ -22,7 +22,7 @@ import {
   listMusicVideosInfiniteOptions,
 } from '../../services/api/generated/@tanstack/react-query.gen';
 import { findCachedEntity, matchEntity } from '../../services/api/queryCache';
-import { radii, spacing } from '../../theme';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
 export function MusicVideoScreen({ route }: ScreenProps<'MusicVideo'>) {
@@ -51,7 +51,12 @@ export function MusicVideoScreen({ route }: ScreenProps<'MusicVideo'>) {
     >
       <QueryView
         query={query}
-        skeleton={<PlayerSkeleton />}
+        skeleton={
+          <>
+            <PlayerSkeleton />
+            <MusicVideosSkeleton />
+          </>
+        }
         failureTitle="Couldn’t load this video"
       >
         {video => <VideoWithPlaylist key={video.id} video={video} />}
@@ -104,7 +109,8 @@ function PlayerSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md },
+  // The bottom margin stands for the section title.
+  skeleton: { gap: spacing.md, marginBottom: TOUCH_TARGET_SIZE },
   // Cancels the padding of QueryView.
-  player: { margin: -spacing.lg, marginBottom: spacing.xs },
+  player: { marginTop: -spacing.sm, marginHorizontal: -spacing.lg, marginBottom: spacing.xs },
 });

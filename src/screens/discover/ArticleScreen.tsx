@@ -27,6 +27,7 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
           <IconButton
             icon={Share2}
             label="Share article"
+            iconSize={20}
             onPress={() => openShareSheet(query.data.item)}
           />
         )

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { CommentThreads } from '../../components/comments/CommentThreads';
+import { CommentsSkeleton } from '../../components/comments/CommentsSkeleton';
 import { ContentCardsSkeleton } from '../../components/content/ContentCardsSkeleton';
 import { ContentDetailCard } from '../../components/content/ContentDetailCard';
 import { ContentItemMenu } from '../../components/content/ContentItemMenu';
@@ -30,8 +31,13 @@ export function ContentDetailScreen({ route }: ScreenProps<'ContentDetail'>) {
     >
       <QueryView
         query={query}
-        skeleton={<ContentCardsSkeleton cardCount={1} />}
-        statusStyle={styles.status}
+        skeleton={
+          <View style={styles.header}>
+            <ContentCardsSkeleton cardCount={1} />
+            <CommentsSkeleton />
+          </View>
+        }
+        failureTitle="Couldn’t load this story"
       >
         {item => (
           <CommentThreads
@@ -53,6 +59,5 @@ export function ContentDetailScreen({ route }: ScreenProps<'ContentDetail'>) {
 }
 
 const styles = StyleSheet.create({
-  status: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   header: { gap: spacing.lg },
 });

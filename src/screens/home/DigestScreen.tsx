@@ -1,12 +1,10 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
 import { DigestSections } from '../../components/home/DigestSections';
 import { DigestSkeleton } from '../../components/home/DigestSkeleton';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { useDigest } from '../../hooks/home/useDigest';
 import { markDigestRead } from '../../stores/absenceStore';
-import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
 export function DigestScreen({ route }: ScreenProps<'Digest'>) {
@@ -23,14 +21,9 @@ export function DigestScreen({ route }: ScreenProps<'Digest'>) {
         query={query}
         skeleton={<DigestSkeleton />}
         failureTitle="Couldn’t load your highlights"
-        statusStyle={styles.status}
       >
         {sections => <DigestSections sections={sections} since={since} />}
       </QueryView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-});
