@@ -30,7 +30,9 @@ test('trending notes', async ({ page, capture, captureStates }) => {
   await pressButton(page, /No\. 1\b/);
   await expect(page.getByLabel('Editor’s note')).toBeVisible();
   await capture('editor-trending-note-form');
-  await captureStates('editor-trending-note-form', ['getContentItem']);
+  await page.context().setOffline(true);
+  await capture('editor-trending-note-form-offline');
+  await page.context().setOffline(false);
 
   await pressButton(page, 'Back');
   await captureStates('editor-trending-notes', ['listUnfilteredTrendingItems'], {

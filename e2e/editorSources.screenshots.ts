@@ -60,7 +60,7 @@ test('hidden items', async ({ page, capture, captureStates }) => {
   });
 });
 
-test('item corrections', async ({ page, capture, captureStates }) => {
+test('item corrections', async ({ page, capture }) => {
   const story = (await listSampleNews()).find(item => item.additionalSourceCount > 2);
   await openAsEditor(page, `/content/${story.id}`);
   await page
@@ -74,5 +74,6 @@ test('item corrections', async ({ page, capture, captureStates }) => {
   await pressButton(page, /^Change artists/);
   await expect(page.getByRole('dialog')).toBeHidden();
   await capture('editor-item-artists');
-  await captureStates('editor-item-artists', ['getContentItem']);
+  await page.context().setOffline(true);
+  await capture('editor-item-artists-offline');
 });
