@@ -2,12 +2,28 @@
 
 from typing import Any
 
-from sqlalchemy import CursorResult, Executable, Uuid, bindparam
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    CursorResult,
+    DateTime,
+    Executable,
+    Uuid,
+    any_,
+    bindparam,
+)
 from sqlalchemy.orm import Session
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 # The requesting account, or null for a guest.
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+NOW = bindparam("now", type_=DateTime(timezone=True))
+
+
+def is_in_parameter(column: Any, parameter_name: str) -> ColumnElement[bool]:
+    """Match column against a list. Unlike that of in_, the SQL is the same for every length."""
+    return any_(bindparam(parameter_name, type_=ARRAY(column.type))) == col(column)
 
 
 async def run_statement(

@@ -15,7 +15,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fanchant.database import select_columns
 from fanchant.errors import AccountSuspendedError, HandleRequiredError, UnauthenticatedError
 from fanchant.models.users import User, UserRole, UserSession
-from fanchant.statements import fetch_dicts
+from fanchant.statements import NOW, fetch_dicts
 
 # A value, a column or a bind parameter. None is a guest, who matches no row.
 UserIdExpression: TypeAlias = UUID | SQLColumnExpression[UUID] | None
@@ -46,7 +46,7 @@ VIEWER_STATEMENT = (
     .join(User)
     .where(
         col(UserSession.id) == bindparam("session_id"),
-        col(UserSession.expires_at) > bindparam("now"),
+        col(UserSession.expires_at) > NOW,
         col(User.deleted_at).is_(None),
     )
 )

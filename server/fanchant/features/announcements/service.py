@@ -13,6 +13,7 @@ from fanchant.features.announcements.schemas import AnnouncementInput, Announcem
 from fanchant.features.artists.service import IS_ARTIST_LISTED, require_artists
 from fanchant.models.announcements import Announcement
 from fanchant.models.artists import Artist
+from fanchant.statements import NOW
 
 NEWEST_FIRST = SortOrder(
     [col(Announcement.created_at), col(Announcement.id)], tuple[AwareDatetime, UUID]
@@ -25,7 +26,7 @@ ALL_ANNOUNCEMENTS = (
     .join(Artist)
     .where(IS_ARTIST_LISTED)
 )
-PINNED_ANNOUNCEMENTS = ALL_ANNOUNCEMENTS.where(col(Announcement.pinned_until) > bindparam("now"))
+PINNED_ANNOUNCEMENTS = ALL_ANNOUNCEMENTS.where(col(Announcement.pinned_until) > NOW)
 ARTIST_ANNOUNCEMENTS = PINNED_ANNOUNCEMENTS.where(col(Artist.id) == bindparam("artist_id"))
 
 

@@ -2,11 +2,11 @@
 
 from datetime import datetime
 
-from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from fanchant.features.artists.service import IS_IN_ARTIST_IDS
 from fanchant.features.content.service import rebuild_artist_links
 from fanchant.models.articles import Article, ArticleStatus
 from fanchant.models.artists import Artist
@@ -17,9 +17,7 @@ from fanchant.text.hashtags import extract_hashtags, normalize_hashtags
 
 EDITORIAL_SOURCE_NAME = "Fanchant"
 
-ARTIST_NAMES_STATEMENT = (
-    select(Artist.name).where(col(Artist.id).in_(bindparam("artist_ids"))).order_by(Artist.name)
-)
+ARTIST_NAMES_STATEMENT = select(Artist.name).where(IS_IN_ARTIST_IDS).order_by(Artist.name)
 EDITED_COLUMN_NAMES = ("title", "summary", "thumb_url", "artist_ids", "hashtags", "published_at")
 SAVE_ITEM_STATEMENT = insert(ContentItem).on_conflict_do_update(
     index_elements=["id"],

@@ -2,34 +2,35 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, Uuid, any_, bindparam, func
+from sqlalchemy import ColumnElement, Uuid, bindparam, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.api.input_limits import LIMITS
 from fanchant.features.artist_follows.errors import ArtistFollowLimitError
-from fanchant.features.artists.service import IS_ARTIST_LISTED, require_artists
+from fanchant.features.artists.service import IS_ARTIST_LISTED, IS_IN_ARTIST_IDS, require_artists
 from fanchant.models.artists import Artist
-from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.relationships import ArtistFollow
-from fanchant.statements import run_statement
+from fanchant.statements import NOW, run_statement
 
-USER_ID = bindparam("follower_id", type_=Uuid())
-HAS_ARTIST_ID = col(Artist.id) == any_(bindparam("artist_ids", type_=STRING_ARRAY))
+FOLLOWER_ID = bindparam("follower_id", type_=Uuid())
 # Locking in id order keeps two transactions that change the same artists from deadlocking.
 LOCKED_ARTIST_IDS = (
-    select(Artist.id).where(HAS_ARTIST_ID).order_by(col(Artist.id)).with_for_update(key_share=True)
+    select(Artist.id)
+    .where(IS_IN_ARTIST_IDS)
+    .order_by(col(Artist.id))
+    .with_for_update(key_share=True)
 )
 ADJUST_COUNTS_STATEMENT = (
     update(Artist)
     .where(col(Artist.id).in_(LOCKED_ARTIST_IDS))
     .values(follower_count=col(Artist.follower_count) + bindparam("delta"))
 )
-FOLLOW_COUNT_STATEMENT = select(func.count()).where(col(ArtistFollow.user_id) == USER_ID)
+FOLLOW_COUNT_STATEMENT = select(func.count()).where(col(ArtistFollow.user_id) == FOLLOWER_ID)
 NEW_FOLLOWS = (
-    select(USER_ID, Artist.id, bindparam("now", type_=DateTime(timezone=True)))
-    .where(HAS_ARTIST_ID, IS_ARTIST_LISTED)
+    select(FOLLOWER_ID, Artist.id, NOW)
+    .where(IS_IN_ARTIST_IDS, IS_ARTIST_LISTED)
     .order_by(col(Artist.id))
     .limit(bindparam("remaining_count"))
 )

@@ -1,6 +1,5 @@
 from collections.abc import Collection
 
-from sqlalchemy import any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -8,15 +7,14 @@ from fanchant.database import select_columns
 from fanchant.errors import NotFoundError
 from fanchant.features.artists.schemas import ArtistDetail, ArtistMemberSummary, ArtistSummary
 from fanchant.models.artists import Artist, ArtistMember
-from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.content import ContentArtistLink, ContentItem, MediaKind
 from fanchant.models.sources import SourceType
-from fanchant.statements import fetch_dicts
+from fanchant.statements import fetch_dicts, is_in_parameter, run_statement
 
 BANNER_CANDIDATE_COUNT = 50
 
 IS_ARTIST_LISTED = col(Artist.archived_at).is_(None)
-IS_IN_ARTIST_IDS = col(Artist.id) == any_(bindparam("artist_ids", type_=STRING_ARRAY))
+IS_IN_ARTIST_IDS = is_in_parameter(Artist.id, "artist_ids")
 ARTIST_SUMMARY_COLUMNS = [getattr(Artist, name) for name in ArtistSummary.model_fields]
 
 LISTED_IDS_STATEMENT = select(Artist.id).where(IS_IN_ARTIST_IDS, IS_ARTIST_LISTED)
@@ -32,10 +30,14 @@ async def list_artists(session: AsyncSession) -> list[ArtistSummary]:
     return [ArtistSummary.model_validate(row) for row in rows]
 
 
+async def find_unlisted_artist_ids(session: AsyncSession, artist_ids: Collection[str]) -> list[str]:
+    result = await run_statement(session, LISTED_IDS_STATEMENT, artist_ids=list(artist_ids))
+    return sorted(set(artist_ids) - set(result.scalars()))
+
+
 async def require_artists(session: AsyncSession, artist_ids: Collection[str]) -> None:
-    listed_ids = await session.exec(LISTED_IDS_STATEMENT, params={"artist_ids": list(artist_ids)})
-    if unknown_ids := set(artist_ids) - set(listed_ids):
-        raise NotFoundError(f"artist_ids={sorted(unknown_ids)} are not in the catalog")
+    if unlisted_ids := await find_unlisted_artist_ids(session, artist_ids):
+        raise NotFoundError(f"artist_ids={unlisted_ids} are not in the catalog")
 
 
 async def find_banner_url(session: AsyncSession, artist_id: str) -> str | None:

@@ -1,7 +1,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, FromClause, Insert, Uuid, any_, bindparam, func
+from sqlalchemy import FromClause, Insert, func
 from sqlmodel import col, delete, insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -11,19 +11,16 @@ from fanchant.errors import NotFoundError
 from fanchant.features.content.queries import select_content_items
 from fanchant.features.content.schemas import ContentItemOutput
 from fanchant.models.content import ContentArtistLink, ContentItem
-from fanchant.statements import fetch_dicts
+from fanchant.statements import VIEWER_ID, fetch_dicts, is_in_parameter, run_statement
 
 BATCH_SIZE = 500
 
-ITEM_IDS = bindparam("item_ids", type_=ARRAY(Uuid))
-IS_IN_ITEM_IDS = col(ContentItem.id) == any_(ITEM_IDS)
+IS_IN_ITEM_IDS = is_in_parameter(ContentItem.id, "item_ids")
 
-ITEMS_STATEMENT = select_content_items(bindparam("viewer_id")).where(IS_IN_ITEM_IDS)
+ITEMS_STATEMENT = select_content_items(VIEWER_ID).where(IS_IN_ITEM_IDS)
 
-LINK_DELETE_STATEMENT = (
-    delete(ContentArtistLink)
-    .where(col(ContentArtistLink.item_id) == any_(ITEM_IDS))
-    .execution_options(synchronize_session=False)
+LINK_DELETE_STATEMENT = delete(ContentArtistLink).where(
+    is_in_parameter(ContentArtistLink.item_id, "item_ids")
 )
 LINKED_COLUMNS = (
     col(ContentItem.artist_ids),
@@ -38,11 +35,8 @@ def build_link_insert(items: FromClause) -> Insert:
     links = select_columns(
         func.unnest(items.c.artist_ids), items.c.published_at, items.c.id, items.c.media_kind
     )
-    return (
-        insert(ContentArtistLink)
-        .from_select(["artist_id", "published_at", "item_id", "media_kind"], links.distinct())
-        # By default, the ORM takes the parameters of an insert for a row.
-        .execution_options(dml_strategy="raw")
+    return insert(ContentArtistLink).from_select(
+        ["artist_id", "published_at", "item_id", "media_kind"], links.distinct()
     )
 
 
@@ -55,8 +49,7 @@ async def get_content_items(
     session: AsyncSession, item_ids: Collection[UUID], *, viewer_id: UUID | None
 ) -> dict[UUID, ContentItemOutput]:
     """Map each visible item of item_ids to its output."""
-    params = {"viewer_id": viewer_id, "item_ids": list(item_ids)}
-    rows = await fetch_dicts(session, ITEMS_STATEMENT, **params)
+    rows = await fetch_dicts(session, ITEMS_STATEMENT, viewer_id=viewer_id, item_ids=list(item_ids))
     return {item.id: item for item in map(ContentItemOutput.model_validate, rows)}
 
 
@@ -70,14 +63,13 @@ async def get_content_item(
 
 
 async def insert_artist_links(session: AsyncSession, item_ids: Collection[UUID]) -> None:
-    """Add items that are flushed, and have no links yet, to the feed's index."""
-    await session.exec(LINK_INSERT_STATEMENT, params={"item_ids": list(item_ids)})
+    """Add items that have no links yet to the feed's index."""
+    await run_statement(session, LINK_INSERT_STATEMENT, item_ids=list(item_ids))
 
 
 async def rebuild_artist_links(session: AsyncSession, item_ids: Collection[UUID]) -> None:
     """Update the feed's index after a change to artist_ids, media_kind, published_at or status."""
-    await session.flush()
-    await session.exec(LINK_DELETE_STATEMENT, params={"item_ids": list(item_ids)})
+    await run_statement(session, LINK_DELETE_STATEMENT, item_ids=list(item_ids))
     await insert_artist_links(session, item_ids)
 
 

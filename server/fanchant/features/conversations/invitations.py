@@ -4,7 +4,6 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -14,7 +13,7 @@ from fanchant.access.users import IS_USER_VISIBLE
 from fanchant.errors import NotFoundError, UserBlockedError
 from fanchant.features.conversations.errors import FollowRequiredError
 from fanchant.models.users import User
-from fanchant.statements import VIEWER_ID, run_statement
+from fanchant.statements import VIEWER_ID, is_in_parameter, run_statement
 
 INVITEE_ID = col(User.id)
 # One column per field of Invitee.
@@ -23,7 +22,7 @@ INVITEES_STATEMENT = select(
     has_block_between(VIEWER_ID, INVITEE_ID),
     is_following(VIEWER_ID, INVITEE_ID),
     is_following(INVITEE_ID, VIEWER_ID),
-).where(col(User.id) == any_(bindparam("user_ids", type_=ARRAY(Uuid))), IS_USER_VISIBLE)
+).where(is_in_parameter(User.id, "user_ids"), IS_USER_VISIBLE)
 
 
 @dataclass(frozen=True)

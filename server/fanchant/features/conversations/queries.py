@@ -10,6 +10,7 @@ from fanchant.access.users import IS_USER_VISIBLE
 from fanchant.api.pagination import PAGE_SIZE
 from fanchant.database import ColumnSelect, select_columns
 from fanchant.features.messages.excerpts import bundle_excerpt
+from fanchant.features.messages.history import CONVERSATION_ID
 from fanchant.features.user_summaries.queries import bundle_user_summary
 from fanchant.models.messages import Conversation, ConversationMember, Message
 from fanchant.models.users import User
@@ -18,7 +19,6 @@ from fanchant.statements import VIEWER_ID
 # The app shows "99+", so counting further would only cost time.
 MAXIMUM_BADGE_COUNT = 100
 GROUP_AVATAR_COUNT = 2
-
 
 Peer = aliased(User, name="peer")
 Sender = aliased(User, name="sender")
@@ -114,11 +114,11 @@ NEXT_PAGE_STATEMENT = FIRST_PAGE_STATEMENT.where(
 )
 
 DETAIL_STATEMENT = OWN_CONVERSATIONS.where(
-    col(ConversationMember.conversation_id) == bindparam("conversation_id")
+    col(ConversationMember.conversation_id) == CONVERSATION_ID
 )
 
 MEMBER_IDS_STATEMENT = select(ConversationMember.user_id).where(
-    col(ConversationMember.conversation_id) == bindparam("conversation_id")
+    col(ConversationMember.conversation_id) == CONVERSATION_ID
 )
 
 MEMBERS_STATEMENT = (
@@ -130,7 +130,7 @@ MEMBERS_STATEMENT = (
     .join_from(ConversationMember, User, col(User.id) == ConversationMember.user_id)
     .join(Conversation, col(Conversation.id) == ConversationMember.conversation_id)
     .where(
-        col(Conversation.id) == bindparam("conversation_id"),
+        col(Conversation.id) == CONVERSATION_ID,
         # An admin must be able to remove a member whom they have blocked.
         ~has_blocked(VIEWER_ID, col(User.id)) | (col(Conversation.admin_id) == VIEWER_ID),
     )

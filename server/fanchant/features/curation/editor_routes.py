@@ -36,9 +36,9 @@ async def create_link(
     record_audit: AuditRecorder,
     now: Now,
 ) -> ContentItemOutput:
-    item = await links.create_link(session, body, editor_id=viewer.user_id, now=now)
-    record_audit(item.id, item.title)
-    return await get_content_item(session, item.id, viewer_id=viewer.user_id)
+    item_id = await links.create_link(session, body, editor_id=viewer.user_id, now=now)
+    record_audit(item_id, body.title)
+    return await get_content_item(session, item_id, viewer_id=viewer.user_id)
 
 
 @router.get("/hidden-items")

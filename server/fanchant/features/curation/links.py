@@ -5,8 +5,8 @@ from datetime import datetime
 from urllib.parse import urlsplit
 from uuid import UUID
 
-from sqlalchemy.exc import IntegrityError
-from sqlmodel import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.adapters.source_fetcher import SourceFetcher
@@ -29,8 +29,11 @@ from fanchant.features.tagging.service import load_artist_tagger
 from fanchant.models.content import ContentItem
 from fanchant.models.media import MediaPurpose
 from fanchant.models.sources import SourceType
+from fanchant.statements import run_statement
 from fanchant.text.graphemes import truncate_graphemes
 from fanchant.text.hashtags import extract_hashtags
+
+INSERT_STATEMENT = insert(ContentItem).on_conflict_do_nothing().returning(col(ContentItem.id))
 
 
 def suggest_source_type(media: EntryMedia) -> SourceType:
@@ -76,7 +79,8 @@ async def preview_link(
 
 async def create_link(
     session: AsyncSession, fields: LinkInput, *, editor_id: UUID, now: datetime
-) -> ContentItem:
+) -> UUID:
+    """Return the id of the new item."""
     await require_artists(session, fields.artist_ids)
     media = find_link_media(fields.url)
     thumb_url = resolve_media_url(fields.thumb_url) or media.thumb_url
@@ -85,7 +89,9 @@ async def create_link(
             session, fields.image_key, owner_id=editor_id, purpose=MediaPurpose.EDITORIAL
         )
         thumb_url = upload.file_url
-    item = ContentItem(
+    result = await run_statement(
+        session,
+        INSERT_STATEMENT,
         url=fields.url,
         canonical_url=canonicalize_url(fields.url),
         source_name=fields.source_name,
@@ -104,11 +110,9 @@ async def create_link(
         published_at=now,
         has_editor_tags=True,
     )
-    session.add(item)
-    try:
-        await session.flush()
-    except IntegrityError as error:
-        raise LinkExistsError(f"an item has the canonical form of url={fields.url}") from error
-    await insert_artist_links(session, [item.id])
-    await group_into_stories(session, [item.id])
-    return item
+    item_id: UUID | None = result.scalar()
+    if item_id is None:
+        raise LinkExistsError(f"an item has the canonical form of url={fields.url}")
+    await insert_artist_links(session, [item_id])
+    await group_into_stories(session, [item_id])
+    return item_id

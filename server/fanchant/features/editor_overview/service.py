@@ -10,7 +10,7 @@ from fanchant.features.events.service import KST
 from fanchant.models.giveaways import AwardStatus, Giveaway, GiveawayAward, GiveawayStatus
 from fanchant.models.reports import Report, ReportStatus
 from fanchant.models.sources import Source
-from fanchant.statements import run_statement
+from fanchant.statements import NOW, run_statement
 
 WEEK = timedelta(weeks=1)
 
@@ -25,7 +25,7 @@ REPORTED_TARGET_COUNT = select(func.count(col(Report.target_id).distinct())).whe
 FAILING_SOURCE_COUNT = select_row_count(col(Source.failure_count) > 0, ~col(Source.is_paused))
 GIVEAWAYS_TO_DRAW_COUNT = select_row_count(
     col(Giveaway.status).in_([GiveawayStatus.OPEN, GiveawayStatus.CLOSED]),
-    col(Giveaway.ends_at) <= bindparam("now"),
+    col(Giveaway.ends_at) <= NOW,
 )
 PRIZES_TO_SEND_COUNT = select_row_count(col(GiveawayAward.status) == AwardStatus.CLAIMED)
 COUNTS_STATEMENT = select_columns(

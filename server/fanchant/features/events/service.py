@@ -14,7 +14,7 @@ from fanchant.features.events.recurrences import IS_ARTIST_REQUESTED, load_recur
 from fanchant.features.events.schemas import EventOutput
 from fanchant.models.artists import Artist
 from fanchant.models.events import Event
-from fanchant.statements import run_statement
+from fanchant.statements import is_in_parameter, run_statement
 
 # Korea has no daylight saving time.
 KST = timezone(timedelta(hours=9))
@@ -32,7 +32,7 @@ STORED_EVENTS = (
 EVENTS_IN_RANGE = STORED_EVENTS.where(
     col(Event.date).between(bindparam("first_date"), bindparam("last_date"))
 )
-EVENTS_WITH_IDS = STORED_EVENTS.where(col(Event.id).in_(bindparam("event_ids")))
+EVENTS_WITH_IDS = STORED_EVENTS.where(is_in_parameter(Event.id, "event_ids"))
 
 
 def build_event_output(row: Any) -> EventOutput:

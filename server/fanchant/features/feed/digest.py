@@ -15,12 +15,12 @@ from fanchant.access.viewer import SESSION_USER_ID, Viewer
 from fanchant.database import ColumnSelect, select_columns
 from fanchant.features.content.queries import LATEST_TREND_SCORE
 from fanchant.features.content.service import get_content_items
-from fanchant.features.feed.queries import FEED_ARTISTS, NOW, FeedScope
+from fanchant.features.feed.queries import FEED_ARTISTS, FeedScope
 from fanchant.features.feed.schemas import DigestSection
 from fanchant.features.feed_controls.conditions import is_allowed_for_artist, is_unmuted
 from fanchant.models.content import ContentArtistLink, ContentItem
 from fanchant.models.sources import SourceType
-from fanchant.statements import fetch_dicts
+from fanchant.statements import NOW, fetch_dicts
 
 ITEMS_PER_ARTIST = 3
 # More than ITEMS_PER_ARTIST, because stories that an earlier artist shows are dropped afterwards.

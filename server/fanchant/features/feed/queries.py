@@ -12,7 +12,6 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    DateTime,
     Integer,
     Subquery,
     any_,
@@ -40,12 +39,12 @@ from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.content import ContentArtistLink, ContentItem
 from fanchant.models.relationships import ArtistFollow
 from fanchant.models.scores import ScoreSnapshot
+from fanchant.statements import NOW
 
 # The extra row shows that another page exists.
 ROW_COUNT = PAGE_SIZE + 1
 CANDIDATE_COUNT = 48
 
-NOW = bindparam("now", type_=DateTime(timezone=True))
 GENERATION = func.coalesce(bindparam("generation", type_=Integer()), LATEST_GENERATION)
 HAS_VIEWER = SESSION_USER_ID.is_not(None).label("has_viewer")
 

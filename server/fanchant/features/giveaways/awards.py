@@ -4,17 +4,16 @@ from datetime import datetime, timedelta
 from itertools import islice
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, and_, any_, bindparam, exists, func, or_
+from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, exists, func, or_
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.access.users import IS_USER_VISIBLE
 from fanchant.features.giveaways.draw_format import rank_tickets
 from fanchant.features.notifications.service import notify_giveaway_winners
-from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.giveaways import AwardStatus, Giveaway, GiveawayAward, GiveawayEntry
 from fanchant.models.users import User, UserRole
-from fanchant.statements import run_statement
+from fanchant.statements import is_in_parameter, run_statement
 
 CLAIM_PERIOD = timedelta(days=7)
 WINNING_STATUSES = (AwardStatus.PENDING, AwardStatus.CLAIMED, AwardStatus.SENT)
@@ -40,7 +39,7 @@ ELIGIBLE_ENTRIES_STATEMENT = (
     .join(User)
     .where(
         IS_ENTRY_OF_GIVEAWAY,
-        col(GiveawayEntry.ticket) == any_(bindparam("tickets", type_=STRING_ARRAY)),
+        is_in_parameter(GiveawayEntry.ticket, "tickets"),
         IS_USER_ELIGIBLE,
     )
 )

@@ -12,10 +12,7 @@ from fanchant.errors import NotFoundError
 from fanchant.features.giveaways import draw_format
 from fanchant.features.giveaways.awards import award_remaining_prizes, get_tickets
 from fanchant.features.giveaways.errors import GiveawayEndPassedError, GiveawayStatusError
-from fanchant.models.giveaways import (
-    Giveaway,
-    GiveawayStatus,
-)
+from fanchant.models.giveaways import Giveaway, GiveawayStatus
 
 
 async def lock_giveaway(session: AsyncSession, giveaway_id: UUID) -> Giveaway:

@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import Uuid, bindparam
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -30,12 +30,13 @@ from fanchant.models.giveaways import (
     GiveawayStatus,
 )
 from fanchant.models.users import User
+from fanchant.statements import VIEWER_ID, is_in_parameter
 
 LATEST_END_FIRST = SortOrder([col(Giveaway.ends_at), col(Giveaway.id)], tuple[AwareDatetime, UUID])
 
 OWN_TICKET = select(GiveawayEntry.ticket).where(
     GiveawayEntry.giveaway_id == Giveaway.id,
-    col(GiveawayEntry.user_id) == bindparam("viewer_id", type_=Uuid()),
+    col(GiveawayEntry.user_id) == VIEWER_ID,
 )
 ALL_GIVEAWAYS = select_columns(Giveaway, OWN_TICKET.label("own_ticket"))
 HAS_GIVEAWAY_ID = col(Giveaway.id) == bindparam("giveaway_id")
@@ -44,7 +45,7 @@ AWARD_STATEMENT = (
     select_columns(GiveawayAward, bundle_user_summary("user"))
     .join_from(GiveawayAward, GiveawayEntry)
     .outerjoin(User)
-    .where(col(GiveawayAward.giveaway_id).in_(bindparam("giveaway_ids", expanding=True)))
+    .where(is_in_parameter(GiveawayAward.giveaway_id, "giveaway_ids"))
     .order_by(col(GiveawayAward.rank))
 )
 

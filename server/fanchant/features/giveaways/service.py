@@ -27,7 +27,7 @@ from fanchant.models.giveaways import (
     GiveawayStatus,
 )
 from fanchant.models.users import UserRole
-from fanchant.statements import run_statement
+from fanchant.statements import NOW, run_statement
 
 PUBLISHED_GIVEAWAYS = outputs.ALL_GIVEAWAYS.where(col(Giveaway.status) != GiveawayStatus.DRAFT)
 DRAWN_GIVEAWAYS = outputs.ALL_GIVEAWAYS.where(col(Giveaway.status) == GiveawayStatus.DRAWN)
@@ -42,7 +42,7 @@ CLAIMABLE_AWARD_STATEMENT = (
         col(GiveawayEntry.giveaway_id) == bindparam("giveaway_id"),
         col(GiveawayEntry.user_id) == bindparam("user_id"),
         awards.IS_AWARD_UNSENT,
-        ~awards.is_claim_overdue(bindparam("now")),
+        ~awards.is_claim_overdue(NOW),
     )
 )
 

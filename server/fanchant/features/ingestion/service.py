@@ -20,6 +20,7 @@ from fanchant.features.ingestion.storage import insert_items, update_known_items
 from fanchant.features.tagging.service import load_artist_tagger
 from fanchant.features.tagging.tagger import ArtistTagger
 from fanchant.models.sources import Source
+from fanchant.statements import run_statement
 
 POLL_INTERVAL = timedelta(minutes=15)
 MAXIMUM_RETRY_DELAY = timedelta(hours=6)
@@ -36,16 +37,12 @@ SETTING_NAMES = (
     "drops_untagged_entries",
     "ignores_engagement",
 )
-POLLING_STATE_STATEMENT = (
-    update(Source)
-    .where(
-        col(Source.id) == bindparam("source_id"),
-        *(
-            getattr(Source, name).is_not_distinct_from(bindparam(f"polled_{name}"))
-            for name in SETTING_NAMES
-        ),
-    )
-    .execution_options(dml_strategy="core_only")
+POLLING_STATE_STATEMENT = update(Source).where(
+    col(Source.id) == bindparam("source_id"),
+    *(
+        getattr(Source, name).is_not_distinct_from(bindparam(f"polled_{name}"))
+        for name in SETTING_NAMES
+    ),
 )
 
 logger = structlog.get_logger()
@@ -66,8 +63,10 @@ def get_retry_delay(failure_count: int) -> timedelta:
 async def update_polling_state(session: AsyncSession, source: Source, **values: Any) -> bool:
     """Store values and return True, unless an editor changed source during the fetch."""
     settings = {f"polled_{name}": getattr(source, name) for name in SETTING_NAMES}
-    params = {"source_id": source.id, **settings, **values}
-    return (await session.exec(POLLING_STATE_STATEMENT, params=params)).rowcount == 1
+    result = await run_statement(
+        session, POLLING_STATE_STATEMENT, source_id=source.id, **settings, **values
+    )
+    return result.rowcount == 1
 
 
 class IngestionRun:

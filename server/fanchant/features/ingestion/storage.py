@@ -6,7 +6,7 @@ from typing import TypedDict
 from uuid import UUID, uuid4
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, Text, any_, bindparam, column, func
+from sqlalchemy import JSON, Text, bindparam, column, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -20,9 +20,9 @@ from fanchant.features.ingestion.labels import LabeledEntry
 from fanchant.features.stories.grouping import group_into_stories
 from fanchant.features.stories.membership import split_stories_by_artists
 from fanchant.features.tagging.merging import merge_artist_ids, merge_hashtags
-from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.content import ContentArtistLink, ContentItem, MediaKind
 from fanchant.models.sources import Source, SourceType
+from fanchant.statements import is_in_parameter, run_statement
 
 
 class ItemRow(TypedDict):
@@ -46,7 +46,7 @@ class ItemRow(TypedDict):
 
 KNOWN_ITEMS_STATEMENT = (
     select(ContentItem)
-    .where(col(ContentItem.canonical_url) == any_(bindparam("urls", type_=STRING_ARRAY)))
+    .where(is_in_parameter(ContentItem.canonical_url, "urls"))
     .order_by(col(ContentItem.id))
     .with_for_update(key_share=True)
 )
@@ -99,7 +99,7 @@ async def insert_items(
     if not entries:
         return 0
     rows_json = to_json([build_item_row(entry, source) for entry in entries]).decode()
-    result = await session.exec(INSERT_STATEMENT, params={"rows_json": rows_json})
+    result = await run_statement(session, INSERT_STATEMENT, rows_json=rows_json)
     item_ids = set(result.scalars().all())
     await group_into_stories(session, item_ids)
     return len(item_ids)

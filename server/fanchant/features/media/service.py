@@ -11,11 +11,12 @@ from fanchant.features.media.evidence import HAS_OPEN_REPORT, move_to_evidence
 from fanchant.features.media.objects import get_object_names
 from fanchant.models.media import Media, MediaPurpose, MediaStatus
 from fanchant.runtime import run_after_commit
+from fanchant.statements import is_in_parameter
 
 LOCK_OWNED_MEDIA_STATEMENT = (
     select(Media)
     .filter_by(owner_id=bindparam("owner_id"), purpose=bindparam("purpose"))
-    .where(col(Media.key).in_(bindparam("keys")), Media.status != MediaStatus.RELEASED)
+    .where(is_in_parameter(Media.key, "keys"), Media.status != MediaStatus.RELEASED)
     .order_by(Media.key)
     .with_for_update()
 )
@@ -31,7 +32,7 @@ async def lock_owned_media(
     session: AsyncSession, keys: Sequence[str], *, owner_id: UUID, purpose: MediaPurpose
 ) -> list[Media]:
     """Lock the media of keys, and return it in that order."""
-    params = {"keys": keys, "owner_id": owner_id, "purpose": purpose}
+    params = {"keys": list(keys), "owner_id": owner_id, "purpose": purpose}
     rows = await session.exec(LOCK_OWNED_MEDIA_STATEMENT, params=params)
     media_by_key = {media.key: media for media in rows}
     if missing_keys := [key for key in keys if key not in media_by_key]:

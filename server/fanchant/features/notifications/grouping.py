@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid5
 
-from sqlalchemy import DateTime, Uuid, bindparam, exists, func
+from sqlalchemy import Uuid, bindparam, exists, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -15,7 +15,7 @@ from fanchant.features.notifications.sockets import (
 )
 from fanchant.features.targets.service import Target
 from fanchant.models.notifications import Notification, NotificationAction, NotificationType
-from fanchant.statements import run_statement
+from fanchant.statements import NOW, run_statement
 
 GROUPING_WINDOW = timedelta(hours=1)
 
@@ -56,7 +56,7 @@ SAVED_NOTIFICATION = (
         content_item_id=bindparam("target_item_id"),
         post_id=bindparam("target_post_id"),
         is_read=False,
-        created_at=bindparam("now"),
+        created_at=NOW,
     )
     .on_conflict_do_update(
         index_elements=["id"], set_={"is_read": col(Notification.is_read) & HAS_EARLIER_ACTION}
@@ -69,7 +69,7 @@ ACTION_FIELDS = {
     "actor_id": ACTOR_ID,
     "comment_id": bindparam("action_comment_id", type_=Uuid()),
     "is_retracted": False,
-    "created_at": bindparam("now", type_=DateTime(timezone=True)),
+    "created_at": NOW,
 }
 SAVED_ACTION = (
     insert(NotificationAction)

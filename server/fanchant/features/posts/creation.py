@@ -1,36 +1,25 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from fanchant.api.input_limits import LIMITS
 from fanchant.errors import InvalidInputError
-from fanchant.features.artists.service import IS_ARTIST_LISTED
+from fanchant.features.artists.service import find_unlisted_artist_ids
 from fanchant.features.blocked_terms.service import reject_blocked_terms
 from fanchant.features.media.service import lock_owned_media, mark_attached
 from fanchant.features.posts.errors import TooManyHashtagsError
 from fanchant.features.posts.schemas import CreatePostInput, PostOutput
 from fanchant.features.posts.service import get_post
 from fanchant.features.posts.states import publish_post_if_complete, resume_post_upload
-from fanchant.models.artists import Artist
 from fanchant.models.media import MediaFileKind, MediaPurpose
 from fanchant.models.posts import Post, PostStatus
 from fanchant.statements import run_statement
 from fanchant.text.hashtags import extract_hashtags, normalize_hashtags
 
-LISTED_ARTISTS_STATEMENT = select(Artist.id).where(
-    col(Artist.id).in_(bindparam("artist_ids")), IS_ARTIST_LISTED
-)
 INSERT_STATEMENT = insert(Post).on_conflict_do_nothing().returning(col(Post.id))
-
-
-async def require_known_artists(session: AsyncSession, artist_ids: list[str]) -> None:
-    result = await run_statement(session, LISTED_ARTISTS_STATEMENT, artist_ids=artist_ids)
-    if unknown_ids := sorted(set(artist_ids) - set(result.scalars())):
-        raise InvalidInputError(f"artist_ids={unknown_ids} are not in the catalog")
 
 
 def collect_hashtags(draft: CreatePostInput) -> list[str]:
@@ -75,7 +64,8 @@ async def create_post(
         upload_active_at=now,
     )
     if post_id := result.scalar():
-        await require_known_artists(session, draft.artist_ids)
+        if unlisted_ids := await find_unlisted_artist_ids(session, draft.artist_ids):
+            raise InvalidInputError(f"artist_ids={unlisted_ids} are not in the catalog")
         await reject_blocked_terms(session, " ".join([draft.caption, *hashtags]))
         await attach_post_media(session, post_id, draft.media_keys, author_id=author_id)
     else:

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam
+from sqlalchemy import bindparam
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,14 +10,12 @@ from fanchant.errors import ForbiddenError, NotFoundError
 from fanchant.features.posts.queries import VISIBLE_POSTS, select_post_columns
 from fanchant.features.posts.schemas import PostOutput
 from fanchant.models.posts import Post
-from fanchant.statements import VIEWER_ID
+from fanchant.statements import VIEWER_ID, is_in_parameter
 
 POST_STATEMENT = select_post_columns(VIEWER_ID).where(
     col(Post.id) == bindparam("post_id"), is_post_detail_visible(VIEWER_ID)
 )
-POSTS_STATEMENT = VISIBLE_POSTS.where(
-    col(Post.id) == any_(bindparam("post_ids", type_=ARRAY(Uuid)))
-)
+POSTS_STATEMENT = VISIBLE_POSTS.where(is_in_parameter(Post.id, "post_ids"))
 
 
 async def get_post(session: AsyncSession, post_id: UUID, *, viewer_id: UUID) -> PostOutput:

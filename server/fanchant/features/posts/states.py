@@ -13,7 +13,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from fanchant.features.media.service import release_matching_media
 from fanchant.models.media import Media, MediaStatus
 from fanchant.models.posts import UNPUBLISHED_STATUSES, Post, PostArtistLink, PostStatus
-from fanchant.statements import run_statement
+from fanchant.statements import NOW, run_statement
 
 HAS_POST_ID = col(Post.id) == bindparam("target_id")
 IS_POST_MEDIA = col(Media.post_id) == Post.id
@@ -30,7 +30,7 @@ PUBLISHED_POST = (
     .values(
         status=PostStatus.LIVE,
         thumb_url=FIRST_THUMB_URL.scalar_subquery(),
-        created_at=bindparam("now"),
+        created_at=NOW,
         upload_active_at=None,
     )
     .returning(col(Post.id), col(Post.artist_ids), col(Post.created_at))

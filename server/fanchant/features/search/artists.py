@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, any_, bindparam
+from sqlalchemy import ColumnElement, bindparam
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -15,7 +15,7 @@ from fanchant.features.search.schemas import ArtistMatch
 from fanchant.models.artists import Artist
 from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.search import ArtistSearchKey
-from fanchant.statements import fetch_dicts
+from fanchant.statements import fetch_dicts, is_in_parameter
 
 MAXIMUM_ARTIST_COUNT = 6
 MINIMUM_TYPO_KEY_LENGTH = 4
@@ -55,9 +55,7 @@ NAME_STATEMENT = select_artist_matches(HAS_KEY_PREFIX)
 TYPO_STATEMENT = select_artist_matches(
     col(ArtistSearchKey.typo_variants).bool_op("&&")(bindparam("variants", type_=STRING_ARRAY))
 )
-WHOLE_NAME_STATEMENT = select_artist_matches(
-    col(ArtistSearchKey.key) == any_(bindparam("keys", type_=STRING_ARRAY))
-)
+WHOLE_NAME_STATEMENT = select_artist_matches(is_in_parameter(ArtistSearchKey.key, "keys"))
 
 
 async def search_artists(session: AsyncSession, query: str) -> list[ArtistMatch]:
@@ -68,8 +66,7 @@ async def search_artists(session: AsyncSession, query: str) -> list[ArtistMatch]
         return []
     rows = await fetch_dicts(session, NAME_STATEMENT, key=key)
     if not rows and len(key) >= MINIMUM_TYPO_KEY_LENGTH:
-        params = {"key": key, "variants": list_typo_variants(key)}
-        rows = await fetch_dicts(session, TYPO_STATEMENT, **params)
+        rows = await fetch_dicts(session, TYPO_STATEMENT, key=key, variants=list_typo_variants(key))
     if not rows and len(words) > 1:
         # The first words of "twice comeback" or "stray kids felix" are a name.
         keys = [build_search_key(words[:word_count]) for word_count in range(1, len(words))]

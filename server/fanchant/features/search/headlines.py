@@ -27,7 +27,7 @@ from fanchant.features.content.schemas import ContentItemOutput
 from fanchant.features.search.keys import split_search_words
 from fanchant.models.content import ContentItem
 from fanchant.models.search import TITLE_WORDS
-from fanchant.statements import fetch_dicts
+from fanchant.statements import VIEWER_ID, fetch_dicts
 
 SCANNED_ITEM_COUNT = 4_000
 
@@ -64,7 +64,7 @@ def select_newest_items(candidates: FromClause, condition: ColumnElement[bool]) 
         .limit(bindparam("row_count"))
     )
     return (
-        select_content_items(bindparam("viewer_id"))
+        select_content_items(VIEWER_ID)
         .where(col(ContentItem.id).in_(newest))
         .order_by(col(ContentItem.published_at).desc(), col(ContentItem.id).desc())
     )

@@ -21,8 +21,6 @@ from fanchant.features.sources.tasks import get_item_values, update_source_items
 from fanchant.jobs import queue_job
 from fanchant.models.sources import Source
 
-PREVIEW_ENTRY_COUNT = 5
-
 ALPHABETICAL = SortOrder(
     [func.lower(Source.name), col(Source.id)], tuple[str, UUID], is_ascending=True
 )

@@ -17,6 +17,7 @@ from fanchant.features.stories.membership import StoryItemRow, list_stories, sav
 from fanchant.features.stories.similarity import SIMILAR_PAIRS_STATEMENT, STORY_WINDOW
 from fanchant.models.artists import ArtistMember
 from fanchant.models.content import ContentItem
+from fanchant.statements import run_statement
 
 MEMBER_NAMES_STATEMENT = (
     select(ContentItem.id, ArtistMember.name, ArtistMember.korean_name)
@@ -30,7 +31,7 @@ async def load_member_names(
 ) -> defaultdict[UUID, frozenset[str]]:
     """Map each of item_ids to the names of its artists' members."""
     names_by_item_id: defaultdict[UUID, frozenset[str]] = defaultdict(frozenset)
-    rows = await session.exec(MEMBER_NAMES_STATEMENT, params={"item_ids": list(item_ids)})
+    rows = await run_statement(session, MEMBER_NAMES_STATEMENT, item_ids=list(item_ids))
     for item_id, name, korean_name in rows:
         names_by_item_id[item_id] |= {name, korean_name or name}
     return names_by_item_id
@@ -48,8 +49,8 @@ def can_share_story(
 
 async def group_into_stories(session: AsyncSession, new_item_ids: Collection[UUID]) -> None:
     """Add each new item to the story of its most similar item, if it fits the whole story."""
-    params = {"item_ids": list(new_item_ids)}
-    pairs = (await session.exec(SIMILAR_PAIRS_STATEMENT, params=params)).all()
+    result = await run_statement(session, SIMILAR_PAIRS_STATEMENT, item_ids=list(new_item_ids))
+    pairs = result.all()
     if not pairs:
         return
     ungrouped_ids = {item_id for item_id, _ in pairs}

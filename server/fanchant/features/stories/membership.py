@@ -14,6 +14,7 @@ from fanchant.access.content import IS_CONTENT_ITEM_VISIBLE
 from fanchant.database import select_columns
 from fanchant.features.content.service import IS_IN_ITEM_IDS
 from fanchant.models.content import ContentItem
+from fanchant.statements import run_statement
 
 
 class StoryItemRow(NamedTuple):
@@ -43,7 +44,6 @@ ASSIGNMENT_STATEMENT = (
         story_id=bindparam("new_story_id"),
         additional_source_count=func.greatest(VISIBLE_ITEM_COUNT - 1, 0),
     )
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -52,7 +52,7 @@ async def list_stories(
 ) -> list[list[StoryItemRow]]:
     """Return the stories of item_ids, with hidden items. An ungrouped item is a list of one."""
     stories = defaultdict(list)
-    for row in await session.exec(STORY_ITEMS_STATEMENT, params={"item_ids": list(item_ids)}):
+    for row in await run_statement(session, STORY_ITEMS_STATEMENT, item_ids=list(item_ids)):
         item = StoryItemRow(*row)
         stories[item.story_id or item.id].append(item)
     return list(stories.values())
@@ -60,11 +60,12 @@ async def list_stories(
 
 async def save_story(session: AsyncSession, items: Sequence[StoryItemRow], story_id: UUID) -> None:
     """Make items the whole of one story, and update their counts. One item is no story."""
-    params = {
-        "item_ids": [item.id for item in items],
-        "new_story_id": story_id if len(items) > 1 else None,
-    }
-    await session.exec(ASSIGNMENT_STATEMENT, params=params)
+    await run_statement(
+        session,
+        ASSIGNMENT_STATEMENT,
+        item_ids=[item.id for item in items],
+        new_story_id=story_id if len(items) > 1 else None,
+    )
 
 
 async def recount_story(session: AsyncSession, item: ContentItem) -> None:

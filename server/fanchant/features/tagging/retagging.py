@@ -53,10 +53,7 @@ async def compute_updates(
     return {tag_update.id: tag_update for tag_update in updates}
 
 
-async def retag_items(
-    session: AsyncSession, retagger: Retagger, item_ids: Sequence[UUID]
-) -> list[UUID]:
-    """Return the ids of the items that changed."""
+async def retag_items(session: AsyncSession, retagger: Retagger, item_ids: Sequence[UUID]) -> None:
     # Locking a row writes it, so a first pass without locks finds the few items that change.
     updates = await compute_updates(session, ITEMS_STATEMENT, retagger, item_ids)
     updates = await compute_updates(session, LOCKED_ITEMS_STATEMENT, retagger, list(updates))
@@ -64,7 +61,6 @@ async def retag_items(
         rows = [tag_update._asdict() for tag_update in updates.values()]
         await session.exec(update(ContentItem), params=rows)
         await rebuild_artist_links(session, updates)
-    return list(updates)
 
 
 async def clear_retag_request(session: AsyncSession, artist: Artist) -> None:

@@ -2,7 +2,6 @@
 
 from sqlalchemy import (
     ColumnElement,
-    DateTime,
     Float,
     Integer,
     Uuid,
@@ -21,11 +20,10 @@ from fanchant.features.feed_controls.conditions import is_story_repeat, is_unmut
 from fanchant.models.columns import STRING_ARRAY
 from fanchant.models.content import ContentItem
 from fanchant.models.scores import ScoreSnapshot
-from fanchant.statements import VIEWER_ID
+from fanchant.statements import NOW, VIEWER_ID
 
 TRENDING_ITEM_COUNT = 50
 
-NOW = bindparam("now", type_=DateTime(timezone=True))
 LAST_ITEM_ID = bindparam("last_item_id", type_=Uuid())
 # The subquery hides the value from the planner, which takes a generation that is newer than its
 # statistics for empty, and then scans all of it for a rare hashtag.
