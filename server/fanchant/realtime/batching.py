@@ -1,6 +1,7 @@
 """Fan-out to large rooms. Its cost is per frame and listener, so events share frames under load."""
 
 import asyncio
+import time
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from typing import Any
@@ -13,7 +14,8 @@ from socketio import packet as socketio_packet
 from fanchant.realtime.events import BatchedBroadcast
 from fanchant.realtime.rooms import NAMESPACE, get_socket_ids
 
-BATCH_INTERVAL_SECONDS = 0.05
+# The least time from the start of one fan-out to the start of the next.
+BATCH_INTERVAL_SECONDS = 0.15
 # Each partition of a room gets the events that exist at its turn, so an event waits for one fan-out
 # and not for two.
 PARTITION_COUNT = 16
@@ -99,9 +101,10 @@ class RoomBatcher:
 
     async def drain_room(self, room: str) -> None:
         while any(self.batches_by_room[room]):
+            next_start_time = time.monotonic() + BATCH_INTERVAL_SECONDS
             for partition_index in range(PARTITION_COUNT):
                 await self.flush_partition(room, partition_index)
-            await asyncio.sleep(BATCH_INTERVAL_SECONDS)
+            await asyncio.sleep(next_start_time - time.monotonic())
         del self.batches_by_room[room]
 
     async def flush_partition(self, room: str, partition_index: int) -> None:
