@@ -8,5 +8,5 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: require.resolve('../assets/icon.png') },
 };
